@@ -1,0 +1,5 @@
+import type { SharingServices } from '../../../../functions/src/sharing/SharingServices';
+
+export function createDevelopmentSharingServices(): SharingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TravelServices } from '../../../../functions/src/travel/TravelServices';
+
+export function createDevelopmentTravelServices(): TravelServices {
+  return {};
+}

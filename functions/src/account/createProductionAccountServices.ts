@@ -1,0 +1,5 @@
+import type { AccountServices } from './AccountServices';
+
+export function createProductionAccountServices(): AccountServices {
+  return {};
+}

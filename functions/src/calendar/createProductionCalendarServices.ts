@@ -1,0 +1,5 @@
+import type { CalendarServices } from './CalendarServices';
+
+export function createProductionCalendarServices(): CalendarServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FunctionExports } from '../common/callables';
+
+export function createJobFunctions(): FunctionExports {
+  return {};
+}

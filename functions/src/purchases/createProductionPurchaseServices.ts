@@ -1,0 +1,5 @@
+import type { PurchaseServices } from './PurchaseServices';
+
+export function createProductionPurchaseServices(): PurchaseServices {
+  return {};
+}

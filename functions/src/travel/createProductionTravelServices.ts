@@ -1,0 +1,5 @@
+import type { TravelServices } from './TravelServices';
+
+export function createProductionTravelServices(): TravelServices {
+  return {};
+}

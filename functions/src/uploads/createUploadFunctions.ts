@@ -1,0 +1,5 @@
+import type { FunctionExports } from '../common/callables';
+
+export function createUploadFunctions(): FunctionExports {
+  return {};
+}

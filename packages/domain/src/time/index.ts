@@ -1,0 +1,3 @@
+export * from './calendarDates';
+export * from './formatTime';
+export * from './timeZones';

@@ -1,0 +1,28 @@
+import { defineConfig } from 'vitest/config';
+
+const EMULATOR_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: [
+            '{packages,functions,mobile,dev,scripts}/**/*.test.ts',
+            'test/simulation/*.test.ts',
+          ],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'backend',
+          include: ['test/{rules,functions,sync}/**/*.test.ts'],
+          ...EMULATOR_TIMEOUTS,
+        },
+      },
+      { test: { name: 'e2e', include: ['test/e2e/**/*.test.ts'], ...EMULATOR_TIMEOUTS } },
+    ],
+  },
+});
