@@ -1,0 +1,6 @@
+module.exports = {
+  project: {
+    ios: { sourceDir: 'ios' },
+    android: { sourceDir: 'android' },
+  },
+};
