@@ -1,6 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-const EMULATOR_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 120_000 };
+const EMULATOR_OPTIONS = {
+  setupFiles: ['test/support/setUpVitest.ts'],
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+};
 
 export default defineConfig({
   test: {
@@ -19,10 +23,10 @@ export default defineConfig({
         test: {
           name: 'backend',
           include: ['test/{rules,functions,sync}/**/*.test.ts'],
-          ...EMULATOR_TIMEOUTS,
+          ...EMULATOR_OPTIONS,
         },
       },
-      { test: { name: 'e2e', include: ['test/e2e/**/*.test.ts'], ...EMULATOR_TIMEOUTS } },
+      { test: { name: 'e2e', include: ['test/e2e/**/*.test.ts'], ...EMULATOR_OPTIONS } },
     ],
   },
 });

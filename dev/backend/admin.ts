@@ -1,0 +1,3 @@
+import './emulatorEnvironment';
+
+export { getAdminApp, getAdminAuth, getDatabase } from '../../functions/src/common/firebaseAdmin';

@@ -1,0 +1,6 @@
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+  receivedAt: number;
+}

@@ -1,0 +1,6 @@
+export { getAdminAuth, getDatabase } from '../../dev/backend/admin';
+export * from '../../dev/seeds';
+export * from './functions';
+export * from './mail';
+export * from './testClients';
+export * from './waitUntil';

@@ -1,0 +1,5 @@
+import '../../dev/backend/emulatorEnvironment';
+import { afterAll } from 'vitest';
+import { runCleanups } from './cleanups';
+
+afterAll(runCleanups);
