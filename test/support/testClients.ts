@@ -20,7 +20,7 @@ export interface TestClient extends FirebaseService {
 
 export type TestUser = SeededUser & TestClient;
 
-/** Creates a signed-out client, which is closed after the last test of the file. */
+/** Creates a signed-out client, which the test runner closes. */
 export function createTestClient(): TestClient {
   const firebase = connectToEmulators(BACKENDS.test);
   addCleanup(() => disconnectFromEmulators(firebase));

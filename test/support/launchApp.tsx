@@ -1,0 +1,83 @@
+import { act, fireEvent, render, type RenderResult } from '@testing-library/react-native';
+import { BACKENDS } from '../../dev/backend/addresses';
+import {
+  connectToEmulators,
+  disconnectFromEmulators,
+  signInAs,
+} from '../../dev/backend/connectToEmulators';
+import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
+import { App } from '../../mobile/src/App';
+import { startRuntime } from '../../mobile/src/store/startRuntime';
+import { addCleanup } from './cleanups';
+
+export interface LaunchOptions {
+  /** Omit it to launch signed out. */
+  user?: { id: string };
+  now?: number;
+  /** Runs before the app starts. */
+  configure?(services: FakeServices): void | Promise<void>;
+}
+
+/** The whole app on one phone. Launch two to test an owner and a crew member side by side. */
+export class TestApp {
+  runtime: ReturnType<typeof startRuntime>;
+  /** The queries of this app only. */
+  screen: RenderResult;
+
+  constructor(readonly services: FakeServices) {
+    this.start();
+  }
+
+  private start(): void {
+    this.runtime = startRuntime({ ...this.services });
+    this.screen = render(<App runtime={this.runtime} />);
+  }
+
+  async stop(): Promise<void> {
+    this.screen.unmount();
+    await this.runtime.stop();
+    await disconnectFromEmulators(this.services.firebase);
+  }
+
+  /** Keeps what a phone keeps: storage, the Auth session and the fakes. Firestore's cache is lost. */
+  async restart(): Promise<void> {
+    const uid = this.services.firebase.auth.currentUser?.uid;
+    await this.stop();
+    this.services.firebase = connectToEmulators(BACKENDS.test);
+    if (uid) await signInAs(this.services.firebase, uid);
+    this.start();
+  }
+
+  /** Waits until the control exists and is enabled, then presses it. */
+  async press(name: string | RegExp, role = 'button'): Promise<void> {
+    const control = await this.screen.findByRole(role, { name, disabled: false });
+    await act(async () => fireEvent.press(control));
+  }
+
+  async type(label: string | RegExp, text: string): Promise<void> {
+    const input = await this.screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(input, text));
+  }
+
+  async setOnline(isOnline: boolean): Promise<void> {
+    await act(async () => this.services.connectivity.setOnline(isOnline));
+  }
+
+  async setTime(instant: number): Promise<void> {
+    await act(async () => this.services.clock.setTime(instant));
+  }
+
+  async openLink(url: string): Promise<void> {
+    await act(async () => this.services.links.receiveUrl(url));
+  }
+}
+
+export async function launchApp({ user, now, configure }: LaunchOptions = {}): Promise<TestApp> {
+  const services = createFakeServices(BACKENDS.test);
+  if (user) await signInAs(services.firebase, user.id);
+  if (now !== undefined) services.clock.setTime(now);
+  await configure?.(services);
+  const app = new TestApp(services);
+  addCleanup(() => app.stop());
+  return app;
+}
