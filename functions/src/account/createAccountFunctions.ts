@@ -1,6 +1,8 @@
-import type { FunctionExports } from '../common/callables';
+import { startSessionCallable } from '@cuelight/domain';
+import { serveCallable, type FunctionExports } from '../common/callables';
 import type { FunctionServices } from '../FunctionServices';
+import { startSession } from './startSession';
 
 export function createAccountFunctions(_services: FunctionServices): FunctionExports {
-  return {};
+  return serveCallable(startSessionCallable, startSession);
 }

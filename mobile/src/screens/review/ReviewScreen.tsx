@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+
+export function ReviewScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Review" />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { SessionContext } from '../SessionContext';
+
+export type BillingStore = object;
+
+export function createBillingStore(_context: SessionContext): BillingStore {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { SessionContext } from '../SessionContext';
+
+export type NoteStore = object;
+
+export function createNoteStore(_context: SessionContext): NoteStore {
+  return {};
+}

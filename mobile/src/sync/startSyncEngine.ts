@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import type { StorageService } from '../services/StorageService';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import type { AccountState } from './AccountState';
+import { openAccountStorage, type AccountStorage } from './accountStorage';
+import { createAccountView, EMPTY_ACCOUNT_DOCUMENTS } from './accountView';
+import type { Patch } from './patches';
+import { loadPendingWrites } from './pendingWrites';
+import type { RemoteDatabase } from './RemoteDatabase';
+import { loadServerCopy } from './serverCopy';
+import { createSubscriptions } from './subscriptions';
+import type { SyncIssue } from './syncIssues';
+import { createWriteQueue } from './writeQueue';
+
+const LAST_SYNCED_AT_ENTRY = 'lastSyncedAt';
+
+export interface SyncEngineOptions {
+  uid: string;
+  remote: RemoteDatabase;
+  storage: StorageService;
+  now(): number;
+  createId(): string;
+}
+
+export interface SyncEngine {
+  store: StoreApi<AccountState>;
+  storage: AccountStorage;
+  /**
+   * Shows `patches` at once, resolves when they are stored on the phone, and sends them atomically
+   * when it can. `description` names the edit if it is refused, such as `Your change to “Vows”`.
+   */
+  write(description: string | null, patches: Patch[]): Promise<void>;
+  /** Loads a job, a past one included, and listens to it until the result is called. */
+  openJob(jobId: string): Unsubscribe;
+  /** For a refused note, this sends it again. */
+  dismissIssue(issue: SyncIssue): void;
+  /** Listeners need a signed-in user; replay also needs a network. Both start as false. */
+  setConnection(connection: { isAuthenticated: boolean; isOnline: boolean }): void;
+  stop(): Promise<void>;
+}
+
+/** Resolves as soon as the stored data is loaded, without waiting for the network. */
+export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncEngine> {
+  const { uid, remote, now, createId } = options;
+  const store = createStore<AccountState>(() => ({
+    ...EMPTY_ACCOUNT_DOCUMENTS,
+    hasLoadedJobs: false,
+    missingJobIds: [],
+    listenerStatus: 'connecting',
+    lastSyncedAt: null,
+    pendingWriteCount: 0,
+    refusedWriteCount: 0,
+    issues: [],
+  }));
+
+  function addIssue(issue: SyncIssue): void {
+    const { issues } = store.getState();
+    if (!issues.some(({ id }) => id === issue.id)) store.setState({ issues: [...issues, issue] });
+  }
+
+  const storage = await openAccountStorage(options.storage, uid, (kind) =>
+    addIssue({ id: kind, kind }),
+  );
+  const serverCopy = loadServerCopy(storage);
+  const pendingWrites = loadPendingWrites(storage);
+  const updateView = createAccountView(uid, serverCopy, pendingWrites);
+
+  function publishScopes(scopeIds: string[]): void {
+    const writes = pendingWrites.list();
+    store.setState((state) => ({
+      ...updateView(state, scopeIds),
+      pendingWriteCount: writes.length,
+      refusedWriteCount: writes.filter(({ isRefused }) => isRefused).length,
+    }));
+  }
+
+  function recordSyncTime(): void {
+    const lastSyncedAt = now();
+    store.setState({ lastSyncedAt });
+    void storage.save(LAST_SYNCED_AT_ENTRY, lastSyncedAt);
+  }
+
+  const queue = createWriteQueue({
+    remote,
+    storage,
+    serverCopy,
+    pendingWrites,
+    now,
+    createId,
+    onScopesChange: publishScopes,
+    onIssue: addIssue,
+  });
+
+  const subscriptions = createSubscriptions({
+    uid,
+    remote,
+    serverCopy,
+    now,
+    onScopesChange(scopeIds) {
+      publishScopes(scopeIds);
+      if (store.getState().listenerStatus === 'live') recordSyncTime();
+    },
+    onJobsLoaded: () => store.setState({ hasLoadedJobs: true }),
+    onJobMissingChange(jobId, isMissing) {
+      const { missingJobIds } = store.getState();
+      if (missingJobIds.includes(jobId) === isMissing) return;
+      store.setState({
+        missingJobIds: isMissing
+          ? [...missingJobIds, jobId]
+          : missingJobIds.filter((id) => id !== jobId),
+      });
+    },
+    onStatusChange(listenerStatus) {
+      if ([listenerStatus, store.getState().listenerStatus].includes('live')) recordSyncTime();
+      store.setState({ listenerStatus });
+    },
+    onInvalidDocument: () => addIssue({ id: 'invalidDocument', kind: 'invalidDocument' }),
+  });
+
+  const pendingScopeIds = pendingWrites
+    .list()
+    .flatMap(({ patches }) => patches.map(({ scopeId }) => scopeId));
+  publishScopes([...new Set([...serverCopy.listScopeIds(), ...pendingScopeIds])]);
+  const lastSyncedAt = storage.read(LAST_SYNCED_AT_ENTRY, z.number()) ?? null;
+  const { jobs, issues } = store.getState();
+  const isCopyComplete =
+    lastSyncedAt !== null && !issues.some(({ kind }) => kind === 'unreadableCopy');
+  store.setState({ lastSyncedAt, hasLoadedJobs: isCopyComplete || Object.keys(jobs).length > 0 });
+
+  return {
+    store,
+    storage,
+    write: queue.add,
+    openJob: subscriptions.openJob,
+
+    dismissIssue(issue) {
+      store.setState((state) => ({ issues: state.issues.filter(({ id }) => id !== issue.id) }));
+      if (issue.kind === 'refusedNotes') queue.retryRefusedNotes();
+      const hasUnreadableEntries = store
+        .getState()
+        .issues.some(({ kind }) => kind.startsWith('unreadable'));
+      if (!hasUnreadableEntries) void storage.removeCorruptEntries();
+    },
+
+    setConnection({ isAuthenticated, isOnline }) {
+      subscriptions.setEnabled(isAuthenticated);
+      queue.setEnabled(isAuthenticated && isOnline);
+    },
+
+    stop() {
+      subscriptions.setEnabled(false);
+      queue.setEnabled(false);
+      return storage.close();
+    },
+  };
+}

@@ -1,0 +1,159 @@
+import { addDays, getLocalDate, type Job } from '@cuelight/domain';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import {
+  ACCOUNT_SCOPE_ID,
+  type AnyDocument,
+  type CollectionAddress,
+  type CollectionName,
+} from './collections';
+import { createListenerPool, type ListenerDefinition, type ListenerStatus } from './listenerPool';
+import type { RemoteDatabase } from './RemoteDatabase';
+import type { ServerCopy } from './serverCopy';
+
+/** Covers items after midnight, a 24-hour shift and the zone's offset from UTC. */
+const LISTENED_DAYS_AFTER_END = 3;
+/** A finished job stays on the phone, without listeners, so that its notes export offline. */
+const STORED_DAYS_AFTER_END = 30;
+
+interface SubscriptionOptions {
+  uid: string;
+  remote: RemoteDatabase;
+  serverCopy: ServerCopy;
+  now(): number;
+  onScopesChange(scopeIds: string[]): void;
+  onJobsLoaded(): void;
+  onJobMissingChange(jobId: string, isMissing: boolean): void;
+  onStatusChange(status: ListenerStatus): void;
+  onInvalidDocument(): void;
+}
+
+/** Decides what to listen to and what to keep: every unfinished job, and any job that is open. */
+export interface Subscriptions {
+  setEnabled(isEnabled: boolean): void;
+  openJob(jobId: string): Unsubscribe;
+}
+
+export function createSubscriptions(options: SubscriptionOptions): Subscriptions {
+  const { uid, remote, serverCopy, now, onInvalidDocument } = options;
+  const pool = createListenerPool(options.onStatusChange);
+  const openJobs = new Set<{ jobId: string }>();
+  let unfinishedJobIds = new Set<string>();
+  let isEnabled = false;
+
+  function getDateDaysAgo(dayCount: number): string {
+    return addDays(getLocalDate(now(), 'UTC'), -dayCount);
+  }
+
+  function getListenedJobIds(): Set<string> {
+    return new Set([...unfinishedJobIds, ...[...openJobs].map(({ jobId }) => jobId)]);
+  }
+
+  function listJobCollections(jobId: string): CollectionName[] {
+    const job = serverCopy.getScope(jobId).jobs?.[0];
+    const collections: CollectionName[] = unfinishedJobIds.has(jobId)
+      ? ['notes']
+      : ['notes', 'jobs'];
+    if (!job) return collections;
+    collections.push('items', 'checklistEntries', 'alarmOverrides');
+    if (job.ownerId === uid) collections.push('clientDetails');
+    if (job.shareToken !== null) collections.push('crew', 'crewSyncStates');
+    return collections;
+  }
+
+  /** Returns whether the stored job changed. */
+  function storeJob(job: Job): boolean {
+    options.onJobMissingChange(job.id, false);
+    return serverCopy.setDocuments({ scopeId: job.id, collection: 'jobs' }, [job]);
+  }
+
+  function removeJob(jobId: string): void {
+    const { notes } = serverCopy.getScope(jobId);
+    serverCopy.setScope(jobId, notes ? { notes } : {});
+    options.onJobMissingChange(jobId, true);
+    options.onScopesChange([jobId]);
+    updateListeners();
+  }
+
+  function receiveUnfinishedJobs(jobs: Job[], minimumEndDate: string): void {
+    unfinishedJobIds = new Set(jobs.map(({ id }) => id));
+    const listenedJobIds = getListenedJobIds();
+    const minimumStoredEndDate = getDateDaysAgo(STORED_DAYS_AFTER_END);
+    const removedIds = serverCopy.listScopeIds().filter((scopeId) => {
+      if (scopeId === ACCOUNT_SCOPE_ID || listenedJobIds.has(scopeId)) return false;
+      const endDate = serverCopy.getScope(scopeId).jobs?.[0]?.endDate;
+      // An unfinished job that the query omits was deleted or revoked.
+      return !endDate || endDate >= minimumEndDate || endDate < minimumStoredEndDate;
+    });
+    for (const scopeId of removedIds) serverCopy.setScope(scopeId, {});
+    const changedIds = jobs.filter(storeJob).map(({ id }) => id);
+    options.onScopesChange([...removedIds, ...changedIds]);
+    options.onJobsLoaded();
+    updateListeners();
+  }
+
+  function receiveOpenJob(jobId: string, job: Job | undefined): void {
+    if (!job || job.deleted) {
+      removeJob(jobId);
+    } else if (storeJob(job)) {
+      options.onScopesChange([jobId]);
+      updateListeners();
+    }
+  }
+
+  function defineJobsListener(): ListenerDefinition {
+    return {
+      listen(observer) {
+        const minimumEndDate = getDateDaysAgo(LISTENED_DAYS_AFTER_END);
+        const onDocuments = (jobs: Job[]): void => receiveUnfinishedJobs(jobs, minimumEndDate);
+        return remote.listenToJobs(minimumEndDate, { ...observer, onDocuments, onInvalidDocument });
+      },
+    };
+  }
+
+  function defineCollectionListener(address: CollectionAddress): ListenerDefinition {
+    const { scopeId, collection } = address;
+    function onDocuments(documents: AnyDocument[]): void {
+      if (collection === 'jobs') receiveOpenJob(scopeId, documents[0] as Job | undefined);
+      else if (serverCopy.setDocuments(address, documents)) options.onScopesChange([scopeId]);
+    }
+    return {
+      listen: (observer) =>
+        remote.listenToCollection(address, { ...observer, onDocuments, onInvalidDocument }),
+      onDenied: collection === 'jobs' ? (): void => removeJob(scopeId) : undefined,
+    };
+  }
+
+  function updateListeners(): void {
+    const definitions = new Map<string, ListenerDefinition>();
+    function addListeners(scopeId: string, collections: CollectionName[]): void {
+      for (const collection of collections) {
+        definitions.set(
+          `${scopeId}/${collection}`,
+          defineCollectionListener({ scopeId, collection }),
+        );
+      }
+    }
+    if (isEnabled) {
+      definitions.set('jobs', defineJobsListener());
+      addListeners(ACCOUNT_SCOPE_ID, ['users', 'uploads', 'formerJobs']);
+      for (const jobId of getListenedJobIds()) addListeners(jobId, listJobCollections(jobId));
+    }
+    pool.setListeners(definitions);
+  }
+
+  return {
+    setEnabled(value) {
+      isEnabled = value;
+      updateListeners();
+    },
+    openJob(jobId) {
+      const handle = { jobId };
+      openJobs.add(handle);
+      if (!unfinishedJobIds.has(jobId)) updateListeners();
+      return () => {
+        openJobs.delete(handle);
+        if (!unfinishedJobIds.has(jobId)) updateListeners();
+      };
+    },
+  };
+}

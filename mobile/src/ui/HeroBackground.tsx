@@ -1,0 +1,26 @@
+import { heroGradient } from '@cuelight/theme';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+/** Fills its parent with the brand gradient. */
+export function HeroBackground({
+  endColor = heroGradient.end,
+}: {
+  endColor?: string;
+}): ReactElement {
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0.6" y2="1">
+            <Stop offset="0" stopColor={heroGradient.start} />
+            <Stop offset="1" stopColor={endColor} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
