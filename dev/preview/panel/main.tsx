@@ -1,0 +1,5 @@
+import './panel.css';
+import { renderInto } from '../renderInto';
+import { PreviewPage } from './PreviewPage';
+
+renderInto('root', <PreviewPage />);

@@ -1,0 +1,20 @@
+import './phone.css';
+import { fontFamilies } from '@cuelight/theme';
+import { App } from '../../../mobile/src/App';
+import { startRuntime } from '../../../mobile/src/store/startRuntime';
+import { createPreviewServices } from '../createPreviewServices';
+import { parsePreviewParameters } from '../previewParameters';
+import { renderInto } from '../renderInto';
+import { emulateTextScale } from './emulateTextScale';
+import { SystemBars } from './SystemBars';
+
+const parameters = parsePreviewParameters(location.search);
+if (parameters.textScale !== 1) emulateTextScale(parameters.textScale);
+
+// A phone has its fonts before the first layout.
+await Promise.all(Object.values(fontFamilies).map((name) => document.fonts.load(`16px ${name}`)));
+
+const services = await createPreviewServices(parameters);
+window.previewServices = services;
+renderInto('root', <App runtime={startRuntime(services)} />);
+renderInto('system-bars', <SystemBars services={services} />);
