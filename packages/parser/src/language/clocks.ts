@@ -1,0 +1,96 @@
+/** From the most to the least certain to be a time: `2pm`, `2:30`, `2.30`, `1430`, `2`. */
+export type Notation = 'explicit' | 'colon' | 'dot' | 'digits' | 'bare';
+
+/** A time of day as written, before morning or afternoon is inferred. */
+export interface Clock {
+  hour: number;
+  minute: number;
+  meridiem: 'am' | 'pm' | null;
+  hasLeadingZero: boolean;
+  notation: Notation;
+}
+
+export interface ClockMatch {
+  clock: Clock;
+  startIndex: number;
+  endIndex: number;
+}
+
+export const MINUTES_PER_DAY = 1440;
+export const NOON = 720;
+
+const NOT_INSIDE_WORD_OR_NUMBER = String.raw`(?<![\p{L}\d$£€#]|\d[:.,/])`;
+const NAMED_HOUR = String.raw`(?:12(?:[:.]00)? ?)?(?<name>noon|midday|midnight|minuit)`;
+const DIGITS = String.raw`(?<hour>\d{1,2})(?:(?<separator> ?: ?|[.;h])(?<minute>\d\d)(?::\d\d)?|(?<packedMinute>\d\d))?`;
+const MERIDIEM = String.raw`\.? ?(?<meridiem>[ap])\.? ?m\.?|(?<letter>[ap])`;
+const UNIT = String.raw` ?(?<unit>h|uhr|uur|o['’]?clock)|(?<=\d\d[:.]?\d\d) ?(?<hours>hrs?|hours)`;
+const END_OF_TOKEN = String.raw`(?=ish\b|(?![\p{L}\d%°]|(?<=\d)[.:/,]\d))`;
+const CLOCK = new RegExp(
+  `${NOT_INSIDE_WORD_OR_NUMBER}(?:${NAMED_HOUR}|${DIGITS}(?:${MERIDIEM}|${UNIT})?)${END_OF_TOKEN}`,
+  'giu',
+);
+const MIDNIGHT = /^(midnight|minuit)$/i;
+/** Broadcast and club sheets count on past midnight: 25:30 is 01:30. */
+const LAST_HOUR = 27;
+
+type ClockGroups = Record<string, string | undefined>;
+
+function getNotation(groups: ClockGroups): Notation {
+  if (groups.meridiem ?? groups.letter ?? groups.unit ?? groups.hours) return 'explicit';
+  if (groups.separator === 'h') return 'explicit';
+  if (groups.separator) return groups.separator === '.' ? 'dot' : 'colon';
+  return groups.packedMinute ? 'digits' : 'bare';
+}
+
+function createClock(groups: ClockGroups): Clock | null {
+  if (groups.name) {
+    const meridiem = MIDNIGHT.test(groups.name) ? 'am' : 'pm';
+    return { hour: 12, minute: 0, meridiem, hasLeadingZero: false, notation: 'explicit' };
+  }
+  const hour = Number(groups.hour);
+  const minute = Number(groups.minute ?? groups.packedMinute ?? 0);
+  const notation = getNotation(groups);
+  if (minute > 59 || hour > (notation === 'colon' ? LAST_HOUR : 24)) return null;
+  const letter = (groups.meridiem ?? groups.letter)?.toLowerCase();
+  const meridiem = letter === undefined || hour > 12 ? null : letter === 'a' ? 'am' : 'pm';
+  return { hour, minute, meridiem, hasLeadingZero: groups.hour?.[0] === '0', notation };
+}
+
+/** Finds everything in `text` that could be a time of day, plain numbers included. */
+export function findClocks(text: string): ClockMatch[] {
+  const matches: ClockMatch[] = [];
+  for (const match of text.matchAll(CLOCK)) {
+    const clock = createClock(match.groups ?? {});
+    if (clock) {
+      matches.push({ clock, startIndex: match.index, endIndex: match.index + match[0].length });
+    }
+  }
+  return matches;
+}
+
+/** Returns the minutes after midnight that `clock` can mean: one, or morning and afternoon. */
+export function listReadings({ hour, minute, meridiem }: Clock): number[] {
+  const morning = (hour % 12) * 60 + minute;
+  if (meridiem) return [meridiem === 'am' ? morning : morning + NOON];
+  if (hour === 0 || hour > 12) return [(hour % 24) * 60 + minute];
+  return [morning, morning + NOON];
+}
+
+/** Returns the minutes from `start` to the next time that the clock shows `end`. */
+export function getForwardMinutes(start: number, end: number): number {
+  return (end - start + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+/** Returns the fewest minutes that can pass from `start` to `end`. */
+export function getShortestInterval(start: Clock, end: Clock): number {
+  return Math.min(
+    ...listReadings(start).flatMap((from) =>
+      listReadings(end).map((to) => getForwardMinutes(from, to)),
+    ),
+  );
+}
+
+export function formatMinutes(minutes: number): string {
+  const hour = Math.floor(minutes / 60) % 24;
+  return `${String(hour).padStart(2, '0')}:${String(minutes % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,93 @@
+/** What a column header or a label such as "Location:" says about its value. */
+export type Field =
+  | 'start'
+  | 'end'
+  | 'duration'
+  | 'day'
+  | 'title'
+  /** The title when nothing else is, and otherwise a note. */
+  | 'description'
+  | 'location'
+  | 'notes'
+  | 'person'
+  | 'index';
+
+const FIELD_PATTERNS: [Field, RegExp][] = [
+  [
+    'duration',
+    /^(?:(?:est|estimated|planned) )?(?:dur(?:ation|ée|ee)?|dauer|length|len|min(?:ute)?s|run(?:ning)? ?time|t?rt|time (?:allowed|needed|allotted)|how long)\b/,
+  ],
+  ['day', /^(?:(?:start|event) )?(?:day|date|datum|jour|tag|fecha|día)(?: (?:day|date))?$/],
+  [
+    'end',
+    /^(?:(?:time|est|planned) )?(?:ends?|finish(?:es)?|to|until|till|out|off|stop|fin|ende|bis)(?: (?:time|at|stage))?$/,
+  ],
+  [
+    'start',
+    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start) (?:and )?)?(?:times?|timings?|starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
+  ],
+  ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
+  [
+    'location',
+    /^(?:(?:event|session) )?(?:locations?|loc|where|venue|room|place|space|area|stage|site|address|hall|zone|lieu|ort|raum|lugar|sala|locatie)(?: (?:room|venue|location|area|address|name|space))?$/,
+  ],
+  [
+    'notes',
+    /(?:^| )(?:notes?|comments?|remarks?|info|information|instructions|nb|remarques?|hinweise?|notas)$/,
+  ],
+  [
+    'title',
+    /^(?:(?:the|key|agenda|schedule|programme|program|running) )?(?:events?|activity|activities|items?|what|whats|sessions?|segments?|actions?|function|title|tasks?|acts?|artists?|band|performer|performance|moments?|topic|subject|agenda|programme|program|schedule|element|happening|milestone|formality|plan|summary|activité|événement|déroulé|programm|programmpunkt|was|actividad|evento)(?: (?:happens|happening|is happening|on|name|title|description|details?|event|activity|item|action|task|topic|segment|session|act))?$/,
+  ],
+  [
+    'description',
+    /^(?:(?:scene|set|shot|cue) (?:and )?)?(?:description|desc|details?|content|synopsis|scene|shot|cue|set|name)$/,
+  ],
+  [
+    'person',
+    /^(?:who|lead|owner|responsible|responsibility|speakers?|presenters?|contact|crew|cast|people|person|vendors?|suppliers?|staff|team|assigned|qui|wer)\b/,
+  ],
+];
+const LONGEST_NAME = 40;
+const BRACKETED = /\([^)]*\)/g;
+const LABELLED_VALUE = /^(?<label>[\p{L} ]{2,20}?) ?(?::|\t|\s[-–—]\s)\s*(?<value>\S.*)$/u;
+const LOCATION_MARKER = /^(?:📍|@)\s*(?<value>\S.*)$/u;
+
+export function classifyFieldName(name: string): Field | null {
+  if (name.length > LONGEST_NAME) return null;
+  const words = name
+    .replace(/(?<=\p{Ll})(?=\p{Lu}\p{Ll})/gu, ' ')
+    .toLowerCase()
+    .replace(BRACKETED, ' ')
+    .replace(/['’]/g, '')
+    .replace(/[^\p{L}\d#]+/gu, ' ')
+    .trim();
+  return FIELD_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+}
+
+export interface LabelledValue {
+  field: Field;
+  value: string;
+}
+
+/** Reads a text such as "Location: Ballroom". */
+export function parseLabelledValue(text: string): LabelledValue | null {
+  const place = LOCATION_MARKER.exec(text)?.groups?.value;
+  if (place) return { field: 'location', value: place };
+  const { label, value } = LABELLED_VALUE.exec(text.replace(/^[^\p{L}\d]+/u, ''))?.groups ?? {};
+  const field = label ? classifyFieldName(label) : null;
+  return field && value ? { field, value } : null;
+}
+
+const CLOCK_DIGITS = /\d[:.]\d\d|\d ?[ap]m\b/i;
+
+/** True when `cells` name the columns of a schedule: a start time and at least one other. */
+export function isHeaderRow(cells: string[]): boolean {
+  const names = cells.filter((cell) => cell !== '');
+  if (names.length < 2 || names.some((name) => CLOCK_DIGITS.test(name) && name.length < 20)) {
+    return false;
+  }
+  const fields = names.map(classifyFieldName);
+  if (fields.includes('start')) return fields.length > 2 || !names[0]?.endsWith(':');
+  return fields.includes('title') && fields.filter((field) => field !== null).length >= 3;
+}

@@ -1,0 +1,127 @@
+import { type Clock, type ClockMatch, findClocks } from './clocks';
+
+/** A time, a range or a placeholder such as TBC, with the words that qualify it. */
+export interface TimeMention {
+  /** Null for a placeholder. */
+  start: Clock | null;
+  end: Clock | null;
+  isApproximate: boolean;
+  text: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+const PLACEHOLDER =
+  /(?:\btime:? )?(?:\bT\.?B\.?[ACD]\b\.?|\bto be (?:confirmed|announced|advised|decided|determined)\b|\?\?:\?\?|^\?{2,})/gi;
+const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|A[ECW][SD]T|NZ[SD]T|GMT|BST|UTC|CES?T|IST)\b`;
+const RANGE_CONNECTOR = new RegExp(
+  String.raw`^(?:ish)?\s*(?:[-–—~→>]{1,2}|to|until|till?|'til|thru|through|bis|à|a)\s*(?:~|approx\.? )?$`,
+  'i',
+);
+const ONLY_WHITESPACE = /^\s+$/;
+const TIGHT_DASH = /^[-–—]$/;
+const FIELD_END = /^(?:\s*$|\t|\s*[-–—:|)\]]\s)/;
+const LOWERCASE_WORD = /^ \p{Ll}/u;
+const STARTS_WITH_CAPITAL = /^\p{Lu}/u;
+const QUALIFIER_BEFORE =
+  /(?:(?:\b(?:at|from|by|between|ab|um|de|à)|@) ?)?(?<approximate>(?:[~≈±]|\b(?:approx(?:imately)?\.?|around|about|circa|ca?\.|est\.?|roughly|vers)) ?)?$/i;
+const QUALIFIER_AFTER = new RegExp(
+  String.raw`^(?:(?<approximate>[- ]?ish\b|\?| ?\((?:approx\.?|approximately|ish|est\.?|tbc)\)| approx\b\.?)| (?:sharp|prompt|onwards?)\b| ?(?:[-–—]|to|till?|until) ?(?:late|close|end|finish|onwards?)(?=\s*$|\t|\s*[-–—:|]|(?<=late) (?!night|lunch|check|bar|snack|arrival|show|supper))|\+(?!\d))*`,
+  'i',
+);
+const ZONE_AFTER = new RegExp(String.raw`^ \(?${TIME_ZONE}\)?`);
+const UNIT_AFTER =
+  /^[ -]?(?:min(?:ute)?s?|hours?|hrs?|sec(?:ond)?s?|guests|pax|people|courses?|piece|km|miles?|x|€)(?![\p{L}])/iu;
+const QUALIFIER_LENGTH = 24;
+
+function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
+  const connector = text.slice(start.endIndex, end.startIndex);
+  const rest = text.slice(end.endIndex);
+  const { notation } = end.clock;
+  if (ONLY_WHITESPACE.test(connector)) {
+    return notation !== 'bare' && notation === start.clock.notation && !isNamedTitle(text, end);
+  }
+  if (!RANGE_CONNECTOR.test(connector)) return false;
+  if (TIGHT_DASH.test(connector)) return true;
+  // "3 - 4:30pm Drinks" is a range, "2pm - 3 course meal" and "11pm - Midnight snack" are not.
+  if (notation === 'bare') return FIELD_END.test(rest) || /\p{L}{2}/u.test(connector);
+  if (notation === 'digits') return start.clock.notation === 'digits';
+  return !isNamedTitle(text, end);
+}
+
+function isNamedTitle(text: string, match: ClockMatch): boolean {
+  return (
+    STARTS_WITH_CAPITAL.test(text.charAt(match.startIndex)) &&
+    LOWERCASE_WORD.test(text.slice(match.endIndex))
+  );
+}
+
+function createMention(text: string, start: ClockMatch, end: ClockMatch | null): TimeMention {
+  const before = QUALIFIER_BEFORE.exec(
+    text.slice(Math.max(0, start.startIndex - QUALIFIER_LENGTH), start.startIndex),
+  );
+  const clockEndIndex = (end ?? start).endIndex;
+  const zoneEndIndex =
+    clockEndIndex + (ZONE_AFTER.exec(text.slice(clockEndIndex))?.[0].length ?? 0);
+  const after = QUALIFIER_AFTER.exec(text.slice(zoneEndIndex));
+  const startIndex = start.startIndex - (before?.[0].length ?? 0);
+  const endIndex = zoneEndIndex + (after?.[0].length ?? 0);
+  return {
+    start: start.clock,
+    end: end?.clock ?? null,
+    isApproximate: Boolean(before?.groups?.approximate ?? after?.groups?.approximate),
+    text: text.slice(startIndex, endIndex),
+    startIndex,
+    endIndex,
+  };
+}
+
+function findPlaceholders(text: string): TimeMention[] {
+  return [...text.matchAll(PLACEHOLDER)].map((match) => ({
+    start: null,
+    end: null,
+    isApproximate: false,
+    text: match[0],
+    startIndex: match.index,
+    endIndex: match.index + match[0].length,
+  }));
+}
+
+/** Finds the time mentions of `text` in order. Callers judge the doubtful notations by context. */
+export function findTimes(text: string): TimeMention[] {
+  const clocks = findClocks(text).filter(
+    ({ clock, endIndex }) =>
+      clock.notation === 'explicit' ||
+      clock.notation === 'colon' ||
+      !UNIT_AFTER.test(text.slice(endIndex)),
+  );
+  const mentions: TimeMention[] = [];
+  let rangeEnd: ClockMatch | null = null;
+  for (const [index, start] of clocks.entries()) {
+    if (start === rangeEnd) continue;
+    const next = clocks[index + 1];
+    rangeEnd = next && isRange(text, start, next) ? next : null;
+    mentions.push(createMention(text, start, rangeEnd));
+  }
+  return [...mentions, ...findPlaceholders(text)].sort((a, b) => a.startIndex - b.startIndex);
+}
+
+/** True when the notation alone shows that `time` is no price, count or street number. */
+export function isCertainTime({ start, end }: TimeMention): boolean {
+  return [start, end].some(
+    (clock) => clock?.notation === 'explicit' || clock?.notation === 'colon',
+  );
+}
+
+export function isBareNumber(time: TimeMention): boolean {
+  return time.start?.notation === 'bare' && (time.end?.notation ?? 'bare') === 'bare';
+}
+
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+/** Returns the time that `text` starts with, ignoring punctuation. A bare number is not one. */
+export function findLeadingTime(text: string): TimeMention | null {
+  const [time] = findTimes(text);
+  if (!time || isBareNumber(time)) return null;
+  return LETTER_OR_DIGIT.test(text.slice(0, time.startIndex)) ? null : time;
+}

@@ -1,0 +1,89 @@
+import { normalizeCharacters, removeEmphasis } from '../language/phrases';
+import { findLeadingTime } from '../language/times';
+import { splitWhere } from '../statistics';
+import { analyzeTables } from './analyzePages';
+import { createGridBlock, findDelimitedTable } from './grids';
+import { createLine } from './lines';
+import { findPanelSplit } from './panels';
+import type { Block, Line, TextRun } from './types';
+
+/** Plain text is positioned as a monospaced page on which a character is 1 unit wide. */
+const FONT_SIZE = 2;
+const LINE_PITCH = 2.4;
+const TAB_AS_SPACES = '    ';
+const WORDS_WITH_SINGLE_SPACES = /\S+(?: \S+)*/g;
+const QUOTE_MARKERS = /^(?:> ?)+/;
+const CHAT_TIMESTAMP =
+  /^(?:\[(?=[^\]]*\d[/.-]\d+[/.-]\d|[^\]]*\d\/\d)(?=[^\]]*\d:\d\d)[^\]]{8,30}\]|\d\d?\/\d\d?\/\d{2,4}, \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
+const RULE = /^[\s\-=_*+|:~─-╿]*$/;
+const VERTICAL_BAR = /[│┃║]/g;
+
+function createTextLine(text: string, lineIndex: number): Line {
+  const runs = [...text.replaceAll('\t', TAB_AS_SPACES).matchAll(WORDS_WITH_SINGLE_SPACES)].map(
+    (match): TextRun => ({
+      text: match[0],
+      left: match.index,
+      right: match.index + match[0].length,
+      middle: lineIndex * LINE_PITCH,
+      size: FONT_SIZE,
+      style: '',
+      confidence: 1,
+    }),
+  );
+  return createLine(runs);
+}
+
+/** Positions lines of plain text. A blank line or a rule leaves a gap. */
+export function createTextLines(texts: string[]): Line[] {
+  return texts.flatMap((text, index) => (RULE.test(text) ? [] : createTextLine(text, index)));
+}
+
+function analyzeTextLines(lines: Line[]): Block[] {
+  const hasTwoTimes = lines.some(({ spans }) =>
+    spans.slice(1).some(({ text }) => findLeadingTime(text)),
+  );
+  const split = hasTwoTimes ? findPanelSplit(lines) : null;
+  if (!split || split.right.length < split.left.length / 2) {
+    return analyzeTables(lines, (rest) => [{ kind: 'list', lines: rest }]);
+  }
+  return [
+    { kind: 'list', lines: split.above },
+    { kind: 'panels', panels: [analyzeTextLines(split.left), analyzeTextLines(split.right)] },
+    { kind: 'list', lines: split.below },
+  ];
+}
+
+function cleanLine(text: string): string {
+  return removeEmphasis(text.replace(QUOTE_MARKERS, '').replace(CHAT_TIMESTAMP, '')).replace(
+    VERTICAL_BAR,
+    '|',
+  );
+}
+
+function isBoxedRow(text: string): boolean {
+  return /^\s*(?:\|.*\||[+┌├└╔╠╚][-=─═].*)\s*$/.test(text);
+}
+
+function splitBoxedRow(text: string): string[] {
+  return text
+    .trim()
+    .slice(1, -1)
+    .replaceAll(/<br ?\/?>/g, '\n')
+    .split('|');
+}
+
+/** Finds the tables and lists in pasted or typed text, CSV included. */
+export function analyzeText(text: string): Block[] {
+  const texts = normalizeCharacters(text)
+    .split(/\r\n|[\n\r\f\u2028]/)
+    .map(cleanLine);
+  const delimitedRows = findDelimitedTable(texts);
+  if (delimitedRows) return [createGridBlock(delimitedRows)];
+
+  return splitWhere(texts, (previous, next) => isBoxedRow(previous) !== isBoxedRow(next)).flatMap(
+    (section) =>
+      section.every(isBoxedRow)
+        ? createGridBlock(section.filter((row) => !RULE.test(row)).map(splitBoxedRow))
+        : analyzeTextLines(createTextLines(section)),
+  );
+}

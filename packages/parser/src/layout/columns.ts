@@ -1,0 +1,97 @@
+import { classifyFieldName, isHeaderRow } from '../language/fieldNames';
+import { findMaximum, getPairs } from '../statistics';
+import { getCenter, groupSpans, mergeRuns } from './lines';
+import type { Line, TextRun } from './types';
+
+/** An x interval and the number of spans that cover it. */
+interface Strip {
+  left: number;
+  right: number;
+  spanCount: number;
+}
+
+const NARROWEST_HEADER_GAP = 0.5;
+/** The share of lines that may run through a gap between columns. */
+const OVERFLOW_SHARE = 0.1;
+
+function listStrips(spans: TextRun[]): Strip[] {
+  const edges = spans
+    .flatMap((span) => [
+      { x: span.left, change: 1 },
+      { x: span.right, change: -1 },
+    ])
+    .sort((a, b) => a.x - b.x);
+  let spanCount = 0;
+  return getPairs(edges)
+    .map(([edge, next]) => {
+      spanCount += edge.change;
+      return { left: edge.x, right: next.x, spanCount };
+    })
+    .filter((strip) => strip.right > strip.left);
+}
+
+function findEmptiestStrip(strips: Strip[]): Strip | undefined {
+  const fewest = Math.min(...strips.map((strip) => strip.spanCount));
+  const emptiest = strips.filter((strip) => strip.spanCount === fewest);
+  return findMaximum(emptiest, (strip) => strip.right - strip.left);
+}
+
+/** Text is mostly left-aligned, so a boundary near the next column leaves room for long cells. */
+function getBoundary(strip: Strip, size: number): number {
+  return Math.max((strip.left + strip.right) / 2, strip.right - size);
+}
+
+/** Returns the column names of `line`, or null when it is not a table header. */
+export function findHeaderSpans(line: Line): TextRun[] | null {
+  const spans = groupSpans(line.runs, NARROWEST_HEADER_GAP).flatMap((span) => {
+    const runs = line.runs.filter((run) => run.left >= span.left && run.right <= span.right);
+    const hasSeveralNames =
+      !classifyFieldName(span.text) && runs.every((run) => classifyFieldName(run.text));
+    return hasSeveralNames ? runs : [span];
+  });
+  return isHeaderRow(spans.map((span) => span.text)) ? spans : null;
+}
+
+/** Returns the x between each pair of adjacent header names that the least text crosses. */
+export function findBoundariesUnderHeader(header: TextRun[], lines: Line[]): number[] {
+  const spans = lines.flatMap((line) => groupSpans(line.runs, NARROWEST_HEADER_GAP));
+  const strips = listStrips([...header, ...spans]);
+  return getPairs(header).map(([name, next]) => {
+    const strip = findEmptiestStrip(
+      strips.filter(({ left, right }) => left >= name.right && right <= next.left),
+    );
+    return strip ? getBoundary(strip, name.size) : next.left;
+  });
+}
+
+/** Returns an x in each vertical gap that runs through nearly all of `lines`. */
+export function findBoundaries(lines: Line[]): number[] {
+  const size = lines[0]?.size ?? 0;
+  const allowedCount = Math.floor(lines.length * OVERFLOW_SHARE);
+  const boundaries: number[] = [];
+  let gap: Strip[] | null = null;
+  for (const strip of listStrips(lines.flatMap((line) => line.spans))) {
+    if (strip.spanCount <= allowedCount) {
+      gap?.push(strip);
+      continue;
+    }
+    const emptiest = findEmptiestStrip(gap ?? []);
+    if (emptiest) boundaries.push(getBoundary(emptiest, size));
+    gap = [];
+  }
+  return boundaries;
+}
+
+export function crossesBoundary(span: TextRun, boundary: number): boolean {
+  return span.left < boundary - span.size / 2 && span.right > boundary + span.size / 2;
+}
+
+/** Returns the text of `line` in each column, or null where it has none. */
+export function splitIntoColumns(line: Line, boundaries: number[]): (TextRun | null)[] {
+  const runsByColumn = Array.from({ length: boundaries.length + 1 }, (): TextRun[] => []);
+  for (const run of line.runs) {
+    const x = Math.min(getCenter(run), run.left + run.size * 2);
+    runsByColumn[boundaries.filter((boundary) => boundary < x).length]?.push(run);
+  }
+  return runsByColumn.map((runs) => (runs.length > 0 ? mergeRuns(runs) : null));
+}

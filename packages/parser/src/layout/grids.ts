@@ -1,0 +1,65 @@
+import { parse } from 'csv-parse/sync';
+import { isHeaderRow } from '../language/fieldNames';
+import { collapseWhitespace, normalizeCharacters } from '../language/phrases';
+import { findLeadingTime } from '../language/times';
+import { getShare } from '../statistics';
+import type { Block } from './types';
+
+const DELIMITERS = ['\t', '|', ';', ','];
+const HEADER_SEARCH_LINE_COUNT = 60;
+const RULE_CELL = /^[\s:=+-]*$/;
+
+function cleanCell(cell: string): string {
+  if (RULE_CELL.test(cell)) return '';
+  return normalizeCharacters(cell)
+    .split(/[\r\n]+/)
+    .map(collapseWhitespace)
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** Creates a table from a format that has cells of its own, such as a spreadsheet. */
+export function createGridBlock(grid: string[][]): Block {
+  const rows = grid
+    .map((cells, index) => ({ cells: cells.map(cleanCell), confidences: [], middle: index }))
+    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+  return { kind: 'table', rows };
+}
+
+function hasHeader(lines: string[], delimiter: string): boolean {
+  return lines
+    .slice(0, HEADER_SEARCH_LINE_COUNT)
+    .some(
+      (line) =>
+        !line.trimStart().startsWith('|') &&
+        isHeaderRow(line.split(delimiter).map((cell) => cell.replaceAll('"', '').trim())) &&
+        lines.filter((other) => other.includes(delimiter)).length > lines.length / 4,
+    );
+}
+
+/** Without a header, a delimiter must set the time apart on most lines. */
+function hasTimeCells(lines: string[], delimiter: string): boolean {
+  const timedLines = lines.filter((line) => /\d/.test(line));
+  const share = getShare(timedLines, (line) => {
+    const cells = line.split(delimiter).map((cell) => cell.replaceAll('"', '').trim());
+    return cells.length > 1 && cells.some((cell) => findLeadingTime(cell)?.text === cell);
+  });
+  return timedLines.length > 2 && share > 0.7;
+}
+
+/** Returns the cells of `lines` when they are comma-, semicolon-, bar- or tab-separated values. */
+export function findDelimitedTable(lines: string[]): string[][] | null {
+  const filledLines = lines.filter((line) => line.trim() !== '');
+  const delimiter =
+    DELIMITERS.find((candidate) => hasHeader(filledLines, candidate)) ??
+    DELIMITERS.find((candidate) => candidate !== '|' && hasTimeCells(filledLines, candidate));
+  if (!delimiter) return null;
+  const text = lines.join('\n');
+  const options = { delimiter, relax_column_count: true, relax_quotes: true };
+  try {
+    return parse(text, options);
+  } catch {
+    // A quotation mark that is never closed belongs to the text of a cell.
+    return parse(text, { ...options, quote: false });
+  }
+}

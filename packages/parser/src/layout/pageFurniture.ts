@@ -1,0 +1,35 @@
+import { findLeadingTime } from '../language/times';
+import { METADATA } from '../language/vocabulary';
+import { findHeaderSpans } from './columns';
+import type { Line } from './types';
+
+const PAGE_NUMBER =
+  /(?:^|\t)(?:page \d+(?: ?(?:of|\/) ?\d+)?|\d+ ?(?:of|\/) ?\d+)$|^-? ?\d{1,2} ?-?$/i;
+const PRINT_TIMESTAMP = /^\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d/;
+const MARGIN_LINE_COUNT = 2;
+
+function getMarginLines(lines: Line[]): Line[] {
+  return lines.filter(
+    (_, index) => index < MARGIN_LINE_COUNT || index >= lines.length - MARGIN_LINE_COUNT,
+  );
+}
+
+/** Returns the running headers and footers, which would otherwise interrupt a schedule. */
+export function findPageFurniture(pages: Line[][]): Set<Line> {
+  const furniture = new Set<Line>();
+  const earlierTexts = new Set<string>();
+  for (const lines of pages) {
+    const marginLines = getMarginLines(lines).filter(
+      (line) => !findLeadingTime(line.text) && !findHeaderSpans(line),
+    );
+    for (const line of marginLines) {
+      const isOutermost = line === lines[0] || line === lines.at(-1);
+      const isStamp =
+        (line === lines[0] && PRINT_TIMESTAMP.test(line.text)) ||
+        (isOutermost && (PAGE_NUMBER.test(line.text) || METADATA.test(line.text)));
+      if (isStamp || earlierTexts.has(line.text)) furniture.add(line);
+    }
+    for (const line of marginLines) earlierTexts.add(line.text);
+  }
+  return furniture;
+}

@@ -1,0 +1,150 @@
+import { findDayHeading } from '../language/days';
+import { parseDuration } from '../language/durations';
+import { getBullet, startsInLowerCase } from '../language/phrases';
+import { findTimes, isBareNumber } from '../language/times';
+import { findMaximum, getMedian, getPairs, getShare, splitWhere } from '../statistics';
+import { crossesBoundary, splitIntoColumns } from './columns';
+import type { Line, TableRow, TextRun } from './types';
+import { joinCellLines } from './wrapping';
+
+interface TableLine {
+  line: Line;
+  cells: (TextRun | null)[];
+  /** A row has one `anchor`, the line with its time. A `banner` is a row by itself. */
+  role: 'anchor' | 'banner' | 'continuation';
+}
+
+const OPEN_RANGE = /(?:[-–—]|\bto|\buntil|\bapprox\.?|\baround)$/i;
+const TIME_CONTINUATION = /^(?:[-–—(]|to\b|until\b|[ap]\.?m\.?$|approx\.?$|onwards?$|sharp$)/i;
+/** Distances between lines, as multiples of the font size. */
+const WIDEST_PARAGRAPH_PITCH = 1.5;
+const WIDEST_PITCH_IN_ROW = 2.6;
+const PITCH_TOLERANCE = 0.15;
+
+function hasTime(cell: TextRun | null | undefined): boolean {
+  return findTimes(cell?.text ?? '').some((time) => !isBareNumber(time));
+}
+
+function findTimeColumn(cellsByLine: (TextRun | null)[][]): number {
+  const counts = (cellsByLine[0] ?? []).map(
+    (_, column) => cellsByLine.filter((cells) => hasTime(cells[column])).length,
+  );
+  const highestCount = Math.max(...counts);
+  return counts.findIndex((count) => count >= highestCount * 0.7);
+}
+
+function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
+  const cellsByLine = lines.map((line) => splitIntoColumns(line, boundaries));
+  const timeColumn = findTimeColumn(cellsByLine);
+  let previousTime = '';
+  const tableLines = lines.map((line, index): TableLine => {
+    const cells = cellsByLine[index] ?? [];
+    const time = cells[timeColumn];
+    const isAlone = line.spans.length === 1;
+    const isWide = boundaries.some((x) => crossesBoundary(line, x));
+    const isDay = findDayHeading(line.text) !== null && !hasTime(line);
+    if (isDay && (isAlone || time)) return { line, cells, role: 'banner' };
+    if (!time) return { line, cells, role: isAlone && isWide ? 'banner' : 'continuation' };
+
+    const continuesTime =
+      OPEN_RANGE.test(previousTime) ||
+      (TIME_CONTINUATION.test(time.text) && !getBullet(previousTime) && time.text.length > 1) ||
+      (parseDuration(time.text) !== null && !/^\d\d?h(?:\d\d)?$/.test(time.text));
+    previousTime = isAlone || time.text.length > 1 ? time.text : '';
+    if (continuesTime) return { line, cells, role: 'continuation' };
+    return { line, cells, role: isAlone && !hasTime(time) ? 'banner' : 'anchor' };
+  });
+  return joinStackedRanges(tableLines);
+}
+
+/** Calendar apps print the end under the start, so that the distances between times alternate. */
+function joinStackedRanges(lines: TableLine[]): TableLine[] {
+  const anchors = lines.filter(({ role }) => role === 'anchor');
+  const pitches = getPairs(anchors).map(([a, b]) => (b.line.middle - a.line.middle) / a.line.size);
+  const innerPitches = pitches.filter((_, index) => index % 2 === 0);
+  const outerPitch = getMedian(pitches.filter((_, index) => index % 2 === 1));
+  const isStacked =
+    anchors.length >= 6 &&
+    getShare(innerPitches, (pitch) => pitch < 1.9 && pitch < outerPitch * 0.85) === 1;
+  if (!isStacked) return lines;
+  const ends = new Set(anchors.filter((_, index) => index % 2 === 1));
+  return lines.map((line) => (ends.has(line) ? { ...line, role: 'continuation' } : line));
+}
+
+/** The distance between two lines, reduced when the second one reads as a continuation. */
+function measureSeparation(previous: TableLine, next: TableLine, size: number): number {
+  const continuesText = next.cells.some(
+    (cell, column) => cell && previous.cells[column] && startsInLowerCase(cell.text),
+  );
+  const pitch = (next.line.middle - previous.line.middle) / size;
+  return continuesText ? pitch - 2 * PITCH_TOLERANCE : pitch;
+}
+
+/**
+ * Returns the lines that start a row. Cells may be aligned to the top, middle or bottom, so the
+ * boundary between two anchors is the widest gap between them, and the last one of equal gaps.
+ */
+function findRowStarts(lines: TableLine[]): Set<TableLine> {
+  const size = getMedian(lines.map(({ line }) => line.size));
+  const gaps = getPairs(lines).map(([previous, next]) => ({
+    previous,
+    next,
+    width: measureSeparation(previous, next, size),
+  }));
+  const stretches = splitWhere(gaps, (_, gap) => gap.previous.role !== 'continuation');
+  const rowPitch = getMedian(
+    stretches.map((stretch) => Math.max(...stretch.map((gap) => gap.width))),
+  );
+  const starts = new Set<TableLine>();
+  for (const stretch of stretches) {
+    const [first] = stretch;
+    const last = stretch.at(-1);
+    if (first?.previous.role === 'banner') starts.add(first.next);
+    if (last?.next.role === 'banner') starts.add(last.next);
+    if (first?.previous.role === 'anchor' && last?.next.role === 'anchor') {
+      const widest = findMaximum(stretch, (gap) => gap.width)?.width ?? 0;
+      const boundary = stretch.findLast((gap) => gap.width >= widest - PITCH_TOLERANCE);
+      starts.add((boundary ?? last).next);
+    }
+    for (const { next, width } of stretch) {
+      const isRowGap = width > WIDEST_PARAGRAPH_PITCH && width >= rowPitch - PITCH_TOLERANCE;
+      if (isRowGap || width > WIDEST_PITCH_IN_ROW) starts.add(next);
+    }
+  }
+  return starts;
+}
+
+/** The width of the widest text, unless the room before the next column shows that none wraps. */
+function measureWrapWidths(lines: TableLine[], boundaries: number[]): number[] {
+  return [...boundaries, null].map((boundary, column) => {
+    const cells = lines.flatMap(({ cells, role }) => (role !== 'banner' && cells[column]) || []);
+    const widest = findMaximum(cells, (cell) => cell.right - cell.left);
+    if (!widest) return Infinity;
+    const hasRoom = boundary !== null && boundary - widest.right > widest.size * 6;
+    return hasRoom ? Infinity : widest.right - widest.left;
+  });
+}
+
+function createRow(lines: TableLine[], wrapWidths: number[]): TableRow {
+  const anchor = lines.find(({ role }) => role !== 'continuation') ?? lines[0];
+  const middle = anchor?.line.middle ?? 0;
+  if (anchor?.role === 'banner') {
+    return { cells: [anchor.line.text], confidences: [anchor.line.confidence], middle };
+  }
+  const columns = wrapWidths.map((_, column) => lines.flatMap(({ cells }) => cells[column] ?? []));
+  return {
+    cells: columns.map((runs, column) => joinCellLines(runs, wrapWidths[column] ?? Infinity)),
+    confidences: columns.map((runs) => Math.min(1, ...runs.map((run) => run.confidence))),
+    middle,
+  };
+}
+
+/** Groups the lines of a table body into rows of cells. */
+export function buildTableRows(lines: Line[], boundaries: number[]): TableRow[] {
+  const tableLines = classifyLines(lines, boundaries);
+  const rowStarts = findRowStarts(tableLines);
+  const wrapWidths = measureWrapWidths(tableLines, boundaries);
+  return splitWhere(tableLines, (_, next) => rowStarts.has(next)).map((rowLines) =>
+    createRow(rowLines, wrapWidths),
+  );
+}

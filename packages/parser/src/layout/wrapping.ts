@@ -1,0 +1,40 @@
+import { parseLabelledValue } from '../language/fieldNames';
+import { getBullet, startsInLowerCase } from '../language/phrases';
+import type { TextRun } from './types';
+
+const OPEN_ENDING = /(?:[,&+/–-]|\b(?:and|or|the|an?|of|to|for|with|by|at|from|into|their))$/i;
+const SENTENCE_END = /[.!?:]$/;
+const WIDEST_LINE_PITCH = 2.3;
+/** A column narrower than this many characters is the extent of short texts, not a margin. */
+const NARROWEST_WRAPPING_TEXT = 8;
+
+/**
+ * True when `next` continues the paragraph of `previous`. `wrapWidth` is the width at which text
+ * of their column wraps, or Infinity when it is unknown.
+ */
+export function isWrappedLine(previous: TextRun, next: TextRun, wrapWidth: number): boolean {
+  if (previous.style !== next.style || getBullet(next.text)) return false;
+  if (next.middle - previous.middle > previous.size * WIDEST_LINE_PITCH) return false;
+  if (parseLabelledValue(next.text)) return false;
+  if (OPEN_ENDING.test(previous.text)) return true;
+  if (SENTENCE_END.test(previous.text) || next.text.startsWith('(')) return false;
+
+  const characterWidth = (next.right - next.left) / next.text.length;
+  const firstWordWidth = (next.text.search(/\s|$/) + 1) * characterWidth;
+  const requiredWidth = previous.right - previous.left + firstWordWidth;
+  if (startsInLowerCase(next.text))
+    return wrapWidth === Infinity || requiredWidth > wrapWidth * 0.7;
+  return requiredWidth > wrapWidth && previous.text.length >= NARROWEST_WRAPPING_TEXT;
+}
+
+/** Joins the lines of a cell, with a newline between paragraphs. */
+export function joinCellLines(lines: TextRun[], wrapWidth: number): string {
+  return lines
+    .map((line, index) => {
+      const previous = lines[index - 1];
+      if (!previous) return line.text;
+      if (!isWrappedLine(previous, line, wrapWidth)) return `\n${line.text}`;
+      return /\p{L}-$/u.test(previous.text) ? line.text : ` ${line.text}`;
+    })
+    .join('');
+}

@@ -1,0 +1,149 @@
+import { findDay } from '../language/days';
+import { parseDuration } from '../language/durations';
+import { classifyFieldName, type Field } from '../language/fieldNames';
+import { countWords, hasWord } from '../language/phrases';
+import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
+import { PLACE } from '../language/vocabulary';
+import { findMaximum, getMedian, getShare } from '../statistics';
+
+export interface Column {
+  index: number;
+  name: string;
+  /** A `track` holds the items of one room, day or team in a timetable. */
+  role: Field | 'track' | null;
+  /** The cells that are not empty. */
+  values: string[];
+}
+
+const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
+const NUMBER = /^\d{1,3}\.?$/;
+const TEAM = /\b(?:bride|groom|partner|photographer|shooter|camera|team|group|unit|stream)s?\b/i;
+const LONGEST_PLACE_WORDS = 5;
+
+function isTime(value: string): boolean {
+  const day = findDay(value);
+  return findLeadingTime(day?.startIndex === 0 ? value.slice(day.endIndex) : value) !== null;
+}
+
+function isDay(value: string): boolean {
+  const day = findDay(value);
+  return day?.startIndex === 0 && countWords(value.slice(day.endIndex)) === 0;
+}
+
+function isDurationColumn({ values }: Column): boolean {
+  return (
+    getShare(values, (value) => parseDuration(value) !== null || SHORT_DURATION.test(value)) > 0.8
+  );
+}
+
+function isText({ values }: Column): boolean {
+  return getShare(values, hasWord) > 0.5;
+}
+
+export function isPlaceList(values: string[]): boolean {
+  return (
+    getShare(values, (value) => PLACE.test(value)) >= 0.4 &&
+    getMedian(values.map(countWords)) < LONGEST_PLACE_WORDS &&
+    getShare(values, (value) => countWords(value) > LONGEST_PLACE_WORDS) < 0.25
+  );
+}
+
+function assignTimeRoles(columns: Column[]): void {
+  const timeColumns = columns.filter(
+    ({ role, values }) =>
+      (role === null || role === 'start' || role === 'day') &&
+      getShare(values, role === 'start' ? (value) => findTimes(value).length > 0 : isTime) > 0.5,
+  );
+  const mostValues = Math.max(...timeColumns.map(({ values }) => values.length));
+  const candidates = timeColumns.filter(({ values }) => values.length >= mostValues / 2);
+  const start =
+    candidates.find((column) => column.role === 'start' && !isDurationColumn(column)) ??
+    candidates.find((column) => !isDurationColumn(column)) ??
+    candidates[0];
+  for (const column of columns) {
+    if (column === start) column.role = 'start';
+    else if (column.role !== null && column.role !== 'start') continue;
+    else if (getShare(column.values, isDay) > 0.7) column.role = 'day';
+    else if (isDurationColumn(column)) column.role = 'duration';
+    else if (column.name === '' && start && column.index > start.index && isEndColumn(column)) {
+      column.role = 'end';
+    } else column.role = null;
+  }
+}
+
+function isEndColumn({ values }: Column): boolean {
+  return (
+    getShare(values, (value) => {
+      const [time] = findTimes(value);
+      return time?.text === value && !isBareNumber(time);
+    }) > 0.7
+  );
+}
+
+/** In a timetable the columns are rooms, days or teams, and each cell is an item. */
+function assignTracks(columns: Column[], rowCount: number): boolean {
+  const candidates = columns.filter(
+    (column) => column.role === null && column.name !== '' && isText(column),
+  );
+  const namedShare = getShare(
+    candidates,
+    ({ name }) => PLACE.test(name) || TEAM.test(name) || findDay(name) !== null,
+  );
+  const hasFullColumn = candidates.some(({ values }) => values.length >= rowCount * 0.9);
+  if (candidates.length < 2 || (namedShare < 0.5 && hasFullColumn)) return false;
+  for (const column of candidates) column.role = 'track';
+  return true;
+}
+
+function assignTitle(columns: Column[], rowCount: number): void {
+  const textColumns = columns.filter(isText);
+  const fullColumns = textColumns.filter(({ values }) => values.length >= rowCount * 0.5);
+  function isVaried({ values }: Column): boolean {
+    return (
+      new Set(values).size > values.length * 0.7 &&
+      getShare(values, (value) => /^\w{1,5} ?\d+\w?$/.test(value)) < 0.7
+    );
+  }
+  const named = fullColumns.filter(({ role }) => role === 'title');
+  const described = fullColumns.filter(({ role }) => role === 'description');
+  let title = [...named, ...described].find(isVaried) ?? named[0] ?? described[0];
+  if (!title && assignTracks(columns, rowCount)) return;
+  const unnamed = fullColumns.filter(({ role }) => role === null);
+  title ??=
+    unnamed.find(
+      (column) => isVaried(column) && getShare(column.values, (value) => PLACE.test(value)) < 0.6,
+    ) ??
+    findMaximum(unnamed, ({ values }) => new Set(values).size) ??
+    textColumns.find(
+      ({ role }) => role !== 'start' && role !== 'end' && role !== 'day' && role !== 'duration',
+    );
+  for (const column of columns) {
+    if (column === title) column.role = 'title';
+    else if (column.role === 'title') column.role = null;
+  }
+}
+
+/** Decides what each column holds: from its header where that fits the values, else from them. */
+export function assignColumnRoles(header: string[], rows: string[][]): Column[] {
+  const columnCount = Math.max(header.length, ...rows.map((cells) => cells.length));
+  const columns = Array.from({ length: columnCount }, (_, index): Column => {
+    const name = header[index] ?? '';
+    const values = rows.flatMap((cells) => cells[index] || []);
+    return { index, name, role: classifyFieldName(name), values };
+  });
+  assignTimeRoles(columns);
+  const start = columns.find(({ role }) => role === 'start');
+  assignTitle(columns, start?.values.length ?? rows.length);
+
+  const unnamed = columns.filter(({ role, name }) => role === null && name === '');
+  for (const column of unnamed) {
+    if (getShare(column.values, (value) => NUMBER.test(value)) < 0.9) continue;
+    const areMinutes = column.values.every((value) => Number(value) % 5 === 0);
+    column.role = areMinutes ? 'duration' : 'index';
+  }
+  if (!columns.some(({ role }) => role === 'location')) {
+    const location = unnamed.find(({ role, values }) => role === null && isPlaceList(values));
+    if (location) location.role = 'location';
+  }
+  return columns;
+}

@@ -1,0 +1,103 @@
+import { extractDuration, parseDuration } from '../language/durations';
+import { parseLabelledValue } from '../language/fieldNames';
+import { countWords, getBullet, hasWord, trimDecoration } from '../language/phrases';
+import { findTimes, isCertainTime } from '../language/times';
+import type { Draft } from './types';
+
+const LOCATION_IN_TITLE =
+  /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|venue|where|room|place): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
+const END_IN_TITLE = /[(,]? ?\b(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
+const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
+const REMARK_SEPARATOR =
+  /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{4})[.!]\s(?=\p{Lu})|\s(?=(?:notes?|nb):)/iu;
+const FEWEST_REMARK_WORDS = 4;
+
+export function createDraft(values: Partial<Draft>): Draft {
+  return {
+    kind: 'draft',
+    time: null,
+    followsPrevious: false,
+    durationMinutes: null,
+    title: '',
+    location: null,
+    notes: [],
+    sourceLines: [],
+    timeConfidence: 1,
+    titleConfidence: 1,
+    warnings: [],
+    middle: 0,
+    ...values,
+  };
+}
+
+/** Sets the end from a text such as "4:30pm". Returns whether the text has one. */
+export function setEndTime(draft: Draft, text: string): boolean {
+  const end = findTimes(text)[0]?.start;
+  if (!end || !draft.time) return false;
+  draft.time = { ...draft.time, end };
+  return true;
+}
+
+/** Adds text from under or beside the title: a labelled field, a duration or else a note. */
+export function addDetail(draft: Draft, text: string): void {
+  const { field, value = text } = parseLabelledValue(text) ?? {};
+  const minutes = parseDuration(value);
+  if (field === 'location' && draft.location === null) draft.location = trimDecoration(value);
+  else if (field === 'title' && draft.title === '') draft.title = value;
+  else if (minutes !== null && draft.durationMinutes === null) draft.durationMinutes = minutes;
+  else if (field === 'notes') draft.notes.push(value);
+  else if (field === 'end' && setEndTime(draft, value)) return;
+  else if (countWords(text) > 0) draft.notes.push(text.slice(getBullet(text).length).trim());
+}
+
+function moveEndTime(draft: Draft): void {
+  if (!draft.time || draft.time.end) return;
+  const end = findTimes(draft.title).findLast(isCertainTime);
+  if (!end || countWords(draft.title.slice(end.endIndex)) > 0) return;
+  const connector = END_IN_TITLE.exec(draft.title.slice(0, end.startIndex));
+  if (connector && setEndTime(draft, end.text)) draft.title = draft.title.slice(0, connector.index);
+}
+
+function moveLocation(draft: Draft): void {
+  const match = LOCATION_IN_TITLE.exec(draft.title);
+  if (!match || draft.location !== null || !hasWord(draft.title.slice(0, match.index))) return;
+  draft.location = trimDecoration(match.groups?.location ?? '');
+  addDetail(
+    draft,
+    trimDecoration(draft.title.slice(match.index + match[0].length)).replace(/^\((.*)\)$/, '$1'),
+  );
+  draft.title = draft.title.slice(0, match.index);
+}
+
+/** One word in brackets, as in "Soundcheck (band)", tells rows apart and stays in the title. */
+function moveRemarks(draft: Draft): void {
+  const brackets = TRAILING_BRACKETS.exec(draft.title);
+  const bracketed = brackets?.groups?.remark ?? '';
+  if (brackets && countWords(bracketed) > 1) {
+    draft.notes.unshift(bracketed);
+    draft.title = draft.title.slice(0, brackets.index);
+  }
+  const separator = REMARK_SEPARATOR.exec(draft.title);
+  if (!separator) return;
+  const remark = draft.title.slice(separator.index + separator[0].length);
+  const isNumberedName = /^\p{L}+\.? ?\d+\w?$/u.test(draft.title.slice(0, separator.index));
+  if (countWords(remark) >= FEWEST_REMARK_WORDS && !isNumberedName) {
+    draft.notes.unshift(remark);
+    draft.title = draft.title.slice(0, separator.index);
+  }
+}
+
+/**
+ * Moves the duration, end and location that the title contains to their fields. In a list, where
+ * notes have no column of their own, it also moves remarks to the notes.
+ */
+export function refineTitle(draft: Draft, { hasRemarks }: { hasRemarks: boolean }): void {
+  const { title, minutes } = extractDuration(draft.title);
+  draft.title = title.trim();
+  draft.durationMinutes ??= minutes;
+  moveLocation(draft);
+  moveEndTime(draft);
+  draft.title = trimDecoration(draft.title);
+  if (hasRemarks) moveRemarks(draft);
+  draft.title = trimDecoration(draft.title);
+}

@@ -1,0 +1,54 @@
+import { hasWord } from '../language/phrases';
+import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
+import type { Line } from '../layout/types';
+
+const CLAUSE_BOUNDARY =
+  /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
+const CLAUSE_OPENER = /^(?:and |then )+/i;
+const FEWEST_CLAUSES = 3;
+
+function hasTimedTitle(text: string): boolean {
+  const time = findTimes(text).find(
+    (candidate) => !isBareNumber(candidate) || /^(?:at|around) /i.test(candidate.text),
+  );
+  return time !== undefined && hasWord(text.replace(time.text, ''));
+}
+
+/** Splits `text` into clauses with a time each. A clause without one stays with the one before. */
+function splitClauses(text: string): string[] {
+  const clauses: string[] = [];
+  for (const clause of text.split(CLAUSE_BOUNDARY)) {
+    const previous = clauses.at(-1);
+    if (previous === undefined || hasTimedTitle(clause)) {
+      clauses.push(clause.replace(CLAUSE_OPENER, ''));
+    } else {
+      clauses[clauses.length - 1] = `${previous}${hasTimedTitle(previous) ? '\t' : ', '}${clause}`;
+    }
+  }
+  // An introduction such as "Plan for Saturday: 2pm vows" is a line of its own.
+  return clauses.flatMap((clause, index) => {
+    const [introduction = '', first = ''] = index === 0 ? clause.split(/(?<=\D):\s(.*)/) : [];
+    return hasTimedTitle(first) ? [introduction, first] : [clause];
+  });
+}
+
+/**
+ * Gives each item of a paragraph such as "2pm vows, 3pm drinks, 5pm dinner" a line of its own. In
+ * a sheet with one item a line, a second time is a remark, unless every clause starts with a time.
+ */
+export function splitRunOnLines(lines: Line[]): Line[] {
+  const clausesByLine = lines.map(({ text }) =>
+    CLAUSE_BOUNDARY.test(text) ? splitClauses(text) : [text],
+  );
+  const runOnCount = clausesByLine.filter((clauses) => clauses.length > 1).flat().length;
+  if (runOnCount < FEWEST_CLAUSES) return lines;
+  const singleCount = clausesByLine.filter(
+    (clauses) => clauses.length === 1 && clauses.some(hasTimedTitle),
+  ).length;
+  return lines.flatMap((line, index) => {
+    const clauses = clausesByLine[index] ?? [];
+    const isSeries = clauses.length >= FEWEST_CLAUSES && clauses.every(findLeadingTime);
+    const isSplit = clauses.length > 1 && (isSeries || runOnCount > singleCount * 1.5);
+    return isSplit ? clauses.map((text) => ({ ...line, text })) : line;
+  });
+}

@@ -1,0 +1,39 @@
+import { LIMITS, type ParsedRunSheet } from '@cuelight/domain';
+import { collapseWhitespace, countWords } from '../language/phrases';
+import { type Draft, type Entry, isDraft } from '../rows/types';
+import { RunSheetError } from '../RunSheetError';
+import { getShare } from '../statistics';
+import { createItem } from './createItem';
+import { describeEvent } from './describeEvent';
+import { isRunSheet } from './isRunSheet';
+import { resolveDays } from './resolveDays';
+import { scheduleDay } from './scheduleDay';
+
+/** A sheet uses the 24-hour clock when it has an hour past 12, or pads hours and has no am or pm. */
+function uses24HourClock(drafts: Draft[]): boolean {
+  const clocks = drafts.flatMap(({ time }) => [time?.start ?? [], time?.end ?? []].flat());
+  return (
+    getShare(clocks, ({ hour }) => hour > 12 || hour === 0) >
+    getShare(clocks, ({ meridiem }) => meridiem !== null) / 2
+  );
+}
+
+/** `referenceDate` supplies a missing year and decides between day-first and month-first dates. */
+export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRunSheet {
+  const drafts = entries.filter(isDraft);
+  if (!isRunSheet(entries)) throw new RunSheetError('notRunSheet');
+  if (drafts.length > LIMITS.itemsPerJob) throw new RunSheetError('tooManyItems');
+
+  const is24Hour = uses24HourClock(drafts);
+  const { sections, startDate } = resolveDays(entries, referenceDate);
+  const items = sections
+    .flatMap((section) => scheduleDay(section, is24Hour))
+    .map((row) => createItem(row, is24Hour));
+  if (items.some((item) => item.dayOffset >= LIMITS.daysPerJob)) {
+    throw new RunSheetError('tooManyDays');
+  }
+  const unassignedLines = entries
+    .flatMap((entry) => (entry.kind === 'text' ? collapseWhitespace(entry.text) : []))
+    .filter((text) => countWords(text) > 0);
+  return { items, startDate, ...describeEvent(entries), unassignedLines };
+}
