@@ -1,1 +1,2 @@
-export {};
+export * from './eveningSunTimes';
+export * from './sunEvents';

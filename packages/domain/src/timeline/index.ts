@@ -1,1 +1,5 @@
+export * from './phase';
+export * from './scheduledItems';
+export * from './timedItems';
+export * from './typedTimes';
 export * from './types';

@@ -9,3 +9,9 @@ export interface ScheduledItem {
   /** The date, in the job's zone, that the item is listed under. */
   date: string;
 }
+
+/** A scheduled item that has a start. It is current during `[start, currentUntil)`. */
+export interface TimedItem extends ScheduledItem {
+  start: number;
+  currentUntil: number;
+}

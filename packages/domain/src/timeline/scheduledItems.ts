@@ -1,0 +1,83 @@
+import type { Job, RunSheetItem } from '../schemas';
+import { getItemShiftMinutes, type JobShift } from '../shift/jobShift';
+import { addDays, getLocalDate, getStartOfDay, MINUTE_MS } from '../time';
+import type { ScheduledItem } from './types';
+
+export type ScheduleSettings = JobShift & Pick<Job, 'startDate' | 'timeZone'>;
+
+export const SORT_KEY_STEP = 1000;
+
+/** A `sortKey` that follows every one of `documents`. */
+export function getNextSortKey(documents: readonly { sortKey: number }[]): number {
+  return documents.reduce((highest, { sortKey }) => Math.max(highest, sortKey), 0) + SORT_KEY_STEP;
+}
+
+function scheduleItem(job: ScheduleSettings, item: RunSheetItem): ScheduledItem {
+  if (item.originalStart === null) {
+    const date = addDays(job.startDate, item.dayOffset);
+    return { item, start: null, end: null, shiftMinutes: 0, date };
+  }
+  const shiftMinutes = getItemShiftMinutes(job, item);
+  const shiftMs = shiftMinutes * MINUTE_MS;
+  const start = item.originalStart + shiftMs;
+  const end = item.originalEnd === null ? null : item.originalEnd + shiftMs;
+  return { item, start, end, shiftMinutes, date: getLocalDate(start, job.timeZone) };
+}
+
+/**
+ * Maps each untimed item to the timed item that it is listed with: the nearest one before it in
+ * the run sheet on the same original date, else the nearest one after it.
+ */
+function findAnchors(
+  itemsInSheetOrder: readonly ScheduledItem[],
+  timeZone: string,
+): Map<ScheduledItem, ScheduledItem> {
+  const anchors = new Map<ScheduledItem, ScheduledItem>();
+  if (itemsInSheetOrder.every(({ start }) => start !== null)) return anchors;
+
+  const firstByDate = new Map<string, ScheduledItem>();
+  const previousByDate = new Map<string, ScheduledItem>();
+  const leadingItems: ScheduledItem[] = [];
+  for (const scheduledItem of itemsInSheetOrder) {
+    const { originalStart } = scheduledItem.item;
+    if (originalStart === null) {
+      const previous = previousByDate.get(scheduledItem.date);
+      if (previous) anchors.set(scheduledItem, previous);
+      else leadingItems.push(scheduledItem);
+    } else {
+      const originalDate = getLocalDate(originalStart, timeZone);
+      if (!firstByDate.has(originalDate)) firstByDate.set(originalDate, scheduledItem);
+      previousByDate.set(originalDate, scheduledItem);
+    }
+  }
+  for (const scheduledItem of leadingItems) {
+    const first = firstByDate.get(scheduledItem.date);
+    if (first) anchors.set(scheduledItem, first);
+  }
+  return anchors;
+}
+
+/** The items that are not deleted, ordered by effective start and then by `sortKey`. */
+export function getScheduledItems(
+  job: ScheduleSettings,
+  items: readonly RunSheetItem[],
+): ScheduledItem[] {
+  const scheduledItems = items
+    .filter((item) => !item.deleted)
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map((item) => scheduleItem(job, item));
+
+  const anchors = findAnchors(scheduledItems, job.timeZone);
+  for (const [untimedItem, anchor] of anchors) untimedItem.date = anchor.date;
+
+  function getSortInstant(scheduledItem: ScheduledItem): number {
+    return (
+      scheduledItem.start ??
+      anchors.get(scheduledItem)?.start ??
+      getStartOfDay(scheduledItem.date, job.timeZone)
+    );
+  }
+
+  // `Array.prototype.sort` is stable, so equal instants stay in `sortKey` order.
+  return scheduledItems.sort((first, second) => getSortInstant(first) - getSortInstant(second));
+}
