@@ -1,0 +1,57 @@
+import type { Alarm } from '@cuelight/domain';
+import notifee, { EventType, type Event } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import type { PushMessage, PushService } from '../../services/PushService';
+import { readAlarm, serializeAlarm, SNOOZE_ACTION } from './alarmNotification';
+
+/**
+ * Handles Snooze and Stop, and returns the subscription function for taps. It must run while the
+ * entry file loads: for an action on a terminated app, the system loads only that file.
+ */
+export function listenForAlarmEvents(
+  onSnooze: (alarm: Alarm) => Promise<void>,
+): PushService['onMessage'] {
+  const listeners = new Set<(message: PushMessage) => void>();
+  let undeliveredMessage: PushMessage | null = null;
+  let lastTappedAlarm: string | null = null;
+
+  function deliverTap(alarm: Alarm | null): void {
+    // Android can report the tap that launched the app as an event and as the initial notification.
+    if (!alarm || serializeAlarm(alarm) === lastTappedAlarm) {
+      return;
+    }
+    lastTappedAlarm = serializeAlarm(alarm);
+    const message = { kind: alarm.kind, jobId: alarm.jobId, itemId: alarm.itemId };
+    undeliveredMessage = listeners.size === 0 ? message : null;
+    listeners.forEach((listener) => listener(message));
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    const alarm = readAlarm(detail.notification);
+    if (type === EventType.PRESS) {
+      deliverTap(alarm);
+    } else if (type === EventType.ACTION_PRESS && alarm) {
+      if (detail.pressAction?.id === SNOOZE_ACTION.id) {
+        await onSnooze(alarm);
+      }
+      await notifee.cancelDisplayedNotification(alarm.id);
+    }
+  }
+
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent((event) => void handleEvent(event));
+
+  return (listener) => {
+    listeners.add(listener);
+    if (undeliveredMessage) {
+      listener(undeliveredMessage);
+      undeliveredMessage = null;
+    }
+    if (Platform.OS === 'android') {
+      void notifee
+        .getInitialNotification()
+        .then((initial) => deliverTap(readAlarm(initial?.notification)));
+    }
+    return () => void listeners.delete(listener);
+  };
+}

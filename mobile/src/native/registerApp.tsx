@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { App } from '../App';
+import type { Services } from '../services/Services';
+import { startRuntime } from '../store/startRuntime';
+import { dismissActiveAlarms } from './push/dismissActiveAlarms';
+import { registerBackgroundRefresh } from './registerBackgroundRefresh';
+
+/** The runtime starts outside React, because a background launch renders no component. */
+export function registerApp(services: Services): void {
+  const runtime = startRuntime(services);
+
+  function Root(): ReactElement {
+    return <App runtime={runtime} />;
+  }
+
+  AppRegistry.registerComponent(appName, () => Root);
+  registerBackgroundRefresh(() => runtime.refresh());
+  runtime.store.subscribe(({ preferences }, { preferences: previous }) => {
+    const hasAccountEnded = previous.uid !== null && preferences.uid !== previous.uid;
+    if (hasAccountEnded) {
+      void dismissActiveAlarms();
+    }
+  });
+}
