@@ -1,1 +1,3 @@
-export {};
+export * from './jobCharge';
+export * from './jobDetails';
+export * from './jobSchedule';

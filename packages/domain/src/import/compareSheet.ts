@@ -1,0 +1,63 @@
+import type { JobSchedule } from '../jobs';
+import type { RunSheetItem } from '../schemas';
+import { matchRows } from './matchRows';
+import { reviseItem } from './reviseItem';
+import { getItemEventDay, getRowEventDay, type SheetRow } from './sheetRows';
+
+export type RowChange = 'added' | 'moved' | 'edited' | 'unchanged';
+
+export interface ComparedRow<Row extends SheetRow> {
+  row: Row;
+  /** The item that the row revises, before and after. */
+  match: { item: RunSheetItem; revisedItem: RunSheetItem } | null;
+  change: RowChange;
+}
+
+/** An item from an earlier sheet that this sheet does not list. */
+export interface UnlistedItem {
+  item: RunSheetItem;
+  /** False when the sheet has no row on the item's day, as with one sheet for each day. */
+  isOnSheetDay: boolean;
+}
+
+export interface SheetComparison<Row extends SheetRow> {
+  rows: ComparedRow<Row>[];
+  unlistedItems: UnlistedItem[];
+}
+
+function getChange(item: RunSheetItem, revisedItem: RunSheetItem): RowChange {
+  const isMoved =
+    item.originalStart !== revisedItem.originalStart ||
+    (item.originalStart === null && item.dayOffset !== revisedItem.dayOffset);
+  if (isMoved) return 'moved';
+  const isEdited = (['title', 'originalEnd', 'location', 'notes'] as const).some(
+    (field) => item[field] !== revisedItem[field],
+  );
+  return isEdited ? 'edited' : 'unchanged';
+}
+
+/** Compares a sheet with a job's items. An item that the user added is never unlisted. */
+export function compareSheet<Row extends SheetRow>(
+  rows: readonly Row[],
+  items: readonly RunSheetItem[],
+  schedule: JobSchedule,
+): SheetComparison<Row> {
+  const sheetDays = new Set(rows.map(getRowEventDay));
+  const sheetDayItems = new Set(
+    items.filter((item) => sheetDays.has(getItemEventDay(item, schedule))),
+  );
+  const matches = matchRows(rows, [...sheetDayItems], schedule);
+  const matchedItems = new Set(matches);
+
+  return {
+    rows: rows.map((row, index) => {
+      const item = matches[index];
+      if (!item) return { row, match: null, change: 'added' };
+      const revisedItem = reviseItem(item, row, schedule);
+      return { row, match: { item, revisedItem }, change: getChange(item, revisedItem) };
+    }),
+    unlistedItems: items
+      .filter((item) => item.source === 'upload' && !matchedItems.has(item))
+      .map((item) => ({ item, isOnSheetDay: sheetDayItems.has(item) })),
+  };
+}
