@@ -26,7 +26,16 @@ export default defineConfig({
           ...EMULATOR_OPTIONS,
         },
       },
-      { test: { name: 'e2e', include: ['test/e2e/**/*.test.ts'], ...EMULATOR_OPTIONS } },
+      {
+        test: {
+          name: 'e2e',
+          include: ['test/e2e/**/*.test.ts'],
+          ...EMULATOR_OPTIONS,
+          globalSetup: ['test/e2e/setUpPreview.ts'],
+          fileParallelism: false,
+          testTimeout: 300_000,
+        },
+      },
     ],
   },
 });

@@ -1,4 +1,4 @@
-import { deleteApp, initializeApp } from 'firebase/app';
+import { deleteApp, initializeApp, type FirebaseOptions } from 'firebase/app';
 import {
   connectAuthEmulator,
   initializeAuth,
@@ -11,6 +11,18 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import type { FirebaseService } from '../../mobile/src/services/FirebaseService';
 import { getServerUrl, LOOPBACK_HOST, type Backend } from './addresses';
 
+export function buildEmulatorOptions({ projectId }: Backend): FirebaseOptions {
+  return { projectId, apiKey: 'emulator' };
+}
+
+/** Call it before the first use of `firebase`. */
+export function redirectToEmulators(firebase: FirebaseService, backend: Backend): FirebaseService {
+  connectAuthEmulator(firebase.auth, getServerUrl('auth', backend), { disableWarnings: true });
+  connectFirestoreEmulator(firebase.firestore, LOOPBACK_HOST, backend.ports.firestore);
+  connectFunctionsEmulator(firebase.functions, LOOPBACK_HOST, backend.ports.functions);
+  return firebase;
+}
+
 let appCount = 0;
 
 /** Creates an independent Firebase client, so that one process can act as several phones. */
@@ -19,17 +31,12 @@ export function connectToEmulators(
   persistence: Persistence = inMemoryPersistence,
 ): FirebaseService {
   appCount += 1;
-  const app = initializeApp(
-    { projectId: backend.projectId, apiKey: 'emulator' },
-    `emulator-${appCount}`,
-  );
+  const app = initializeApp(buildEmulatorOptions(backend), `emulator-${appCount}`);
   const auth = initializeAuth(app, { persistence });
-  connectAuthEmulator(auth, getServerUrl('auth', backend), { disableWarnings: true });
-  const firestore = getFirestore(app);
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, backend.ports.firestore);
-  const functions = getFunctions(app);
-  connectFunctionsEmulator(functions, LOOPBACK_HOST, backend.ports.functions);
-  return { auth, firestore, functions };
+  return redirectToEmulators(
+    { auth, firestore: getFirestore(app), functions: getFunctions(app) },
+    backend,
+  );
 }
 
 /** The Auth emulator accepts plain JSON in place of a signed custom token. */

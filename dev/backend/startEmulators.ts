@@ -5,8 +5,13 @@ import type { Backend } from './addresses';
 import type { RunningService } from './RunningService';
 import { startProcess } from './startProcess';
 
-const ROUTINE_OUTPUT_PATTERN =
-  /Beginning execution|Finished "|request verification passed|function initialized|function ignored|not currently authenticated|requested "node" version|emulators are not running|^\s*[│┌├└]/;
+const ROUTINE_OUTPUT_PATTERNS = [
+  /Beginning execution|Finished "|request verification passed/,
+  /function initialized|function ignored|Serving at port|Watching "/,
+  /not currently authenticated|requested "node" version|outdated version|drop support for Java/,
+  /Detected demo project|Env variable override|Emulator UI|Emulator Hub|reserved ports|Issues\?/,
+  /^\s*[│┌├└]/,
+];
 
 /**
  * Gives the CLI a configuration store of its own. The emulators then never use the developer's
@@ -50,6 +55,6 @@ export function startEmulators(backend: Backend): Promise<RunningService> {
       npm_config_offline: 'true',
     },
     readyPattern: /All emulators ready/,
-    hiddenPattern: ROUTINE_OUTPUT_PATTERN,
+    hiddenPatterns: ROUTINE_OUTPUT_PATTERNS,
   });
 }

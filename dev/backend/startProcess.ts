@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
@@ -13,13 +13,27 @@ export interface ProcessOptions {
   env?: NodeJS.ProcessEnv;
   /** Matches the output line that reports readiness. */
   readyPattern: RegExp;
-  /** Matches the output lines that are not worth printing. */
-  hiddenPattern?: RegExp;
+  /** Match the output lines that are not worth printing. */
+  hiddenPatterns?: RegExp[];
+}
+
+const children = new Set<ChildProcess>();
+
+async function stopProcess(child: ChildProcess): Promise<void> {
+  const isRunning = child.pid !== undefined && child.exitCode === null && child.signalCode === null;
+  if (!isRunning) return;
+  if (!child.killed) child.kill('SIGINT');
+  await once(child, 'exit');
+}
+
+/** Await this before exiting: a Firebase CLI that loses its output pipe leaves Java running. */
+export async function stopAllProcesses(): Promise<void> {
+  await Promise.all([...children].map(stopProcess));
 }
 
 /** Starts a long-running process and resolves once it is ready. */
 export async function startProcess(options: ProcessOptions): Promise<RunningService> {
-  const { label, command, args, cwd, env, readyPattern, hiddenPattern } = options;
+  const { label, command, args, cwd, env, readyPattern, hiddenPatterns = [] } = options;
   // In its own process group the child receives one SIGINT, from `stop`, and none from the
   // terminal. A second SIGINT would make the Firebase CLI skip its export.
   const child = spawn(command, args, {
@@ -28,7 +42,7 @@ export async function startProcess(options: ProcessOptions): Promise<RunningServ
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
-  process.once('exit', () => child.kill('SIGINT'));
+  children.add(child);
 
   await new Promise<void>((resolve, reject) => {
     child.once('error', (error) => {
@@ -42,15 +56,12 @@ export async function startProcess(options: ProcessOptions): Promise<RunningServ
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (rawLine) => {
         const line = stripVTControlCharacters(rawLine);
-        if (line.trim() && !hiddenPattern?.test(line)) console.log(`[${label}] ${line}`);
+        const isHidden = !line.trim() || hiddenPatterns.some((pattern) => pattern.test(line));
+        if (!isHidden) console.log(`[${label}] ${line}`);
         if (readyPattern.test(line)) resolve();
       });
     }
   });
 
-  return {
-    async stop() {
-      if (child.kill('SIGINT')) await once(child, 'exit');
-    },
-  };
+  return { stop: () => stopProcess(child) };
 }

@@ -3,6 +3,8 @@ import type { FileService, PickedFile } from '../../mobile/src/services/FileServ
 export interface FileContent {
   name: string;
   bytes: Uint8Array;
+  /** A URI that an `Image` can load. The default is a `file:` URI that only this fake resolves. */
+  uri?: string;
 }
 
 export type PickerKind = 'document' | 'images' | 'camera';
@@ -22,9 +24,9 @@ export function createFakeFiles(openPicker: FilePicker = async () => []): FakeFi
   const queuedPicks: FileContent[][] = [];
   let fileCount = 0;
 
-  function storeFile({ name, bytes }: FileContent): PickedFile {
+  function storeFile(file: FileContent): PickedFile {
     fileCount += 1;
-    const uri = `file:///fake/${Date.now()}-${fileCount}/${name}`;
+    const { name, bytes, uri = `file:///fake/${fileCount}/${name}` } = file;
     bytesByUri.set(uri, bytes);
     return { uri, name, sizeBytes: bytes.length };
   }

@@ -1,25 +1,34 @@
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+import { stopAllProcesses } from '../backend/startProcess';
 
-let handleStopSignal = (): void => process.exit(130);
+const INTERRUPTED_EXIT_CODE = 130;
 
-/** Resolves at the first stop signal, and ignores later ones so that the caller can clean up. */
+const stopSignal = new Promise<void>((resolve) => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
+});
+
+let isStopSignalExpected = false;
+
+/** For a script that runs until it is stopped, and then cleans up by itself. */
 export function waitForStopSignal(): Promise<void> {
-  return new Promise((resolve) => {
-    handleStopSignal = resolve;
-  });
+  isStopSignalExpected = true;
+  return stopSignal;
 }
 
-/**
- * Runs a script's `main` and exits with the code that it returns. A stop signal goes through
- * `process.exit`, whose listeners stop the child processes.
- */
+async function exitProcess(exitCode: number): Promise<never> {
+  await stopAllProcesses();
+  process.exit(exitCode);
+}
+
+/** Runs a script's `main` and exits with the code that it returns. No child process outlives it. */
 export function runScript(main: () => Promise<number | void>): void {
-  for (const signal of STOP_SIGNALS) process.on(signal, () => handleStopSignal());
+  void stopSignal.then(() =>
+    isStopSignalExpected ? undefined : exitProcess(INTERRUPTED_EXIT_CODE),
+  );
   main().then(
-    (exitCode) => process.exit(exitCode ?? 0),
+    (exitCode) => exitProcess(exitCode ?? 0),
     (error: unknown) => {
       console.error(error);
-      process.exit(1);
+      return exitProcess(1);
     },
   );
 }

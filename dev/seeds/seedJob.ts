@@ -4,6 +4,8 @@ import {
   buildItem,
   buildJob,
   COLLECTION_PATHS,
+  jobSchema,
+  SORT_KEY_STEP,
   type ChecklistEntry,
   type ClientDetails,
   type CrewMember,
@@ -38,8 +40,6 @@ export interface SeededJob {
   items: RunSheetItem[];
   checklistEntries: ChecklistEntry[];
 }
-
-const SORT_KEY_STEP = 1000;
 
 function buildSeededItem(
   job: Job,
@@ -102,6 +102,7 @@ export async function seedJob(owner: Pick<User, 'id'>, seed: JobSeed = {}): Prom
   return { job, items, checklistEntries };
 }
 
+/** Also gives the job a link if it has none, because a job has crew only while it has one. */
 export async function seedCrewMember(
   job: Pick<Job, 'id'>,
   user: Pick<User, 'id' | 'displayName' | 'profession'>,
@@ -117,10 +118,13 @@ export async function seedCrewMember(
     role,
     joinedAt: Date.now(),
   };
+  const jobReference = getDatabase().collection(COLLECTION_PATHS.jobs()).doc(job.id);
+  const { shareToken } = jobSchema.parse((await jobReference.get()).data());
   const batch = getDatabase().batch();
   addDocuments(batch, COLLECTION_PATHS.crew(job.id), [member]);
-  batch.update(getDatabase().collection(COLLECTION_PATHS.jobs()).doc(job.id), {
+  batch.update(jobReference, {
     memberIds: FieldValue.arrayUnion(id),
+    shareToken: shareToken ?? createId(),
   });
   await batch.commit();
   return member;

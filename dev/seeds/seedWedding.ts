@@ -1,15 +1,10 @@
-import { SECOND_MS, type FieldNote } from '@cuelight/domain';
+import { SECOND_MS, type FieldNote, type User } from '@cuelight/domain';
+import { createId } from './createId';
 import { SAMPLE_PLACES } from './samplePlaces';
 import { getClockInstant, SAMPLE_DATE } from './sampleTime';
 import { seedCrewMember, seedJob, seedNote, type SeededJob } from './seedJob';
 import { seedUser, type SeededUser } from './seedUser';
 import { WEDDING_ITEMS } from './weddingItems';
-
-export interface WeddingOptions {
-  date?: string;
-  ownerFields?: Partial<SeededUser>;
-  crewMemberFields?: Partial<SeededUser>;
-}
 
 export interface SeededWedding extends SeededJob {
   owner: SeededUser;
@@ -22,22 +17,28 @@ const WEDDING_NOTES: [clockTime: string, seconds: number, FieldNote['source'], t
   ['15:18', 3, 'voice', 'Grandmother’s reading, use for the trailer'],
 ];
 
-/** Seeds a wedding that runs 15 minutes late, with its owner, two crew members and notes. */
-export async function seedWedding(options: WeddingOptions = {}): Promise<SeededWedding> {
-  const { date = SAMPLE_DATE, ownerFields, crewMemberFields } = options;
-  const [owner, crewMember, planner] = await Promise.all([
-    seedUser({
-      displayName: 'Maya Lindqvist',
-      profession: 'Videographer',
-      planTier: 'solo',
-      periodUploadsUsed: 1,
-      ...ownerFields,
-    }),
-    seedUser({ displayName: 'Jonah Reyes', profession: 'Second shooter', ...crewMemberFields }),
-    seedUser({ displayName: 'Tess Okafor', profession: 'Planner' }),
-  ]);
+export const WEDDING_OWNER_FIELDS: Partial<SeededUser> = {
+  displayName: 'Maya Lindqvist',
+  profession: 'Videographer',
+  planTier: 'solo',
+  periodUploadsUsed: 1,
+};
 
+export const WEDDING_CREW_FIELDS: Partial<SeededUser> = {
+  displayName: 'Jonah Reyes',
+  profession: 'Second shooter',
+};
+
+/** Seeds a wedding that runs 15 minutes late, with checklists, notes and a second crew member. */
+export async function seedWeddingJob(
+  owner: User,
+  crewMember: User,
+  date: string,
+  id = createId(),
+): Promise<SeededJob> {
+  const planner = await seedUser({ displayName: 'Tess Okafor', profession: 'Planner' });
   const seededJob = await seedJob(owner, {
+    id,
     title: 'Amara & Theo',
     startDate: date,
     venueAddress: 'Fernleigh Estate, Bowral NSW',
@@ -46,6 +47,8 @@ export async function seedWedding(options: WeddingOptions = {}): Promise<SeededW
     isWedding: true,
     shiftMinutes: 15,
     hasAppliedUpload: true,
+    shareToken: createId(),
+    memberIds: [owner.id, crewMember.id, planner.id],
     items: WEDDING_ITEMS.map((item) => ({ ...item, source: 'upload' })),
     clientDetails: {
       clientName: 'Amara',
@@ -64,5 +67,14 @@ export async function seedWedding(options: WeddingOptions = {}): Promise<SeededW
       return seedNote(owner, job, { text, source, capturedAt });
     }),
   );
-  return { ...seededJob, owner, crewMember };
+  return seededJob;
+}
+
+/** Seeds the wedding with a new owner and a new crew member. */
+export async function seedWedding({ date = SAMPLE_DATE } = {}): Promise<SeededWedding> {
+  const [owner, crewMember] = await Promise.all([
+    seedUser(WEDDING_OWNER_FIELDS),
+    seedUser(WEDDING_CREW_FIELDS),
+  ]);
+  return { ...(await seedWeddingJob(owner, crewMember, date)), owner, crewMember };
 }

@@ -13,6 +13,7 @@ export async function openFileInput(kind: PickerKind): Promise<FileContent[]> {
   return Promise.all(
     [...(input.files ?? [])].map(async (file) => ({
       name: file.name,
+      uri: URL.createObjectURL(file),
       bytes: new Uint8Array(await file.arrayBuffer()),
     })),
   );
