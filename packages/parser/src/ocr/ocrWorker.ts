@@ -13,7 +13,7 @@ async function startWorker(): Promise<Worker> {
     errorHandler: () => undefined,
   });
   await worker.setParameters({
-    tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
     // Light text is inverted beforehand, so a second attempt at each doubtful line is wasted.
     tessedit_do_invert: '0',
     user_defined_dpi: '300',

@@ -1,0 +1,96 @@
+import { createImage, type GrayImage, WHITE } from './GrayImage';
+
+/** The paper's brightness is estimated on a grid of cells of this many pixels a side. */
+const CELL = 8;
+/** Dark features narrower than twice this many cells are ink, and wider ones are shadow. */
+const CLOSING_RADIUS = 4;
+const SAMPLE_STEP = 5;
+const DARKEST_PAPER = 24;
+
+/** Text is a thin minority, so it pulls the mean of its neighbourhood to its side of the median. */
+function hasLightText({ pixels, width, height }: GrayImage): boolean {
+  let skewness = 0;
+  const samples = new Uint8Array(64);
+  for (let top = 0; top + 40 < height; top += 40) {
+    for (let left = 0; left + 40 < width; left += 40) {
+      for (let index = 0; index < samples.length; index += 1) {
+        const [x, y] = [left + (index % 8) * SAMPLE_STEP, top + (index >> 3) * SAMPLE_STEP];
+        samples[index] = pixels[y * width + x] ?? 0;
+      }
+      samples.sort();
+      skewness += (samples[62] ?? 0) + (samples[1] ?? 0) - 2 * (samples[32] ?? 0);
+    }
+  }
+  return skewness > 0;
+}
+
+/** Each cell gets the mean of its brightest pixel row, which sensor noise barely raises. */
+function measureCells({ pixels, width, height }: GrayImage): GrayImage {
+  const cells = createImage(Math.ceil(width / CELL), Math.ceil(height / CELL));
+  cells.pixels.fill(0);
+  for (let y = 0; y < height; y += 1) {
+    for (let left = 0; left < width; left += CELL) {
+      const right = Math.min(width, left + CELL);
+      let sum = 0;
+      for (let x = left; x < right; x += 1) sum += pixels[y * width + x] ?? 0;
+      const index = Math.floor(y / CELL) * cells.width + left / CELL;
+      cells.pixels[index] = Math.max(cells.pixels[index] ?? 0, sum / (right - left));
+    }
+  }
+  return cells;
+}
+
+/** Applies `select` along each row and transposes, so that two calls filter a square window. */
+function filterRows({ pixels, width, height }: GrayImage, select: typeof Math.max): GrayImage {
+  const result = createImage(height, width);
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) {
+      let value = pixels[y * width + x] ?? 0;
+      const last = Math.min(width - 1, x + CLOSING_RADIUS);
+      for (let other = Math.max(0, x - CLOSING_RADIUS); other <= last; other += 1) {
+        value = select(value, pixels[y * width + other] ?? 0);
+      }
+      result.pixels[x * height + y] = value;
+    }
+  }
+  return result;
+}
+
+/** A morphological closing, which removes text and keeps the edges of shadows in place. */
+function estimatePaper(image: GrayImage): GrayImage {
+  const dilated = filterRows(filterRows(measureCells(image), Math.max), Math.max);
+  return filterRows(filterRows(dilated, Math.min), Math.min);
+}
+
+function divideByPaper(image: GrayImage, paper: GrayImage): GrayImage {
+  const { pixels, width, height } = image;
+  const result = createImage(width, height);
+  const gains = new Float32Array(paper.width + 1);
+  for (let y = 0; y < height; y += 1) {
+    const row = Math.min(paper.height - 1, Math.max(0, y / CELL - 0.5));
+    const [above, below] = [Math.floor(row) * paper.width, Math.ceil(row) * paper.width];
+    for (let column = 0; column <= paper.width; column += 1) {
+      const x = Math.min(column, paper.width - 1);
+      const level =
+        (paper.pixels[above + x] ?? 0) * (1 - (row % 1)) +
+        (paper.pixels[below + x] ?? 0) * (row % 1);
+      gains[column] = WHITE / Math.max(DARKEST_PAPER, level);
+    }
+    for (let x = 0; x < width; x += 1) {
+      const position = Math.max(0, x / CELL - 0.5);
+      const column = Math.floor(position);
+      const leftGain = gains[column] ?? 0;
+      const gain = leftGain + ((gains[column + 1] ?? 0) - leftGain) * (position - column);
+      result.pixels[y * width + x] = Math.min(WHITE, (pixels[y * width + x] ?? 0) * gain);
+    }
+  }
+  return result;
+}
+
+/** Returns `image` as dark text on white, without shadows or the colour of the paper. */
+export function evenLighting(image: GrayImage): GrayImage {
+  const positive = hasLightText(image)
+    ? { ...image, pixels: image.pixels.map((value) => WHITE - value) }
+    : image;
+  return divideByPaper(positive, estimatePaper(positive));
+}

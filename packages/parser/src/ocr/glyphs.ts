@@ -1,0 +1,95 @@
+import { getMedian, getQuantile } from '../statistics';
+import { type Blob, getHeight, getWidth, visitBlobs } from './blobs';
+import { type GrayImage, WHITE } from './GrayImage';
+
+/** The blobs that look like letters, or like words where blur has joined the letters. */
+export interface Glyphs {
+  blobs: Blob[];
+  /** The level at the core of a typical stroke. */
+  strokeLevel: number;
+}
+
+const FAINTEST_INK_LEVEL = 190;
+const SMALLEST_SIDE = 5;
+const LARGEST_SIDE_SHARE = 0.08;
+const MOST_ELONGATION = 9;
+const MOST_BLOBS = 40_000;
+const NEIGHBORHOOD_SIDE = 96;
+const BRIGHTEST_MARGIN_NOISE = 228;
+
+function hasGlyphShape(blob: Blob, image: GrayImage): boolean {
+  const longSide = Math.max(getWidth(blob), getHeight(blob));
+  const shortSide = Math.min(getWidth(blob), getHeight(blob));
+  return (
+    shortSide >= SMALLEST_SIDE &&
+    longSide <= shortSide * MOST_ELONGATION &&
+    shortSide <= Math.max(image.width, image.height) * LARGEST_SIDE_SHARE &&
+    blob.pixelCount >= longSide * shortSide * 0.2
+  );
+}
+
+/** Print has clean paper around it. Wood grain and fabric do not. */
+function isOnPaper(blob: Blob, { pixels, width, height }: GrayImage): boolean {
+  const margin = Math.min(getWidth(blob), getHeight(blob)) * 1.5;
+  let cleanCount = 0;
+  for (let index = 0; index < 49; index += 1) {
+    const x = blob.left - margin + ((getWidth(blob) + 2 * margin) * (index % 7)) / 6;
+    const y = blob.top - margin + ((getHeight(blob) + 2 * margin) * Math.floor(index / 7)) / 6;
+    const isInside = x >= 0 && x < width && y >= 0 && y < height;
+    const level = isInside ? (pixels[Math.floor(y) * width + Math.floor(x)] ?? 0) : WHITE;
+    if (level > BRIGHTEST_MARGIN_NOISE) cleanCount += 1;
+  }
+  return cleanCount >= 22;
+}
+
+export function findGlyphs(image: GrayImage): Glyphs {
+  const candidates: Blob[] = [];
+  visitBlobs(image, FAINTEST_INK_LEVEL, (blob) => {
+    if (hasGlyphShape(blob, image) && isOnPaper(blob, image)) candidates.push(blob);
+  });
+  const strokeLevel = getQuantile(
+    candidates.map((blob) => blob.darkestLevel),
+    0.3,
+  );
+  const faintestLevel = strokeLevel + (WHITE - strokeLevel) * 0.55;
+  const blobs = candidates
+    .filter((blob) => blob.darkestLevel <= faintestLevel)
+    .slice(0, MOST_BLOBS);
+  return { blobs, strokeLevel };
+}
+
+/** Pairs each blob with the nearest one of a similar size, which is the next letter in its word. */
+export function findNeighborPairs(blobs: Blob[]): [Blob, Blob][] {
+  function getKey(x: number, y: number): number {
+    return Math.floor(y / NEIGHBORHOOD_SIDE) * 4096 + Math.floor(x / NEIGHBORHOOD_SIDE);
+  }
+  const blobsByKey = new Map<number, Blob[]>();
+  for (const blob of blobs) {
+    const key = getKey(blob.left, blob.top);
+    const neighborhood = blobsByKey.get(key) ?? [];
+    blobsByKey.set(key, neighborhood);
+    neighborhood.push(blob);
+  }
+  return blobs.flatMap((blob): [Blob, Blob][] => {
+    let nearest: Blob | undefined;
+    let nearestGap = Math.min(getWidth(blob), getHeight(blob)) * 1.2;
+    for (const offset of [-4097, -4096, -4095, -1, 0, 1, 4095, 4096, 4097]) {
+      for (const other of blobsByKey.get(getKey(blob.left, blob.top) + offset) ?? []) {
+        const gapX = Math.max(0, other.left - blob.right, blob.left - other.right);
+        const gapY = Math.max(0, other.top - blob.bottom, blob.top - other.bottom);
+        if (other !== blob && gapX + gapY < nearestGap)
+          [nearest, nearestGap] = [other, gapX + gapY];
+      }
+    }
+    return nearest ? [[blob, nearest]] : [];
+  });
+}
+
+/** The height of a typical letter, between the x-height and the cap height. */
+export function measureGlyphHeight(blobs: Blob[]): number {
+  const median = getMedian(blobs.map(getHeight));
+  const heights = blobs
+    .map(getHeight)
+    .filter((height) => height > median / 2 && height < median * 2);
+  return getQuantile(heights, 0.8);
+}

@@ -1,0 +1,38 @@
+import { getMedian } from '../statistics';
+import { type Blob, getHeight } from './blobs';
+import { evenLighting } from './evenLighting';
+import { findGlyphs, findNeighborPairs, measureGlyphHeight } from './glyphs';
+import type { GrayImage } from './GrayImage';
+import {
+  isSideways,
+  isUpsideDown,
+  rotateBlobClockwise,
+  rotateClockwise,
+  rotateHalfTurn,
+} from './orientation';
+import { removeGraphics } from './removeGraphics';
+import { straightenText } from './straighten';
+
+const FEWEST_GLYPHS = 8;
+
+/** Returns the text of a photo upright, level and alone on white, or null when it has none. */
+export function preparePage(photo: GrayImage): GrayImage | null {
+  let image = evenLighting(photo);
+  const { blobs, strokeLevel } = findGlyphs(image);
+  let pairs = findNeighborPairs(blobs);
+  if (pairs.length < FEWEST_GLYPHS) return null;
+
+  if (isSideways(pairs)) {
+    const { height } = image;
+    pairs = pairs.map(([a, b]): [Blob, Blob] => [
+      rotateBlobClockwise(a, height),
+      rotateBlobClockwise(b, height),
+    ]);
+    image = rotateClockwise(image);
+  }
+  const medianHeight = getMedian(pairs.map(([blob]) => getHeight(blob)));
+  const letters = pairs.map(([blob]) => blob).filter((blob) => getHeight(blob) < medianHeight * 5);
+  const page = straightenText(image, letters, measureGlyphHeight(letters), strokeLevel);
+  removeGraphics(page);
+  return isUpsideDown(pairs) ? rotateHalfTurn(page) : page;
+}

@@ -1,0 +1,154 @@
+import { findLeadingTime } from '../language/times';
+import type { TextRun } from '../layout/types';
+import { findMaximum } from '../statistics';
+import { createImage, encodePgm, type GrayImage, sampleLevel, WHITE } from './GrayImage';
+import { getOcrWorker } from './ocrWorker';
+import { repairTime } from './repairTime';
+import type { Segment } from './segments';
+import { GLYPH_HEIGHT } from './straighten';
+
+/** How a segment is drawn for Tesseract. */
+interface Rendering {
+  scaleX: number;
+  scaleY: number;
+  /** Below 1 it lightens the midtones, which thins strokes that blur has thickened. */
+  gamma: number;
+}
+
+const FIRST_RENDERING: Rendering = { scaleX: 1, scaleY: 1, gamma: 1 };
+const OTHER_RENDERINGS: Rendering[] = [
+  { scaleX: 1.6, scaleY: 1.3, gamma: 0.7 },
+  { scaleX: 1.25, scaleY: 1.25, gamma: 1.4 },
+];
+const FONT_SIZE_PER_GLYPH_HEIGHT = 1.4;
+const PADDING = 12;
+const EDGE = 3;
+const TRUSTED_CONFIDENCE = 0.8;
+const LOWEST_SHORT_WORD_CONFIDENCE = 0.3;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const MEANINGFUL_SYMBOL = /^[-–—&+@~•*/:?|]$/;
+const TIME_LIKE = /^\W?\w{0,2}\d|^\S{0,6} ?[ap]m\b/i;
+
+function drawSegment(
+  page: GrayImage,
+  segment: Segment,
+  { scaleX, scaleY, gamma }: Rendering,
+): GrayImage {
+  const width = Math.ceil((segment.right - segment.left + 2 * EDGE) * scaleX);
+  const height = Math.ceil((segment.bottom - segment.top + 2 * EDGE) * scaleY);
+  const image = createImage(width + 2 * PADDING, height + 2 * PADDING);
+  const levels = Uint8Array.from({ length: WHITE + 1 }, (_, level) => {
+    const lightness = Math.max(0, level - segment.darkestLevel) / (WHITE - segment.darkestLevel);
+    return WHITE * lightness ** gamma;
+  });
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) {
+      const level = sampleLevel(
+        page,
+        segment.left - EDGE + x / scaleX,
+        segment.top - EDGE + y / scaleY,
+      );
+      image.pixels[(y + PADDING) * image.width + x + PADDING] = levels[Math.round(level)] ?? WHITE;
+    }
+  }
+  return image;
+}
+
+function isNoise({ text, confidence }: TextRun): boolean {
+  if (!LETTER_OR_DIGIT.test(text)) return !MEANINGFUL_SYMBOL.test(text);
+  return text.length <= 2 && confidence < LOWEST_SHORT_WORD_CONFIDENCE && !/\d|[ap]m/i.test(text);
+}
+
+async function readWords(
+  page: GrayImage,
+  segment: Segment,
+  rendering: Rendering,
+): Promise<TextRun[]> {
+  const worker = await getOcrWorker();
+  const image = encodePgm(drawSegment(page, segment, rendering));
+  const { data } = await worker.recognize(image, {}, { blocks: true, text: false });
+  const words = (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words);
+
+  // A word with no tall letter measures small, so only clearly larger text gets its own size.
+  const glyphHeight = segment.glyphHeight > GLYPH_HEIGHT * 1.5 ? segment.glyphHeight : GLYPH_HEIGHT;
+  const size = glyphHeight * FONT_SIZE_PER_GLYPH_HEIGHT;
+  const lefts = words.map(
+    ({ bbox }) => segment.left - EDGE + (bbox.x0 - PADDING) / rendering.scaleX,
+  );
+  return words
+    .map(({ text, bbox, confidence }, index): TextRun => {
+      const left = lefts[index] ?? 0;
+      const right = left + (bbox.x1 - bbox.x0) / rendering.scaleX;
+      const nextLeft = lefts[index + 1];
+      return {
+        text: repairTime(text),
+        left,
+        // Word boxes are loose, so each gap is kept within the range of a word space.
+        right:
+          nextLeft === undefined
+            ? segment.right
+            : Math.min(Math.max(right, nextLeft - size * 0.7), nextLeft - size * 0.2),
+        middle: segment.baseline - glyphHeight / 2,
+        size,
+        style: '',
+        confidence: repairTime(text) === text ? confidence / 100 : Math.min(0.5, confidence / 100),
+      };
+    })
+    .filter((word) => !isNoise(word));
+}
+
+function joinWords(words: TextRun[]): string {
+  return words.map((word) => word.text).join(' ');
+}
+
+/** The mean confidence of the characters. */
+export function getMeanConfidence(words: TextRun[]): number {
+  const length = words.reduce((sum, word) => sum + word.text.length, 0);
+  return words.reduce((sum, word) => sum + (word.confidence * word.text.length) / length, 0);
+}
+
+function hasDoubtfulTime(words: TextRun[]): boolean {
+  const text = joinWords(words);
+  if (!TIME_LIKE.test(text)) return false;
+  const doubtful = words
+    .slice(0, 3)
+    .some((word) => /\d/.test(word.text) && word.confidence < TRUSTED_CONFIDENCE);
+  return (
+    doubtful || (words.length <= 2 && !findLeadingTime(text) && getMeanConfidence(words) < 0.9)
+  );
+}
+
+export function readSegmentOnce(page: GrayImage, segment: Segment): Promise<TextRun[]> {
+  const scale = Math.min(1, (GLYPH_HEIGHT * 1.3) / segment.glyphHeight);
+  return readWords(page, segment, { ...FIRST_RENDERING, scaleX: scale, scaleY: scale });
+}
+
+/** Reads a doubtful segment again in other renderings, and returns the best of the readings. */
+export async function improveReading(
+  page: GrayImage,
+  segment: Segment,
+  first: TextRun[],
+): Promise<TextRun[]> {
+  const readings = [first];
+  let best = first;
+  for (const rendering of OTHER_RENDERINGS) {
+    if (!hasDoubtfulTime(best) && getMeanConfidence(best) > 0.6) break;
+    readings.push(await readWords(page, segment, rendering));
+    best =
+      findMaximum(
+        readings,
+        (words) => getMeanConfidence(words) + (findLeadingTime(joinWords(words)) ? 0.3 : 0),
+      ) ?? first;
+  }
+  // Readings that disagree about the time leave it in doubt, however confident the best one is.
+  const times = new Set(
+    readings.flatMap((words) => findLeadingTime(joinWords(words))?.text.replace(/\D/g, '') ?? []),
+  );
+  if (times.size <= 1) return best;
+  return best.map((word) =>
+    /\d/.test(word.text) ? { ...word, confidence: Math.min(word.confidence, 0.6) } : word,
+  );
+}
