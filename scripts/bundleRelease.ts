@@ -13,6 +13,26 @@ interface Bundle {
   inputPaths: string[];
 }
 
+/** npm prunes the workspace's lock file, so that the deployment installs the tested versions. */
+function writeFunctionsLockFile(outputDirectory: string): void {
+  for (const fileName of ['package-lock.json', '.npmrc']) {
+    copyFileSync(path.join(WORKSPACE_ROOT, fileName), path.join(outputDirectory, fileName));
+  }
+  execFileSync(
+    'npm',
+    [
+      'install',
+      '--package-lock-only',
+      '--no-audit',
+      '--loglevel=error',
+      `--prefix=${outputDirectory}`,
+    ],
+    {
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+}
+
 function bundleFunctions(): Bundle {
   const sourceDirectory = path.join(WORKSPACE_ROOT, 'functions');
   const outputDirectory = path.join(sourceDirectory, 'dist');
@@ -21,6 +41,7 @@ function bundleFunctions(): Bundle {
     metafile: true,
   });
   writeFunctionsManifest(outputDirectory);
+  writeFunctionsLockFile(outputDirectory);
   // The Firebase CLI reads parameter values from the directory that it deploys.
   for (const fileName of readdirSync(sourceDirectory).filter((name) => name.startsWith('.env'))) {
     copyFileSync(path.join(sourceDirectory, fileName), path.join(outputDirectory, fileName));
