@@ -1,4 +1,4 @@
-import { productIdSchema, type ProductId } from '@cuelight/domain';
+import { isSubscription, productIdSchema, type ProductId } from '@cuelight/domain';
 import { Platform } from 'react-native';
 import type {
   BillingService,
@@ -25,10 +25,6 @@ function isProductId(id: string): id is ProductId {
   return productIdSchema.safeParse(id).success;
 }
 
-function isSubscription(id: string): boolean {
-  return id.endsWith('_month') || id.endsWith('_year');
-}
-
 async function getProducts(): Promise<StoreProduct[]> {
   const subscriptionIds = productIdSchema.options.filter(isSubscription);
   const consumableIds = productIdSchema.options.filter((id) => !isSubscription(id));
@@ -51,7 +47,9 @@ async function purchaseProduct(request: PurchaseRequest): Promise<PurchaseResult
     return { status: 'purchased', transaction: toStoreTransaction(sameProduct) };
   }
   const replaced = isSubscription(productId)
-    ? ownedTransactions.find((owned) => isSubscription(owned.productId))
+    ? ownedTransactions.find(
+        (owned) => isProductId(owned.productId) && isSubscription(owned.productId),
+      )
     : undefined;
 
   const { status, transaction } = await nativeBilling.purchase(
@@ -74,11 +72,13 @@ async function getEntitlements(): Promise<StoreTransaction[]> {
   return transactions.filter(({ productId }) => isProductId(productId)).map(toStoreTransaction);
 }
 
-function toStoreTransaction({ productId, token, isFinished }: NativeTransaction): StoreTransaction {
+function toStoreTransaction(transaction: NativeTransaction): StoreTransaction {
+  const { token, isFinished } = transaction;
+  const productId = productIdSchema.parse(transaction.productId);
   return {
     receipt: {
       store: Platform.OS === 'ios' ? 'appStore' : 'playStore',
-      productId: productIdSchema.parse(productId),
+      productId,
       token,
     },
     async finish() {

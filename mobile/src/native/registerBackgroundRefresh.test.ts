@@ -6,6 +6,12 @@ const backgroundFetch = vi.hoisted(() => ({
   registerHeadlessTask: vi.fn(),
   finish: vi.fn(),
 }));
+const appRegistry = vi.hoisted(() => ({ registerHeadlessTask: vi.fn() }));
+const spec = vi.hoisted((): { nativeHeadlessTask: object | null } => ({
+  nativeHeadlessTask: null,
+}));
+vi.mock('react-native', () => ({ AppRegistry: appRegistry }));
+vi.mock('./specs/NativeHeadlessTask', () => spec);
 vi.mock('react-native-background-fetch', () => ({ default: backgroundFetch }));
 
 const refresh = vi.fn(async () => {});
@@ -16,6 +22,7 @@ async function runHeadlessTask(timeout: boolean): Promise<void> {
 
 beforeEach(() => {
   vi.resetAllMocks();
+  spec.nativeHeadlessTask = null;
   registerBackgroundRefresh(refresh);
 });
 
@@ -25,7 +32,17 @@ it('finishes a background task only after the refresh', async () => {
   await vi.waitFor(() => expect(backgroundFetch.finish).toHaveBeenCalledWith('task'));
 });
 
-it('refreshes in a headless task', async () => {
+it('moves a background task into a headless task on Android', async () => {
+  const startTask = vi.fn();
+  spec.nativeHeadlessTask = { startTask };
+  const [taskKey, getTask] = appRegistry.registerHeadlessTask.mock.lastCall ?? [];
+  backgroundFetch.configure.mock.lastCall?.[1]('task');
+  expect(startTask).toHaveBeenCalledWith(taskKey, 'task');
+  await getTask()({ taskId: 'task' });
+  expect(refresh).toHaveBeenCalledOnce();
+});
+
+it('refreshes after the app was terminated', async () => {
   await runHeadlessTask(false);
   expect(refresh).toHaveBeenCalledOnce();
 });
