@@ -1,11 +1,89 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
+import { formatCount } from '@cuelight/domain';
+import { spacing } from '@cuelight/theme';
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Share from 'lucide-react-native/icons/share';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NoteJobLoader, type NoteJob } from '../../components/notes/NoteJobLoader';
+import { useNotes } from '../../components/notes/useNotes';
+import { SyncStatus } from '../../components/SyncStatus';
+import { useDevice } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Screen, SCREEN_MARGIN } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ComposerPanel } from './ComposerPanel';
+import { NoteList } from './NoteList';
 
-export function NotesScreen(): ReactElement {
+function Notes(noteJob: NoteJob): ReactElement {
+  const { job, isFormer } = noteJob;
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const isOnline = useDevice((state) => state.isOnline);
+  const notes = useNotes(job.id);
+  const subtitle =
+    notes.length > 0 ? `${job.title} · ${formatCount(notes.length, 'note')}` : job.title;
+
   return (
-    <Screen>
-      <ScreenHeader title="Notes" />
-    </Screen>
+    // The keyboard covers the home bar, so the panel's padding for it goes behind the keyboard.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
+      <Screen>
+        <ScreenHeader title="Notes" subtitle={subtitle} exit="back">
+          {notes.length > 0 && (
+            <Button
+              label="Export"
+              icon={Share}
+              variant="outline"
+              isCompact
+              onPress={() => navigation.navigate('Export', { jobId: job.id })}
+            />
+          )}
+        </ScreenHeader>
+        <View style={styles.notices}>
+          {isOnline ? (
+            <SyncStatus />
+          ) : (
+            <Notice icon={CloudOff} message="Offline. Notes are saved on this phone." />
+          )}
+          {isFormer && (
+            <Notice
+              icon={Unlink}
+              message="You’re no longer on this job. Your notes are still yours."
+            />
+          )}
+        </View>
+        <NoteList {...noteJob} notes={notes} />
+        <ComposerPanel {...noteJob} />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
+
+export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactElement {
+  const { composer } = useSession().notes;
+
+  useEffect(() => {
+    const subscriptions = [
+      navigation.addListener('blur', composer.save),
+      navigation.addListener('beforeRemove', composer.save),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [navigation, composer]);
+
+  return (
+    <NoteJobLoader jobId={route.params.jobId} title="Notes">
+      {(noteJob) => <Notes {...noteJob} />}
+    </NoteJobLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  notices: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xs },
+});

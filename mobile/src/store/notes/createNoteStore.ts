@@ -1,7 +1,20 @@
+import type { StoreApi } from 'zustand';
 import type { SessionContext } from '../SessionContext';
+import { createNoteComposer, type NoteComposer } from './createNoteComposer';
+import { DEFAULT_EXPORT_CHOICES, exportChoicesSchema, type ExportChoices } from './exportChoices';
 
-export type NoteStore = object;
+export interface NoteStore {
+  composer: NoteComposer;
+  exportChoices: StoreApi<ExportChoices>;
+}
 
-export function createNoteStore(_context: SessionContext): NoteStore {
-  return {};
+export function createNoteStore(context: SessionContext): NoteStore {
+  return {
+    composer: createNoteComposer(context),
+    exportChoices: context.createLocalStore(
+      'exportChoices',
+      exportChoicesSchema,
+      DEFAULT_EXPORT_CHOICES,
+    ),
+  };
 }

@@ -1,1 +1,4 @@
-export {};
+export * from './crewMessages';
+export * from './crewStatus';
+export * from './schedule';
+export * from './scheduleChanges';

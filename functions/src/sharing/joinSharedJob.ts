@@ -1,0 +1,58 @@
+import {
+  jobSummarySchema,
+  LIMITS,
+  MINUTE_MS,
+  type Job,
+  type SharedJobPreview,
+} from '@cuelight/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { getJobReference, readUser } from '../common/documents';
+import { getDatabase } from '../common/firebaseAdmin';
+import { enforceRateLimit, type RateLimit } from '../common/rateLimit';
+import { buildRefusal } from '../common/refusal';
+import { addMemberDocuments } from './membership';
+import { readSharedJob } from './shareTokens';
+
+/** Previews and joins share it, because both test a token. */
+export const JOIN_RATE_LIMIT: RateLimit = {
+  name: 'join',
+  maximumCount: 30,
+  windowMs: 10 * MINUTE_MS,
+};
+
+function getRole(job: Job, uid: string): SharedJobPreview['role'] {
+  if (job.ownerId === uid) return 'owner';
+  return job.memberIds.includes(uid) ? 'crew' : null;
+}
+
+export async function previewSharedJob(token: string, uid: string): Promise<SharedJobPreview> {
+  await enforceRateLimit(JOIN_RATE_LIMIT, uid);
+  const job = await readSharedJob(token);
+  const owner = await readUser(job.ownerId);
+  return {
+    job: jobSummarySchema.parse(job),
+    ownerName: owner.displayName,
+    ownerProfession: owner.profession,
+    role: getRole(job, uid),
+  };
+}
+
+export async function joinSharedJob(token: string, uid: string): Promise<{ jobId: string }> {
+  await enforceRateLimit(JOIN_RATE_LIMIT, uid);
+  return getDatabase().runTransaction(async (transaction) => {
+    const job = await readSharedJob(token, transaction);
+    if (getRole(job, uid) !== null) return { jobId: job.id };
+
+    const crewCount = job.memberIds.length - 1;
+    if (crewCount >= LIMITS.crewPerJob) {
+      throw buildRefusal(
+        'resource-exhausted',
+        'crewFull',
+        `This job already has ${LIMITS.crewPerJob} crew, which is the most it can have.`,
+      );
+    }
+    addMemberDocuments(transaction, job, await readUser(uid, transaction));
+    transaction.update(getJobReference(job.id), { memberIds: FieldValue.arrayUnion(uid) });
+    return { jobId: job.id };
+  });
+}
