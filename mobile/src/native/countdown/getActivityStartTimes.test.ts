@@ -40,3 +40,11 @@ it('skips the night between two days', () => {
 it('schedules at most two activities', () => {
   expect(getStartHours([createSegment(1, 48, true)], 0)).toEqual([1, 8.5]);
 });
+
+it('does not start in an idle segment that ends long before the next entry', () => {
+  const upcoming: CountdownSegment['upcoming'] = [
+    { kind: 'item', title: 'Item', detail: '', startsAt: 9 * HOUR_MS, timeLabel: '' },
+  ];
+  const segments = [{ ...createSegment(-3, 0, false), upcoming }, ...eventDay];
+  expect(getStartHours(segments, -5)).toEqual([8, 15.5]);
+});

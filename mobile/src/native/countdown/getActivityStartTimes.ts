@@ -11,7 +11,7 @@ const MAXIMUM_START_COUNT = 2;
 
 /**
  * Returns when to start the Live Activities that follow the one started at `now`. After an idle
- * period, such as the night, the next one starts an hour before the period ends.
+ * period, such as the night, the next one starts an hour before the next entry.
  */
 export function getActivityStartTimes(
   segments: readonly CountdownSegment[],
@@ -21,10 +21,14 @@ export function getActivityStartTimes(
   let coveredUntil = isRunning ? now - (now % ROUNDING_MS) + ACTIVITY_DURATION_MS : now;
   const startTimes: number[] = [];
   for (const segment of segments) {
+    const nextEntryAt = segment.upcoming[0]?.startsAt ?? segment.endsAt;
     const neededFrom = segment.current
       ? segment.startsAt
-      : Math.max(segment.startsAt, segment.endsAt - LEAD_MS);
-    while (coveredUntil < segment.endsAt && startTimes.length < MAXIMUM_START_COUNT) {
+      : Math.max(segment.startsAt, nextEntryAt - LEAD_MS);
+    while (
+      Math.max(coveredUntil, neededFrom) < segment.endsAt &&
+      startTimes.length < MAXIMUM_START_COUNT
+    ) {
       const startTime = Math.max(coveredUntil, neededFrom);
       startTimes.push(startTime);
       coveredUntil = startTime + ACTIVITY_DURATION_MS;
