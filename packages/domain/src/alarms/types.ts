@@ -1,4 +1,13 @@
-import type { AlarmStyle } from '../schemas';
+import type {
+  AlarmOverride,
+  AlarmStyle,
+  ChecklistEntry,
+  ClientDetails,
+  Job,
+  UserPreferences,
+} from '../schemas';
+import type { TimedItem } from '../timeline';
+import type { TravelLeg } from '../travel';
 
 export type AlarmKind = 'item' | 'leave' | 'runSheetReminder' | 'clientReminder' | 'test';
 
@@ -12,4 +21,26 @@ export interface Alarm {
   title: string;
   body: string;
   style: AlarmStyle;
+}
+
+export interface DerivedAlarm extends Alarm {
+  jobId: string;
+  /** The start of the item that the alarm announces; `null` for a reminder. */
+  itemStartsAt: number | null;
+}
+
+/** What one user's alarms and countdown for one job are derived from. */
+export interface AlarmSource {
+  job: Job;
+  role: 'owner' | 'crew';
+  clientDetails: ClientDetails | null;
+  timedItems: readonly TimedItem[];
+  checklistEntries: readonly ChecklistEntry[];
+  alarmOverrides: readonly AlarmOverride[];
+  legs: readonly TravelLeg[];
+}
+
+export interface AlarmSettings extends Pick<UserPreferences, 'defaultLeadMin' | 'alarmStyle'> {
+  phoneTimeZone: string;
+  uses24HourClock: boolean;
 }

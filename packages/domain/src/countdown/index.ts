@@ -1,1 +1,2 @@
+export * from './deriveCountdownSegments';
 export * from './types';

@@ -1,0 +1,19 @@
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import type { ReactElement } from 'react';
+import { usePreferences, useSession } from '../../hooks/useSession';
+import { setAlarmStyle } from '../../store/alarms/setAlarmStyle';
+import { SwitchRow } from '../../ui/SwitchRow';
+
+export function AlarmStyleRow(): ReactElement {
+  const session = useSession();
+  const isVibrateOnly = usePreferences().alarmStyle === 'vibrate';
+  return (
+    <SwitchRow
+      icon={Vibrate}
+      title="Vibrate only"
+      subtitle={isVibrateOnly ? 'No alarm makes a sound' : 'For a ceremony or speeches'}
+      value={isVibrateOnly}
+      onChange={(isOn) => void setAlarmStyle(session, isOn ? 'vibrate' : 'sound')}
+    />
+  );
+}

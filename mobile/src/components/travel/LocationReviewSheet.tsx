@@ -1,0 +1,139 @@
+import {
+  formatCount,
+  getVenueLocation,
+  isLikelyAddress,
+  listUnresolvedLocations,
+  type Coordinates,
+  type RunSheetItem,
+  type UnresolvedLocation,
+} from '@cuelight/domain';
+import { useState, type ReactElement } from 'react';
+import { useSession } from '../../hooks/useSession';
+import { resolveItemLocations } from '../../store/travel/travelActions';
+import type { JobData } from '../../sync/AccountState';
+import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/ListGroup';
+import { Sheet } from '../../ui/Sheet';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useToast } from '../../ui/ToastProvider';
+import { AT_VENUE_CHOICE, buildPlaceChoice, type LocationChoice } from './locationChoices';
+import { LocationSheet } from './LocationSheet';
+import { PlaceResults } from './PlaceResults';
+import { usePlaceSearch } from './usePlaceSearch';
+
+/** The next ones appear as these are resolved, which also bounds the geocoding requests. */
+const VISIBLE_LOCATION_COUNT = 8;
+const SUGGESTION_COUNT = 2;
+
+interface LocationEntryProps {
+  location: UnresolvedLocation;
+  near: Coordinates | null;
+  onChoose(choice: LocationChoice): void;
+  onSearch(): void;
+}
+
+function describeItems([firstItem, ...otherItems]: RunSheetItem[]): string {
+  const title = firstItem?.title ?? '';
+  return otherItems.length === 0 ? title : `${title} and ${otherItems.length} more`;
+}
+
+function LocationEntry({ location, near, onChoose, onSearch }: LocationEntryProps): ReactElement {
+  const { text, items } = location;
+  const search = usePlaceSearch(isLikelyAddress(text) ? text : '', near);
+  return (
+    <Column gap="sm">
+      <Column>
+        <Text variant="headline">{text}</Text>
+        <Text variant="caption" color="textSecondary">
+          {describeItems(items)}
+        </Text>
+      </Column>
+      <PlaceResults
+        search={search}
+        maximumCount={SUGGESTION_COUNT}
+        onChoose={(place) => onChoose(buildPlaceChoice(place, text))}
+      />
+      <Row wraps>
+        <Button
+          isCompact
+          variant="soft"
+          label="At the venue"
+          accessibilityLabel={`At the venue, ${text}`}
+          onPress={() => onChoose(AT_VENUE_CHOICE)}
+        />
+        <Button
+          isCompact
+          variant="outline"
+          label="Set location"
+          accessibilityLabel={`Set location, ${text}`}
+          onPress={onSearch}
+        />
+      </Row>
+      <Divider />
+    </Column>
+  );
+}
+
+interface LocationReviewSheetProps {
+  jobData: JobData;
+  onClose(): void;
+}
+
+/** Asks once about each distinct location that is not on the map. */
+export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetProps): ReactElement {
+  const session = useSession();
+  const showToast = useToast();
+  const [searchedLocation, setSearchedLocation] = useState<UnresolvedLocation | null>(null);
+  const locations = listUnresolvedLocations(jobData.items);
+  const near = getVenueLocation(jobData.job).coordinates;
+
+  function resolveLocations(resolved: UnresolvedLocation[], choice: LocationChoice): void {
+    const items = resolved.flatMap((location) => location.items);
+    void resolveItemLocations(session, items, choice);
+    setSearchedLocation(null);
+    if (resolved.length === locations.length) {
+      onClose();
+      showToast({ message: 'All locations are set.' });
+    }
+  }
+
+  if (searchedLocation) {
+    return (
+      <LocationSheet
+        initialQuery={searchedLocation.text}
+        near={near}
+        canBeAtVenue
+        onChoose={(choice) => resolveLocations([searchedLocation], choice)}
+        onClose={() => setSearchedLocation(null)}
+      />
+    );
+  }
+
+  const hiddenCount = locations.length - VISIBLE_LOCATION_COUNT;
+  return (
+    <Sheet title="Where are these?" onClose={onClose}>
+      <Text color="textSecondary">
+        Anything away from the venue gets a drive time and a leave alarm.
+      </Text>
+      {locations.slice(0, VISIBLE_LOCATION_COUNT).map((location) => (
+        <LocationEntry
+          key={location.text}
+          location={location}
+          near={near}
+          onChoose={(choice) => resolveLocations([location], choice)}
+          onSearch={() => setSearchedLocation(location)}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Text color="textSecondary">{`And ${formatCount(hiddenCount, 'more location')}.`}</Text>
+      )}
+      {locations.length > 1 && (
+        <Button
+          label={`All ${locations.length} are at the venue`}
+          onPress={() => resolveLocations(locations, AT_VENUE_CHOICE)}
+        />
+      )}
+    </Sheet>
+  );
+}
