@@ -28,3 +28,7 @@ export function getJobSchedule({ job, items }: Pick<JobData, 'job' | 'items'>): 
   cache.set(job, { items, schedule });
   return schedule;
 }
+
+export function findTimedItem(jobData: JobData, itemId: string): TimedItem | null {
+  return getJobSchedule(jobData).timedItems.find(({ item }) => item.id === itemId) ?? null;
+}

@@ -1,1 +1,4 @@
 export * from './jobShift';
+export * from './shiftPreview';
+export * from './shiftScope';
+export * from './shiftWarnings';

@@ -1,0 +1,223 @@
+import type { Page } from 'playwright-core';
+import {
+  getSampleInstant,
+  SAMPLE_PLACES,
+  seedJob,
+  seedNote,
+  seedUser,
+  seedWedding,
+} from '../../seeds';
+import type { Scene } from '../Scene';
+
+const VENUE = {
+  venueAddress: 'Fernleigh Estate, Bowral NSW',
+  venueLat: SAMPLE_PLACES.fernleighEstate.latitude,
+  venueLng: SAMPLE_PLACES.fernleighEstate.longitude,
+};
+
+const BANNER_PHASES = [
+  { name: 'days-before', now: getSampleInstant('09:41', -4), text: '4 days' },
+  { name: 'first-item', now: getSampleInstant('08:20'), text: 'First · 11:15' },
+  { name: 'gap', now: getSampleInstant('15:57'), text: 'Between items' },
+  { name: 'before-drive', now: getSampleInstant('16:40'), text: 'until you leave' },
+  { name: 'leave-now', now: getSampleInstant('17:40'), text: 'Leave now' },
+  { name: 'last-item', now: getSampleInstant('01:30', 1), text: 'Last item' },
+];
+
+async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+async function scrollDown(page: Page, distance: number): Promise<void> {
+  await page.mouse.move(160, 420);
+  await page.mouse.wheel(0, distance);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'today',
+    async run({ page, open, press, capture, control }) {
+      await open({ user: (await seedWedding()).owner });
+      await press('Today', 'tab');
+      await waitForText(page, 'Now · Ceremony');
+      await capture();
+      await scrollDown(page, 2000);
+      await page.getByRole('button', { name: 'Back to now' }).waitFor();
+      await capture('scrolled');
+      await press('Back to now');
+      await control((services) => {
+        services.clock.setTimeZone('Europe/London');
+        services.connectivity.setOnline(false);
+      });
+      await capture('offline-in-another-zone');
+    },
+  },
+  {
+    name: 'banner',
+    async run({ page, open, press, capture, control }) {
+      await open({ user: (await seedWedding()).owner, now: getSampleInstant('09:41', -4) });
+      await press('Today', 'tab');
+      for (const { name, now, text } of BANNER_PHASES) {
+        await control((services, instant) => {
+          services.lifecycle.enterBackground();
+          services.clock.setTime(instant);
+          services.lifecycle.enterForeground();
+        }, now);
+        await waitForText(page, text);
+        await capture(name);
+      }
+    },
+  },
+  {
+    name: 'shift',
+    async run({ page, open, press, capture }) {
+      const owner = await seedUser({ planTier: 'solo' });
+      await seedJob(owner, {
+        ...VENUE,
+        title: 'Hazel & Jun',
+        isWedding: true,
+        items: [
+          { title: 'Ceremony', start: '15:00', end: '15:45' },
+          { title: 'Portraits', start: '16:00', end: '17:20' },
+          { title: 'Reception', start: '17:30', isFixed: true },
+          { title: 'Sunset portraits', start: '19:00' },
+          { title: 'Pack down', start: '01:00', dayOffset: 1 },
+        ],
+      });
+      await open({ user: owner });
+      await press('Today', 'tab');
+      await press('Shift the day');
+      await capture();
+      for (let stepCount = 0; stepCount < 5; stepCount += 1) await press('5 minutes later');
+      await waitForText(page, 'Shift 25 min later');
+      await capture('warnings');
+      await press('From an item', 'radio');
+      await capture('from-an-item');
+      await press('Shift 25 min later');
+      await waitForText(page, 'Undo');
+      await capture('applied');
+    },
+  },
+  {
+    name: 'editor',
+    async run({ page, open, press, capture }) {
+      await open({ user: (await seedWedding()).owner });
+      await press('Today', 'tab');
+      await press(/^Ceremony, /);
+      await capture();
+      await scrollDown(page, 2000);
+      await capture('scrolled');
+      await press('Other', 'radio');
+      await capture('alarm');
+      await press('Close sheet');
+      await press(/^Day, /);
+      await capture('day');
+      await press('Close sheet');
+      await press('Delete item');
+      await capture('deleted');
+      await press(/^Add an item on/);
+      await press('Save');
+      await waitForText(page, 'Give this item a title.');
+      await capture('new-invalid');
+    },
+  },
+  {
+    name: 'multi-day',
+    async run({ page, open, press, capture }) {
+      const owner = await seedUser({ planTier: 'solo' });
+      await seedJob(owner, {
+        title: 'Priyadarshini & Devendra’s wedding weekend',
+        startDate: '2027-10-02',
+        endDate: '2027-10-03',
+        isWedding: true,
+        items: [
+          {
+            title: 'Mehndi and welcome lunch with both families on the lakeside terrace',
+            start: '12:00',
+            end: '15:00',
+            location: 'Lakeview Pavilion, lower terrace beside the boat ramp',
+            locationStatus: 'atVenue',
+            checklist: ['Henna details', 'Both mothers'],
+          },
+          { title: 'Group photo' },
+          { title: 'Sangeet', start: '19:20', end: '01:10', isFixed: true },
+          { title: 'Pack down', start: '01:30', dayOffset: 1 },
+          { title: 'Baraat', start: '10:00', dayOffset: 1 },
+        ],
+      });
+      await open({ user: owner });
+      await press('Today', 'tab');
+      await waitForText(page, 'Add venue to see golden hour');
+      await capture();
+      await press(/^Pack down, /);
+      await press(/^Starts, /);
+      await page.getByLabel('Time (HH:mm)').fill('02:30');
+      await press('Done');
+      await waitForText(page, /The clocks go forward/);
+      await capture('skipped-hour');
+    },
+  },
+  {
+    name: 'crew',
+    async run({ page, open, press, capture }) {
+      await open({ user: (await seedWedding()).crewMember });
+      await press('Today', 'tab');
+      await waitForText(page, 'Now · Ceremony');
+      await capture();
+      await press(/^Ceremony, /);
+      await press('Ring exchange', 'checkbox');
+      await capture('item');
+    },
+  },
+  {
+    name: 'checklists',
+    async run({ page, open, press, capture }) {
+      await open({ user: (await seedWedding()).owner });
+      await press('Jobs', 'tab');
+      await press(/^Amara & Theo/);
+      await press('Timeline', 'tab');
+      await capture('job-timeline');
+      await press('Checklists', 'tab');
+      await waitForText(page, '6 of 16 shots');
+      await capture();
+      await press('Hide ticked');
+      await capture('remaining');
+    },
+  },
+  {
+    name: 'empty',
+    async run({ page, open, press, capture }) {
+      const owner = await seedUser({ planTier: 'solo' });
+      await open({ user: owner });
+      await press('Today', 'tab');
+      await waitForText(page, 'Nothing coming up');
+      await capture('no-job');
+      await seedJob(owner, { ...VENUE, title: 'Hazel & Jun' });
+      await waitForText(page, 'No run sheet yet');
+      await capture('no-items');
+      await press('Jobs', 'tab');
+      await press(/^Hazel & Jun/);
+      await press('Checklists', 'tab');
+      await capture('no-shots');
+    },
+  },
+  {
+    name: 'finished',
+    async run({ page, open, press, capture }) {
+      const owner = await seedUser({ planTier: 'solo' });
+      const { job } = await seedJob(owner, {
+        ...VENUE,
+        title: 'Hazel & Jun',
+        items: [
+          { title: 'Ceremony', start: '11:00', end: '11:45' },
+          { title: 'Lunch', start: '12:30', end: '15:00' },
+        ],
+      });
+      await seedNote(owner, job, { text: 'Best vows take', capturedAt: getSampleInstant('11:20') });
+      await open({ user: owner });
+      await press('Today', 'tab');
+      await waitForText(page, 'That’s a wrap');
+      await capture();
+    },
+  },
+];

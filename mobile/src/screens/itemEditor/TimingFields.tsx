@@ -1,0 +1,148 @@
+import {
+  addClockMinutes,
+  changeStartTime,
+  describeDaylightSaving,
+  formatDate,
+  formatMinuteOfDay,
+  listItemDates,
+  parseClockTime,
+  type ItemTiming,
+  type Job,
+  type TimeFormat,
+} from '@cuelight/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DateTimeSheet } from '../../components/DateTimeSheet';
+import { Button } from '../../ui/Button';
+import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { FieldButton } from '../../ui/FieldButton';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+const FIELD_WIDTH = 104;
+const SUGGESTED_DURATION_MINUTES = 30;
+
+interface TimingFieldsProps {
+  job: Job;
+  format: TimeFormat;
+  timing: ItemTiming;
+  /** The `HH:mm` at which the picker opens for an item without a start. */
+  suggestedStartTime: string;
+  /** The start before any shift, if the item is shifted and its time is unchanged. */
+  originalStartLabel: string | null;
+  errorMessage: string | null;
+  onChange(timing: ItemTiming): void;
+}
+
+export function TimingFields(props: TimingFieldsProps): ReactElement {
+  const { job, format, timing, suggestedStartTime, originalStartLabel, errorMessage, onChange } =
+    props;
+  const { date, startTime, endTime } = timing;
+  const [openPicker, setOpenPicker] = useState<'start' | 'end' | 'day' | null>(null);
+  const fieldStyle = { flexGrow: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
+  const closePicker = (): void => setOpenPicker(null);
+
+  function formatClockTime(clockTime: string | null): string | null {
+    return clockTime && formatMinuteOfDay(parseClockTime(clockTime), format.uses24HourClock);
+  }
+
+  return (
+    <Column gap="xs">
+      <Row wraps align="flex-start">
+        <View style={fieldStyle}>
+          <FieldButton
+            label="Starts"
+            value={formatClockTime(startTime)}
+            placeholder="Add time"
+            onPress={() => setOpenPicker('start')}
+          />
+        </View>
+        <View style={fieldStyle}>
+          <FieldButton
+            label="Ends"
+            value={formatClockTime(endTime)}
+            placeholder="Add time"
+            hint={startTime && endTime && endTime < startTime ? 'Next day' : undefined}
+            onPress={() => setOpenPicker(startTime === null ? 'start' : 'end')}
+          />
+        </View>
+        <View style={fieldStyle}>
+          <FieldButton
+            label="Day"
+            value={formatDate(date, 'dayLabel')}
+            icon={ChevronDown}
+            onPress={() => setOpenPicker('day')}
+          />
+        </View>
+      </Row>
+      {startTime !== null && (
+        <Row justify="space-between" wraps style={styles.footer}>
+          <Text variant="caption" color="textSecondary" isTabular>
+            {originalStartLabel && 'Shifted from '}
+            {originalStartLabel && (
+              <Text variant="caption" color="textSecondary" isTabular isStruck>
+                {originalStartLabel}
+              </Text>
+            )}
+          </Text>
+          <Button
+            label={endTime === null ? 'Remove time' : 'Remove end time'}
+            variant="text"
+            isCompact
+            onPress={() =>
+              onChange(
+                endTime === null ? changeStartTime(timing, null) : { ...timing, endTime: null },
+              )
+            }
+          />
+        </Row>
+      )}
+      <ErrorNotice message={errorMessage} />
+      {describeDaylightSaving(timing, format).map((message, index) => (
+        <Notice key={index} tone="warning" icon={Clock} message={message} />
+      ))}
+
+      {openPicker === 'start' && (
+        <DateTimeSheet
+          title="Starts"
+          mode="time"
+          initialValue={startTime ?? suggestedStartTime}
+          onPick={(time) => onChange(changeStartTime(timing, time))}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'end' && startTime !== null && (
+        <DateTimeSheet
+          title="Ends"
+          mode="time"
+          initialValue={endTime ?? addClockMinutes(startTime, SUGGESTED_DURATION_MINUTES)}
+          onPick={(time) => onChange({ ...timing, endTime: time })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'day' && (
+        <ChoiceSheet
+          title="Day"
+          choices={listItemDates(job, date).map((value) => ({
+            value,
+            label: formatDate(value, 'long'),
+            description: describeDate(job, value),
+          }))}
+          value={date}
+          onChange={(pickedDate) => onChange({ ...timing, date: pickedDate })}
+          onClose={closePicker}
+        />
+      )}
+    </Column>
+  );
+}
+
+function describeDate({ startDate, endDate }: Job, date: string): string | undefined {
+  if (date < startDate) return 'Before the job';
+  return date > endDate ? 'After midnight' : undefined;
+}
+
+const styles = StyleSheet.create({ footer: { rowGap: 0, marginTop: -4, marginBottom: -8 } });

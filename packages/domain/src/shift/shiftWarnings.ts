@@ -1,0 +1,111 @@
+import { getEveningSunEvents, type SunSettings } from '../sun/sunEvents';
+import { formatDuration, formatTime, MINUTE_MS, type TimeFormat } from '../time';
+import type { TimedItem } from '../timeline/types';
+
+/** An item as it is before a shift, and how far the shift moves it. */
+export interface ItemMove {
+  timedItem: TimedItem;
+  minutes: number;
+}
+
+/** `earlier` preceded `later` before the shift. */
+export type ShiftConflict =
+  | { kind: 'overlap'; earlier: TimedItem; later: TimedItem; minutes: number }
+  | { kind: 'reordered'; earlier: TimedItem; later: TimedItem };
+
+export interface SunsetWarning {
+  kind: 'startsAfterSunset' | 'endsAfterSunset';
+  timedItem: TimedItem;
+  sunset: number;
+}
+
+export type ShiftWarning = ShiftConflict | SunsetWarning;
+
+export interface Interval {
+  start: number;
+  end: number | null;
+}
+
+export function getMovedInterval({ timedItem: { start, end }, minutes }: ItemMove): Interval {
+  const moveMs = minutes * MINUTE_MS;
+  return { start: start + moveMs, end: end === null ? null : end + moveMs };
+}
+
+/** An item without an end overlaps the remainder of an item that it starts in. */
+function getOverlapMs(first: Interval, second: Interval): number {
+  if (second.start < first.start) return getOverlapMs(second, first);
+  if (first.end === null) return 0;
+  return Math.max(0, Math.min(first.end, second.end ?? first.end) - second.start);
+}
+
+function findConflict(earlierMove: ItemMove, laterMove: ItemMove): ShiftConflict | null {
+  if (earlierMove.minutes <= laterMove.minutes) return null;
+  const earlier = earlierMove.timedItem;
+  const later = laterMove.timedItem;
+  const movedEarlier = getMovedInterval(earlierMove);
+  const movedLater = getMovedInterval(laterMove);
+  const overlapMs = getOverlapMs(movedEarlier, movedLater);
+  if (overlapMs > getOverlapMs(earlier, later)) {
+    return { kind: 'overlap', earlier, later, minutes: Math.round(overlapMs / MINUTE_MS) };
+  }
+  const isReordered = earlier.start < later.start && movedEarlier.start >= movedLater.start;
+  return isReordered ? { kind: 'reordered', earlier, later } : null;
+}
+
+/**
+ * The first overlap or change of order that the moves cause for each item. `moves` holds every
+ * timed item, in its order before the shift.
+ */
+export function findShiftConflicts(moves: readonly ItemMove[]): ShiftConflict[] {
+  const smallestMove = moves.reduce((least, { minutes }) => Math.min(least, minutes), Infinity);
+
+  function findFirstConflict(move: ItemMove, index: number): ShiftConflict | null {
+    if (move.minutes === smallestMove) return null;
+    const { start, end } = getMovedInterval(move);
+    const latestAffectedStart = (end ?? start) - smallestMove * MINUTE_MS;
+    for (let laterIndex = index + 1; ; laterIndex += 1) {
+      const laterMove = moves[laterIndex];
+      if (!laterMove || laterMove.timedItem.start > latestAffectedStart) return null;
+      const conflict = findConflict(move, laterMove);
+      if (conflict) return conflict;
+    }
+  }
+
+  return moves.flatMap((move, index) => findFirstConflict(move, index) ?? []);
+}
+
+/** The items of a wedding that start or end by sunset, and would do so after it once moved. */
+export function findSunsetWarnings(job: SunSettings, moves: readonly ItemMove[]): SunsetWarning[] {
+  const sunsetsByDate = new Map<string, number | null>();
+
+  function getSunset(date: string): number | null {
+    if (!sunsetsByDate.has(date)) {
+      const sunset = getEveningSunEvents(job, date).find(({ kind }) => kind === 'sunset');
+      sunsetsByDate.set(date, sunset?.start ?? null);
+    }
+    return sunsetsByDate.get(date) ?? null;
+  }
+
+  return moves.flatMap((move): SunsetWarning[] => {
+    const { timedItem } = move;
+    const sunset = move.minutes > 0 ? getSunset(timedItem.date) : null;
+    if (sunset === null || timedItem.start > sunset) return [];
+    const { start, end } = getMovedInterval(move);
+    if (start > sunset) return [{ kind: 'startsAfterSunset', timedItem, sunset }];
+    const endsAfterSunset = (timedItem.end ?? Infinity) <= sunset && (end ?? start) > sunset;
+    return endsAfterSunset ? [{ kind: 'endsAfterSunset', timedItem, sunset }] : [];
+  });
+}
+
+export function formatShiftWarning(warning: ShiftWarning, format: TimeFormat): string {
+  switch (warning.kind) {
+    case 'overlap':
+      return `${warning.earlier.item.title} would overlap ${warning.later.item.title} by ${formatDuration(warning.minutes)}`;
+    case 'reordered':
+      return `${warning.earlier.item.title} would no longer come before ${warning.later.item.title}`;
+    case 'startsAfterSunset':
+      return `${warning.timedItem.item.title} would start after sunset (${formatTime(warning.sunset, format)})`;
+    case 'endsAfterSunset':
+      return `${warning.timedItem.item.title} would run past sunset (${formatTime(warning.sunset, format)})`;
+  }
+}
