@@ -1,7 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 import { normalizeCharacters } from '../language/phrases';
 import type { TextRun } from '../layout/types';
-import { findMaximum } from '../statistics';
+import { findMaximum, getShare } from '../statistics';
 
 /** The height of the middle of a line above its baseline, in font sizes. */
 const MIDDLE_ABOVE_BASELINE = 0.35;
@@ -10,11 +10,21 @@ const ANGLE_TOLERANCE_DEGREES = 5;
 /** pdf.js reports wide letter spacing as spaces: "2 : 3 0 P M". */
 const LETTER_SPACED = /^(?:\S{1,3} ){2,}\S{1,3}$/;
 
-function removeLetterSpacing(text: string): string {
+function isLetterSpaced(text: string): boolean {
   const tokens = text.split(' ');
-  const singleCount = tokens.filter((token) => token.length === 1).length;
-  const isSpaced = LETTER_SPACED.test(text) && singleCount >= Math.max(3, tokens.length * 0.7);
-  return isSpaced ? tokens.join('') : text;
+  return LETTER_SPACED.test(text) && getShare(tokens, (token) => token.length === 1) >= 0.7;
+}
+
+/** A run too short to judge, such as "I N", follows the other runs of its style. */
+function removeLetterSpacing(runs: TextRun[]): TextRun[] {
+  const spacedStyles = new Set(
+    runs.filter((run) => isLetterSpaced(run.text)).map((run) => run.style),
+  );
+  return runs.map((run) => {
+    const isSpaced =
+      isLetterSpaced(run.text) || (spacedStyles.has(run.style) && /^\S \S$/.test(run.text));
+    return isSpaced ? { ...run, text: run.text.replaceAll(' ', '') } : run;
+  });
 }
 
 function isAtAngle(transform: number[], degrees: number): boolean {
@@ -34,7 +44,7 @@ export async function readPageText(page: PDFPageProxy): Promise<TextRun[]> {
     ) ?? 0;
   const viewport = page.getViewport({ scale: 1, rotation });
   const positions = new Set<string>();
-  return items.flatMap((item) => {
+  const runs = items.flatMap((item) => {
     const [, , c = 0, d = 0, x = 0, y = 0] = item.transform as number[];
     const [left = 0, baseline = 0] = viewport.convertToViewportPoint(x, y) as number[];
     // Shadows and simulated bold print the same text twice.
@@ -43,7 +53,7 @@ export async function readPageText(page: PDFPageProxy): Promise<TextRun[]> {
     positions.add(position);
     const size = Math.hypot(c, d);
     return {
-      text: removeLetterSpacing(normalizeCharacters(item.str).replaceAll('\0', '').trim()),
+      text: normalizeCharacters(item.str).replaceAll('\0', '').trim(),
       left,
       right: left + item.width,
       middle: baseline - size * MIDDLE_ABOVE_BASELINE,
@@ -52,4 +62,5 @@ export async function readPageText(page: PDFPageProxy): Promise<TextRun[]> {
       confidence: 1,
     };
   });
+  return removeLetterSpacing(runs);
 }

@@ -2,7 +2,7 @@ const HOURS = String.raw`(?<hours>\d{1,2}(?:[.,]\d{1,2})?) ?(?:hours?|hrs?|h)`;
 const MINUTE_UNIT = String.raw` ?(?:minutes?|mins?|m|['’′])`;
 const AMOUNT = String.raw`(?:${HOURS}(?:,? ?(?:and )?(?<extraMinutes>\d{1,2})(?:${MINUTE_UNIT})?)?|(?<minutes>\d{1,3})${MINUTE_UNIT})\.?`;
 const QUALIFIER = String.raw`(?:(?:duration|length|allow|for|approx\.?|about|~):? ?)*`;
-const WHOLE_DURATION = new RegExp(String.raw`^[([]?${QUALIFIER}${AMOUNT}[)\]]?$`, 'i');
+const WHOLE_DURATION = new RegExp(String.raw`^[-–—|·•,]?\s*[([]?${QUALIFIER}${AMOUNT}[)\]]?$`, 'i');
 const DURATION_IN_TITLE = new RegExp(
   [
     String.raw`[([][^()[\]]{2,24}[)\]]`,
@@ -43,9 +43,9 @@ const HOURS_HEADER = /\b(?:hours|hrs?|h)\b/i;
 const LONGEST_PLAUSIBLE_HOURS = 9;
 
 export function detectDurationUnit(header: string, cells: string[]): DurationUnit {
-  const clocks = cells.flatMap((cell) => COLON_DURATION.exec(cell)?.groups ?? []);
+  const clocks = cells.filter((cell) => COLON_DURATION.test(cell));
   if (clocks.length === 0) return HOURS_HEADER.test(header) ? 'hours' : 'minutes';
-  const firstNumbers = clocks.map(({ first }) => Number(first));
+  const firstNumbers = clocks.map((cell) => Number(cell.split(':')[0]));
   const hasSeconds = Math.max(...firstNumbers) > LONGEST_PLAUSIBLE_HOURS;
   return hasSeconds ? 'minutesAndSeconds' : 'hoursAndMinutes';
 }

@@ -45,7 +45,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'person',
-    /^(?:who|lead|owner|responsible|responsibility|speakers?|presenters?|contact|crew|cast|people|person|vendors?|suppliers?|staff|team|assigned|qui|wer)\b/,
+    /^(?:who|lead|owner|responsible|responsibility|speakers?|presenters?|contact|crew|cast|character|actor|role|people|person|vendors?|suppliers?|staff|team|assigned|qui|wer)\b/,
   ],
 ];
 const LONGEST_NAME = 40;
@@ -79,9 +79,10 @@ export function parseLabelledValue(text: string): LabelledValue | null {
   return field && value ? { field, value } : null;
 }
 
-const CLOCK_DIGITS = /\d[:.]\d\d|\d ?[ap]m\b/i;
+const CLOCK_DIGITS = /\d[:.]\d\d|\d ?[ap]m\b|^tb[acd]$|^\d{4}$/i;
+const CAST_COLUMN = /^(?:character|role)$/i;
 
-/** True when `cells` name the columns of a schedule: a start time and at least one other. */
+/** True when `cells` name the columns of a schedule, or of a call sheet's cast list. */
 export function isHeaderRow(cells: string[]): boolean {
   const names = cells.filter((cell) => cell !== '');
   if (names.length < 2 || names.some((name) => CLOCK_DIGITS.test(name) && name.length < 20)) {
@@ -89,5 +90,17 @@ export function isHeaderRow(cells: string[]): boolean {
   }
   const fields = names.map(classifyFieldName);
   if (fields.includes('start')) return fields.length > 2 || !names[0]?.endsWith(':');
-  return fields.includes('title') && fields.filter((field) => field !== null).length >= 3;
+  return (
+    isCastListHeader(names) ||
+    (fields.includes('title') && fields.filter((field) => field !== null).length >= 3)
+  );
+}
+
+/** A call sheet's cast list gives several times for each person. It is not the schedule. */
+export function isCastListHeader(names: string[]): boolean {
+  return (
+    names.length > 3 &&
+    names.some((name) => CAST_COLUMN.test(name)) &&
+    !names.some((name) => /^(?:time|start)/i.test(name))
+  );
 }

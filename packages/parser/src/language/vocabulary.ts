@@ -22,7 +22,7 @@ export const PLACE = matchAnyWord(`
   restaurant café cafe club dock bay gate entrance park beach lake pier rooftop meadow orchard
   vineyard grove yard field level floor cent(?:re|er) atrium conservatory orangery gazebo porch
   verandah? drive driveway steps backstage office base home venue boardroom plaza square salon
-  cellar pool loft street road avenue lane track saal raum salle sala
+  court castle farm lodge resort winery ranch cellar pool loft street road avenue lane track saal raum salle sala
 `);
 
 export const STREET_ADDRESS =

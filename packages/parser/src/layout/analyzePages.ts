@@ -6,6 +6,7 @@ import {
   findBoundaries,
   findBoundariesUnderHeader,
   findHeaderSpans,
+  splitRunsAtBoundaries,
 } from './columns';
 import { groupLines } from './lines';
 import { findPageFurniture } from './pageFurniture';
@@ -37,7 +38,9 @@ function hasTimeInRow(line: Line): boolean {
 
 function fitsColumns(lines: Line[], boundaries: number[]): boolean {
   const overflowShare = getShare(lines, (line) =>
-    line.runs.some((run) => boundaries.some((x) => crossesBoundary(run, x))),
+    splitRunsAtBoundaries(line.runs, boundaries).some((run) =>
+      boundaries.some((x) => crossesBoundary(run, x)),
+    ),
   );
   return lines.length > 0 && overflowShare < 0.3;
 }

@@ -1,6 +1,6 @@
 import { classifyFieldName, isHeaderRow } from '../language/fieldNames';
 import { findMaximum, getPairs } from '../statistics';
-import { getCenter, groupSpans, mergeRuns } from './lines';
+import { getCenter, groupSpans, mergeRuns, splitRunAt } from './lines';
 import type { Line, TextRun } from './types';
 
 /** An x interval and the number of spans that cover it. */
@@ -54,13 +54,20 @@ export function findHeaderSpans(line: Line): TextRun[] | null {
 
 /** Returns the x between each pair of adjacent header names that the least text crosses. */
 export function findBoundariesUnderHeader(header: TextRun[], lines: Line[]): number[] {
+  const runs = lines.flatMap((line) => line.runs);
   const spans = lines.flatMap((line) => groupSpans(line.runs, NARROWEST_HEADER_GAP));
-  const strips = listStrips([...header, ...spans]);
+  // Runs count as well as spans, because the spans of cells without padding touch.
+  const strips = listStrips([...header, ...spans, ...runs]);
   return getPairs(header).map(([name, next]) => {
     const strip = findEmptiestStrip(
       strips.filter(({ left, right }) => left >= name.right && right <= next.left),
     );
-    return strip ? getBoundary(strip, name.size) : next.left;
+    const nameEdge = next.left - next.size / 4;
+    if (!strip) return nameEdge;
+    const leavesColumnEmpty =
+      !runs.some((run) => run.right > name.left && run.left < strip.left) &&
+      runs.some((run) => run.left >= strip.right && run.left < next.left - next.size * 2);
+    return leavesColumnEmpty ? nameEdge : getBoundary(strip, name.size);
   });
 }
 
@@ -89,9 +96,16 @@ export function crossesBoundary(span: TextRun, boundary: number): boolean {
 /** Returns the text of `line` in each column, or null where it has none. */
 export function splitIntoColumns(line: Line, boundaries: number[]): (TextRun | null)[] {
   const runsByColumn = Array.from({ length: boundaries.length + 1 }, (): TextRun[] => []);
-  for (const run of line.runs) {
+  for (const run of line.spans.length > 1
+    ? splitRunsAtBoundaries(line.runs, boundaries)
+    : line.runs) {
     const x = Math.min(getCenter(run), run.left + run.size * 2);
     runsByColumn[boundaries.filter((boundary) => boundary < x).length]?.push(run);
   }
   return runsByColumn.map((runs) => (runs.length > 0 ? mergeRuns(runs) : null));
+}
+
+/** Splits the runs that join two cells, which a PDF does when only a space separates them. */
+export function splitRunsAtBoundaries(runs: TextRun[], boundaries: number[]): TextRun[] {
+  return boundaries.reduce((pieces, x) => pieces.flatMap((run) => splitRunAt(run, x)), runs);
 }

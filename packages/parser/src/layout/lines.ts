@@ -56,3 +56,39 @@ export function groupLines(runs: TextRun[]): Line[] {
 export function getCenter(run: TextRun): number {
   return (run.left + run.right) / 2;
 }
+
+/** The distance between lines, in font sizes, from which they are separate paragraphs. */
+export const PARAGRAPH_GAP = 2.2;
+
+/** The distance between two lines in font sizes, or Infinity when one of them is missing. */
+export function getLineGap(above: TextRun | undefined, below: TextRun | undefined): number {
+  return above && below
+    ? (below.middle - above.middle) / Math.min(above.size, below.size)
+    : Infinity;
+}
+
+const NARROW_CHARACTER = /[ ijlftrI.,:;'’|()-]/g;
+const WIDE_CHARACTER = /[mwA-HK-Z]/g;
+
+function estimateWidth(text: string): number {
+  const narrowCount = text.match(NARROW_CHARACTER)?.length ?? 0;
+  return text.length - narrowCount * 0.48 + (text.match(WIDE_CHARACTER)?.length ?? 0) * 0.35;
+}
+
+/** Splits `run` at the space nearest to `x`. Returns it whole when no word starts near `x`. */
+export function splitRunAt(run: TextRun, x: number): TextRun[] {
+  if (run.left > x - run.size / 2 || run.right < x + run.size / 2) return [run];
+  // Plain text is monospaced, and has no style.
+  const measure = run.style === '' ? (text: string) => text.length : estimateWidth;
+  const scale = (run.right - run.left) / measure(run.text);
+  const spaces = [...run.text.matchAll(/ /g)].map(({ index }) => ({
+    index,
+    x: run.left + measure(run.text.slice(0, index + 1)) * scale,
+  }));
+  const space = findMaximum(spaces, (candidate) => -Math.abs(candidate.x - x));
+  if (!space || Math.abs(space.x - x) > run.size * (run.style === '' ? 0.5 : 1)) return [run];
+  return [
+    { ...run, text: run.text.slice(0, space.index), right: Math.min(x, space.x) },
+    { ...run, text: run.text.slice(space.index + 1), left: Math.max(x, space.x) },
+  ];
+}

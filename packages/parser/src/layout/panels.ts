@@ -64,13 +64,14 @@ function splitAtGutter(lines: Line[], x: number, times: Set<TextRun>): PanelSpli
         .length,
   );
   const [firstLine] = band ?? [];
-  if (!band || !firstLine || hasSingleTableHeader(band)) return null;
+  if (!band || !firstLine) return null;
+  const startIndex = lines.indexOf(firstLine);
+  if (hasSingleTableHeader(lines.slice(0, startIndex + band.length))) return null;
 
   const runs = band.flatMap((line) => line.runs);
   const left = groupLines(runs.filter((run) => getCenter(run) < x));
   const right = groupLines(runs.filter((run) => getCenter(run) >= x));
   if (!isSchedule(left) || !isSchedule(right)) return null;
-  const startIndex = lines.indexOf(firstLine);
   const below = lines.slice(startIndex + band.length);
   return { above: lines.slice(0, startIndex), left, right, below };
 }

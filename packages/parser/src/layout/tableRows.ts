@@ -1,6 +1,6 @@
 import { findDayHeading } from '../language/days';
 import { parseDuration } from '../language/durations';
-import { getBullet, startsInLowerCase } from '../language/phrases';
+import { startsInLowerCase } from '../language/phrases';
 import { findTimes, isBareNumber } from '../language/times';
 import { findMaximum, getMedian, getPairs, getShare, splitWhere } from '../statistics';
 import { crossesBoundary, splitIntoColumns } from './columns';
@@ -15,7 +15,8 @@ interface TableLine {
 }
 
 const OPEN_RANGE = /(?:[-–—]|\bto|\buntil|\bapprox\.?|\baround)$/i;
-const TIME_CONTINUATION = /^(?:[-–—(]|to\b|until\b|[ap]\.?m\.?$|approx\.?$|onwards?$|sharp$)/i;
+const RANGE_END = /^[-–—]./;
+const TIME_CONTINUATION = /^(?:\(|to\b|until\b|[ap]\.?m\.?$|approx\.?$|onwards?$|sharp$)/i;
 /** Distances between lines, as multiples of the font size. */
 const WIDEST_PARAGRAPH_PITCH = 1.5;
 const WIDEST_PITCH_IN_ROW = 2.6;
@@ -48,7 +49,8 @@ function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
 
     const continuesTime =
       OPEN_RANGE.test(previousTime) ||
-      (TIME_CONTINUATION.test(time.text) && !getBullet(previousTime) && time.text.length > 1) ||
+      TIME_CONTINUATION.test(time.text) ||
+      (RANGE_END.test(time.text) && /^\d/.test(previousTime)) ||
       (parseDuration(time.text) !== null && !/^\d\d?h(?:\d\d)?$/.test(time.text));
     previousTime = isAlone || time.text.length > 1 ? time.text : '';
     if (continuesTime) return { line, cells, role: 'continuation' };

@@ -2,7 +2,7 @@ import { parseLabelledValue } from '../language/fieldNames';
 import { getBullet, startsInLowerCase } from '../language/phrases';
 import type { TextRun } from './types';
 
-const OPEN_ENDING = /(?:[,&+/–-]|\b(?:and|or|the|an?|of|to|for|with|by|at|from|into|their))$/i;
+const OPEN_ENDING = /(?:[,&+/–-]|\b(?:and|or|the|an?|of|to|for|with|by|at|from|into|their))$/;
 const SENTENCE_END = /[.!?:]$/;
 const WIDEST_LINE_PITCH = 2.3;
 /** A column narrower than this many characters is the extent of short texts, not a margin. */

@@ -1,8 +1,9 @@
+import { findDayHeading } from '../language/days';
 import { extractDuration, parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, getBullet, hasWord, trimDecoration } from '../language/phrases';
 import { findTimes, isCertainTime } from '../language/times';
-import type { Draft } from './types';
+import type { Draft, Entry } from './types';
 
 const LOCATION_IN_TITLE =
   /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|venue|where|room|place): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
@@ -100,4 +101,9 @@ export function refineTitle(draft: Draft, { hasRemarks }: { hasRemarks: boolean 
   draft.title = trimDecoration(draft.title);
   if (hasRemarks) moveRemarks(draft);
   draft.title = trimDecoration(draft.title);
+}
+
+export function createLooseEntry(text: string): Entry {
+  const day = findDayHeading(text);
+  return day ? { kind: 'day', day, text } : { kind: 'text', text };
 }

@@ -9,45 +9,62 @@ import type { Draft } from './types';
 const FIELD_SEPARATOR = /\t|\s?\|\s?|\s[·•]\s|\.{4,}/;
 /** These separate fields only in a sheet that has one on most rows. */
 const OCCASIONAL_SEPARATORS = [/\s[-–—]{1,2}\s/, /\s\/{1,2}\s/, /;\s/, /:\s/, /,\s(?=\p{Lu})/u];
+const TITLE_LABEL = /^\W*(?:event|activity|item|what|title|task|session|segment): ?/i;
 const USUAL_SHARE = 0.6;
 
 function splitFields(text: string, separator: RegExp): string[] {
   return text.split(separator).filter((field) => countWords(field) > 0);
 }
 
+function findUsualSeparator(titles: string[]): RegExp | undefined {
+  const firstFields = titles.map((title) =>
+    trimDecoration(splitFields(title, FIELD_SEPARATOR)[0] ?? ''),
+  );
+  return OCCASIONAL_SEPARATORS.find(
+    (separator) =>
+      titles.length > 2 &&
+      getShare(firstFields, (text) => splitFields(text, separator).length > 1) >= USUAL_SHARE,
+  );
+}
+
+function splitTitle(draft: Draft, separator: RegExp | undefined): void {
+  const fields = splitFields(draft.title, FIELD_SEPARATOR)
+    .flatMap((field) =>
+      separator && !parseLabelledValue(field) ? splitFields(field, separator) : field,
+    )
+    .map((field) => field.trim());
+  const title = fields.find((field) => parseDuration(field) === null) ?? '';
+  const laterNotes = draft.notes.splice(0);
+  draft.title = title;
+  for (const field of fields) {
+    if (field !== title) addDetail(draft, field.replace(/^[-–—,]\s*/, ''));
+  }
+  draft.notes.push(...laterNotes);
+}
+
+/** The same unlabelled field of most rows is their location when its values read as places. */
+function moveLocations(drafts: Draft[]): void {
+  const index = [0, 1].find((candidate) => {
+    const values = drafts.flatMap(
+      ({ notes, location }) => (location === null && notes[candidate]) || [],
+    );
+    return (
+      values.length >= drafts.length * USUAL_SHARE &&
+      isPlaceList(values.filter((value) => !value.includes(': ')))
+    );
+  });
+  if (index === undefined) return;
+  for (const draft of drafts) {
+    if (countWords(draft.notes[index] ?? '') > 8) continue;
+    draft.location ??= trimDecoration(draft.notes.splice(index, 1).join('')) || null;
+  }
+}
+
 /** Splits titles such as "Ceremony | Elm Lawn | 30 mins", and moves each field to its property. */
 export function distributeFields(drafts: Draft[]): void {
-  const separator = OCCASIONAL_SEPARATORS.find(
-    (candidate) =>
-      drafts.length > 2 &&
-      getShare(drafts, ({ title }) => splitFields(trimDecoration(title), candidate).length > 1) >=
-        USUAL_SHARE,
-  );
-  const rows = drafts.map((draft) => {
-    const fields = splitFields(draft.title, FIELD_SEPARATOR).flatMap((field) =>
-      separator ? splitFields(field, separator) : field,
-    );
-    const durations = fields.filter(
-      (field) => parseDuration(trimDecoration(field)) !== null || parseDuration(field) !== null,
-    );
-    const [title = '', ...details] = fields.filter((field) => !durations.includes(field));
-    return { draft, title, durations, details: details.map((field) => field.trim()) };
-  });
-  const locationIndex = [0, 1].find((index) => {
-    const values = rows.flatMap(({ details }) => details[index] ?? []);
-    return values.length >= rows.length * 0.4 && isPlaceList(values);
-  });
-
-  for (const { draft, title, durations, details } of rows) {
-    const laterNotes = draft.notes.splice(0);
-    draft.title = title;
-    for (const duration of durations)
-      addDetail(draft, parseDuration(duration) === null ? trimDecoration(duration) : duration);
-    for (const [index, detail] of details.entries()) {
-      const isLocation = index === locationIndex && !parseLabelledValue(detail);
-      addDetail(draft, isLocation ? `@${detail}` : detail.replace(/^[-–—,]\s*/, ''));
-    }
-    draft.notes.push(...laterNotes);
-    refineTitle(draft, { hasRemarks: true });
-  }
+  for (const draft of drafts) draft.title = draft.title.replace(TITLE_LABEL, '');
+  const separator = findUsualSeparator(drafts.map((draft) => draft.title));
+  for (const draft of drafts) splitTitle(draft, separator);
+  moveLocations(drafts);
+  for (const draft of drafts) refineTitle(draft, { hasRemarks: true });
 }

@@ -1,15 +1,16 @@
 import { type DayMention, findDay } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { countWords, getBullet, hasWord, trimDecoration } from '../language/phrases';
+import { countWords, getBullet, hasWord } from '../language/phrases';
 import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
-import { ALMANAC, CONTACT_DETAILS, METADATA, STREET_ADDRESS } from '../language/vocabulary';
+import { CONTACT_DETAILS, METADATA, STREET_ADDRESS } from '../language/vocabulary';
 import type { Line } from '../layout/types';
+import { splitRunOnLines } from './splitRunOnLines';
 
 /** Where a line has its time: before the title, after it, inside it or with no title. */
-export type TimePosition = 'leading' | 'trailing' | 'inline' | 'alone';
+type TimePosition = 'leading' | 'trailing' | 'inline' | 'alone';
 
-export interface TimedText {
+interface TimedText {
   time: TimeMention;
   position: TimePosition;
   /** A day that precedes the time, as in "Sat 2pm Ceremony". */
@@ -20,6 +21,7 @@ export interface TimedText {
 
 export interface ListLine extends Line {
   timed: TimedText | null;
+  startsItem: boolean;
 }
 
 const ROW_NUMBER =
@@ -27,97 +29,89 @@ const ROW_NUMBER =
 const FIELD_SEPARATOR = /^\s*(?:$|[\t|(@,·•]|[-–—]\s)/;
 const QUANTITY_BEFORE =
   /\b(?:room|suite|table|level|track|gate|channel|no|v|version|scene|rev)\.? $/i;
-const LONGEST_TIMED_LINE = 600;
+const TIME_PREPOSITION = /^(?:at|from|around) /i;
+const DETAIL_LABEL =
+  /^\W*(?:notes?|nb|comments?|details?|description|location|where|venue|address|duration|length|ends?|end time|finish|until)\b ?:/i;
+const TIME_LABEL_BEFORE = /\b(?:start time|time|when|starts?): ?$/i;
+const BRACKET_BEFORE = /[([]\s*$/;
+const BRACKET_AFTER = /^[)\]]/;
+/** A time this far into a line is part of a paragraph. */
+const LONGEST_SEARCHED_TEXT = 400;
 
-function findLeadingDay(text: string): DayMention | null {
-  const day = findDay(text);
-  return day && countWords(text.slice(0, day.startIndex)) === 0 ? day : null;
+function isAddress(text: string, time: TimeMention): boolean {
+  const isNumber = isBareNumber(time) || time.start?.notation === 'digits';
+  return isNumber && STREET_ADDRESS.test(text.slice(time.startIndex, time.endIndex + 30));
 }
 
 function chooseTime(text: string): TimeMention | undefined {
-  const times = findTimes(text);
+  const times = findTimes(text).filter((time) => !isAddress(text, time));
   const [first, second] = times;
-  const startsWithNumber = first && !isCertainTime(first) && first.start?.notation !== 'dot';
-  if (
-    second &&
-    !isBareNumber(second) &&
-    startsWithNumber &&
-    ROW_NUMBER.test(text.slice(0, second.startIndex))
-  ) {
-    return second;
-  }
-  if (
-    first &&
-    countWords(text.slice(0, first.startIndex)) === 0 &&
-    !(isBareNumber(first) && times.some(isCertainTime))
-  ) {
-    return first;
+  if (first && countWords(text.slice(0, first.startIndex)) === 0) {
+    const isRowNumber =
+      second && !isBareNumber(second) && ROW_NUMBER.test(text.slice(0, second.startIndex));
+    if (isRowNumber && !isCertainTime(first)) return second;
+    // In "Midnight snacks 10pm" and "3 course dinner 7pm", the first mention is part of the title.
+    const mayBeTitle =
+      isBareNumber(first) ||
+      (!/\d/.test(first.text) &&
+        text[first.endIndex] === ' ' &&
+        /\p{L}/u.test(text.charAt(first.endIndex + 1)));
+    if (!mayBeTitle || !times.slice(1).some(isCertainTime)) return first;
   }
   const others = times.filter(
     (time) =>
-      (!isBareNumber(time) || /^(?:at|from|around) /i.test(time.text)) &&
+      (!isBareNumber(time) || TIME_PREPOSITION.test(time.text)) &&
       !QUANTITY_BEFORE.test(text.slice(0, time.startIndex)) &&
-      (parseDuration(time.text) === null || !text.includes(`(${time.text}`)),
+      !(parseDuration(time.text) !== null && text.includes(`(${time.text}`)),
   );
-  return others.find(isCertainTime) ?? others.at(-1);
+  const certain = others.filter(isCertainTime);
+  return certain.find((time) => /\d/.test(time.text)) ?? certain[0] ?? others.at(-1);
 }
 
 function getPosition(before: string, after: string): TimePosition {
-  const hasTitleBefore = countWords(before) > 0;
-  const hasTitleAfter =
-    countWords(after) > 0 &&
-    parseDuration(trimDecoration(after)) === null &&
-    parseDuration(after) === null;
-  if (!hasTitleBefore) return hasTitleAfter ? 'leading' : 'alone';
-  return !hasTitleAfter || FIELD_SEPARATOR.test(after.replace(/^[)\]]/, ''))
-    ? 'trailing'
-    : 'inline';
+  const hasTitleAfter = countWords(after) > 0 && parseDuration(after) === null;
+  if (before === '') return hasTitleAfter ? 'leading' : 'alone';
+  return !hasTitleAfter || FIELD_SEPARATOR.test(after) ? 'trailing' : 'inline';
+}
+
+function removeMarker(text: string): string {
+  const labelled = parseLabelledValue(text);
+  const isTimeLabel = labelled?.field === 'start' || labelled?.field === 'day';
+  return isTimeLabel ? labelled.value : text.slice(getBullet(text).length);
 }
 
 function findTimedText(lineText: string): TimedText | null {
-  const labelled = parseLabelledValue(lineText);
-  const isTimeLabel = labelled?.field === 'start' || labelled?.field === 'day';
-  const isDetail =
-    labelled && !isTimeLabel && labelled.field !== 'title' && labelled.field !== 'person';
-  if (isDetail && !/^(?:set|stage|hall|room|end|finish|scene|cue)\b/i.test(lineText)) return null;
-  if (labelled?.field === 'end') return null;
-
-  const unmarked = isTimeLabel ? labelled.value : lineText.slice(getBullet(lineText).length);
-  const day = findLeadingDay(unmarked);
-  const text = unmarked.slice(day?.endIndex ?? 0, LONGEST_TIMED_LINE).trim();
-  const time = chooseTime(text);
+  if (DETAIL_LABEL.test(lineText)) return null;
+  const unmarked = removeMarker(lineText);
+  const mention = findDay(unmarked);
+  const day = mention && countWords(unmarked.slice(0, mention.startIndex)) === 0 ? mention : null;
+  const text = unmarked.slice(day?.endIndex).trim();
+  const time = chooseTime(text.slice(0, LONGEST_SEARCHED_TEXT));
   if (!time) return null;
 
-  const prefix = text.slice(0, time.startIndex);
+  const prefix = text
+    .slice(0, time.startIndex)
+    .replace(BRACKET_BEFORE, '')
+    .replace(TIME_LABEL_BEFORE, '');
   const before = ROW_NUMBER.test(prefix) || countWords(prefix) === 0 ? '' : prefix;
-  const after = unmarked
-    .slice(day?.endIndex ?? 0)
-    .trim()
-    .slice(time.endIndex);
+  const after = text.slice(time.endIndex).replace(BRACKET_AFTER, '');
   const position = getPosition(before, after);
-  if (position !== 'leading' && (METADATA.test(lineText) || CONTACT_DETAILS.test(before)))
-    return null;
-  if (
-    !isCertainTime(time) &&
-    time.start &&
-    STREET_ADDRESS.exec(text)?.index !== undefined &&
-    STREET_ADDRESS.test(text.slice(time.startIndex, time.endIndex + 30)) &&
-    time.start.notation !== 'dot'
-  )
-    return null;
-  if (position === 'leading' && !hasWord(after)) return null;
-  if (isBareNumber(time) && position === 'alone') return null;
-  if (day && !isCertainTime(time) && position !== 'leading') return null;
-
-  const separator = position === 'trailing' && parseDuration(after) === null ? '\t' : ' ';
-  const rest = `${before.replace(/[([]\s*$/, '')}${separator}${after.replace(/^[)\]]/, '')}`;
-  return { time, position, day, rest: rest.trim() };
+  const isRejected =
+    position === 'leading'
+      ? !hasWord(after)
+      : METADATA.test(lineText) ||
+        CONTACT_DETAILS.test(before) ||
+        (isBareNumber(time) && position === 'alone');
+  if (isRejected) return null;
+  const rest = [before, after].join(position === 'trailing' ? '\t' : ' ').trim();
+  return { time, position, day, rest };
 }
 
-export function classifyListLine(line: Line): ListLine {
-  return { ...line, timed: findTimedText(line.text) };
-}
-
-export function isAlmanacLine({ timed }: ListLine): boolean {
-  return timed !== null && ALMANAC.test(timed.rest.split(/[\t/|]/)[0] ?? '');
+/** Finds the time that each line would have as an item. */
+export function classifyLines(lines: Line[]): ListLine[] {
+  return splitRunOnLines(lines).map((line) => ({
+    ...line,
+    timed: findTimedText(line.text),
+    startsItem: false,
+  }));
 }

@@ -1,10 +1,12 @@
 import { getShortestInterval } from '../language/clocks';
+import { findLeadingTime } from '../language/times';
 import type { Block } from '../layout/types';
 import { getPairs, getSum } from '../statistics';
-import { classifyList, readList } from './readList';
+import { classifyLines, type ListLine } from './listLines';
+import { detectListStyle } from './markItemLines';
+import { readList } from './readList';
 import { readTable } from './readTable';
-import { detectListStyle, type ListStyle } from './selectItemLines';
-import { type Draft, type Entry, isDraft } from './types';
+import { type Draft, type Entry, isDraft, TRACK_BREAK } from './types';
 
 /** The difference in y up to which cards are in the same row. */
 const SAME_ROW_TOLERANCE = 4;
@@ -22,7 +24,7 @@ function measureElapsedMinutes(drafts: Draft[]): number {
 
 /** Panels are read down and then across, unless their times only run in order across. */
 function mergePanels(panels: Entry[][]): Entry[] {
-  const entries = panels.flat();
+  const entries = panels.flatMap((panel) => [TRACK_BREAK, ...panel]);
   const down = entries.filter(isDraft);
   const across = down.toSorted((a, b) =>
     Math.abs(a.middle - b.middle) < SAME_ROW_TOLERANCE ? 0 : a.middle - b.middle,
@@ -33,21 +35,21 @@ function mergePanels(panels: Entry[][]): Entry[] {
   return [...entries.filter((entry) => !isDraft(entry)), ...across];
 }
 
-function readBlock(block: Block, style: ListStyle): Entry[] {
-  if (block.kind === 'table') return readTable(block.rows);
-  if (block.kind === 'list') return readList(block.lines, style);
-  return mergePanels(
-    block.panels.map((panel) => panel.flatMap((child) => readBlock(child, style))),
-  );
-}
-
 /** Reads the rows of a document in order. */
 export function readBlocks(blocks: Block[]): Entry[] {
-  const leaves = flattenBlocks(blocks);
-  const lines = leaves.flatMap((block) => (block.kind === 'list' ? classifyList(block.lines) : []));
-  const tableRowCount = getSum(
-    leaves.map((block) => (block.kind === 'table' ? block.rows.length : 0)),
-  );
-  const style = detectListStyle(lines, tableRowCount);
-  return blocks.flatMap((block) => readBlock(block, style));
+  const linesByList = new Map<Block, ListLine[]>();
+  let tableRowCount = 0;
+  for (const block of flattenBlocks(blocks)) {
+    if (block.kind === 'list') linesByList.set(block, classifyLines(block.lines));
+    if (block.kind === 'table')
+      tableRowCount += block.rows.filter(({ cells }) => cells.some(findLeadingTime)).length;
+  }
+  const style = detectListStyle([...linesByList.values()].flat(), tableRowCount);
+
+  function readBlock(block: Block): Entry[] {
+    if (block.kind === 'table') return readTable(block.rows);
+    if (block.kind === 'list') return readList(linesByList.get(block) ?? [], style);
+    return mergePanels(block.panels.map((panel) => panel.flatMap(readBlock)));
+  }
+  return blocks.flatMap(readBlock);
 }

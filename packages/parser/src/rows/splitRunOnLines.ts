@@ -5,6 +5,7 @@ import type { Line } from '../layout/types';
 const CLAUSE_BOUNDARY =
   /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
+const INTRODUCTION = /(?<=\D):\s(.*)/;
 const FEWEST_CLAUSES = 3;
 
 function hasTimedTitle(text: string): boolean {
@@ -19,7 +20,10 @@ function splitClauses(text: string): string[] {
   const clauses: string[] = [];
   for (const clause of text.split(CLAUSE_BOUNDARY)) {
     const previous = clauses.at(-1);
-    if (previous === undefined || hasTimedTitle(clause)) {
+    if (
+      previous === undefined ||
+      (hasTimedTitle(clause) && (hasTimedTitle(previous) || !INTRODUCTION.test(clause)))
+    ) {
       clauses.push(clause.replace(CLAUSE_OPENER, ''));
     } else {
       clauses[clauses.length - 1] = `${previous}${hasTimedTitle(previous) ? '\t' : ', '}${clause}`;
@@ -27,8 +31,9 @@ function splitClauses(text: string): string[] {
   }
   // An introduction such as "Plan for Saturday: 2pm vows" is a line of its own.
   return clauses.flatMap((clause, index) => {
-    const [introduction = '', first = ''] = index === 0 ? clause.split(/(?<=\D):\s(.*)/) : [];
-    return hasTimedTitle(first) ? [introduction, first] : [clause];
+    const [introduction = '', first = ''] =
+      index === 0 && clauses.length > 1 ? clause.split(INTRODUCTION) : [];
+    return hasTimedTitle(first) && !hasTimedTitle(introduction) ? [introduction, first] : [clause];
   });
 }
 

@@ -39,3 +39,6 @@ export type Entry = Draft | DayEntry | TextEntry;
 export function isDraft(entry: Entry): entry is Draft {
   return entry.kind === 'draft';
 }
+
+/** Separates schedules that run in parallel, so that the second may start earlier. */
+export const TRACK_BREAK: TextEntry = { kind: 'text', text: '' };

@@ -19,6 +19,8 @@ interface CurrentDay {
   dayNumber: number | null;
 }
 
+/** The time of the last edit, which a notes app prints above the text. */
+const NOTE_TIMESTAMP = /^[^,]{6,14},? 20\d\d at \d/;
 const WRONG_WEEKDAY_PENALTY_DAYS = 200;
 
 function getWeekday(date: string): number {
@@ -44,7 +46,8 @@ function resolveDate(mention: DayMention, referenceDate: string): string | null 
 }
 
 /** The day of the first row, from the text above it. */
-function resolveFirstDay(preamble: Entry[], referenceDate: string): CurrentDay {
+function resolveFirstDay(entries: Entry[], referenceDate: string): CurrentDay {
+  const preamble = entries.filter((entry) => !isDraft(entry) && !NOTE_TIMESTAMP.test(entry.text));
   const headings = preamble.flatMap((entry) => (entry.kind === 'day' ? entry.day : []));
   const remarks = preamble.flatMap((entry) =>
     entry.kind === 'text' && (!METADATA.test(entry.text) || /^subject:/i.test(entry.text))

@@ -1,0 +1,164 @@
+import { getShortestInterval } from '../language/clocks';
+import { countWords, getBullet, startsInLowerCase } from '../language/phrases';
+import { isBareNumber, isCertainTime } from '../language/times';
+import { ALMANAC } from '../language/vocabulary';
+import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
+import { findMaximum, getMedian, getPairs, getShare } from '../statistics';
+import type { ListLine } from './listLines';
+
+/** Where most rows of a sheet have their time. A `trailing` sheet includes times inside titles. */
+export type ListStyle = 'leading' | 'trailing' | 'alone';
+
+const LONGEST_STRAY_ITEM_WORDS = 9;
+const LONGEST_SENTENCE_ITEM_WORDS = 22;
+const LONGEST_GAP_AT_EDGE = 4 * 60;
+const REMARK =
+  /^\W*(?:\(|please\b|note\b|nb\b|ps\b|remember\b|if\b)|\b(?:must|should|no later than|by \d)/i;
+
+/** `tableRowCount` rows of tables count as lines that start with a time. */
+export function detectListStyle(lines: ListLine[], tableRowCount: number): ListStyle {
+  const positions = lines.flatMap(({ timed }) =>
+    timed?.time.start && !isBareNumber(timed.time) ? timed.position : [],
+  );
+  function count(...counted: string[]): number {
+    return positions.filter((position) => counted.includes(position)).length;
+  }
+  const weights = {
+    leading: count('leading') + tableRowCount * 2,
+    alone: count('alone'),
+    // Notes and headers mention times too, but seldom start with one.
+    trailing: count('trailing', 'inline') / 2,
+  };
+  return (
+    findMaximum<ListStyle>(['leading', 'alone', 'trailing'], (style) => weights[style]) ?? 'leading'
+  );
+}
+
+function fitsBetween(line: ListLine, above?: ListLine, below?: ListLine): boolean {
+  const [before, clock, after] = [above, line, below].map((each) => each?.timed?.time.start);
+  if (!clock) return true;
+  if (before && after) {
+    const interval = getShortestInterval(before, clock) + getShortestInterval(clock, after);
+    return interval <= getShortestInterval(before, after);
+  }
+  return (
+    Boolean(before ?? after) &&
+    getShortestInterval(before ?? clock, after ?? clock) <= LONGEST_GAP_AT_EDGE
+  );
+}
+
+function isSibling(line: ListLine, item: ListLine): boolean {
+  const [marker, itemMarker] = [line, item].map(({ text }) => getBullet(text).replace(/\d+/, '1'));
+  return (
+    line.left - item.left < line.size * 0.9 && marker === itemMarker && line.style === item.style
+  );
+}
+
+function isAlmanacLine({ timed }: ListLine): boolean {
+  return ALMANAC.test(timed?.rest.split(/[\t/|]/)[0] ?? '');
+}
+
+/** A time such as 1430 or 2.30 needs others like it, or a place at the start of its line. */
+function keepTrustedNotations(lines: ListLine[]): ListLine[] {
+  const digitsShare = getShare(lines, ({ timed }) => timed?.time.start?.notation === 'digits');
+  const dotShare = getShare(lines, ({ timed }) => timed?.time.start?.notation === 'dot');
+  return lines.filter(({ timed }) => {
+    if (!timed?.time.start) return timed?.position !== 'inline';
+    if (isCertainTime(timed.time)) return true;
+    if (timed.time.start.notation === 'digits')
+      return digitsShare >= 0.4 && timed.position !== 'inline';
+    return timed.position === 'leading' || dotShare >= 0.2;
+  });
+}
+
+function selectTrailingLines(timedLines: ListLine[]): ListLine[] {
+  const isProse = getShare(timedLines, ({ timed }) => timed?.position === 'inline') > 0.25;
+  const lines = keepTrustedNotations(
+    timedLines.filter(
+      ({ text, timed }) =>
+        countWords(text) <= LONGEST_SENTENCE_ITEM_WORDS &&
+        (isProse || timed?.position !== 'inline'),
+    ),
+  );
+  const usualLeft = getMedian(lines.map((line) => line.left));
+  const isLeftAligned =
+    getShare(lines, (line) => Math.abs(line.left - usualLeft) < line.size) > 0.6;
+  return lines.filter((line, index) => {
+    const isIndented = isLeftAligned && line.left - usualLeft >= line.size * 0.9;
+    const isRemark =
+      line.timed?.position !== 'leading' && REMARK.test(line.text) && countWords(line.text) > 5;
+    const isHeaderFact =
+      isAlmanacLine(line) && !fitsBetween(line, lines[index - 1], lines[index + 1]);
+    return !isIndented && !isRemark && !isHeaderFact;
+  });
+}
+
+/** The lines whose time is in the sheet's usual position. */
+function selectRegularLines(lines: ListLine[], style: ListStyle): ListLine[] {
+  const timedLines = lines.filter(({ timed }) => timed && !isBareNumber(timed.time));
+  if (style === 'trailing') return selectTrailingLines(timedLines);
+  const leadingLines = timedLines.filter(({ timed }) => timed?.position === 'leading');
+  const usualLeft = getMedian(leadingLines.map((line) => line.left));
+  return keepTrustedNotations(
+    timedLines.filter(({ timed, left, size }) => {
+      // Between times that stand alone, "Midnight snacks" is a title.
+      if (timed?.position === 'leading')
+        return style === 'leading' || /\d|^T/.test(timed.time.text);
+      // Among times with titles, one that has a date or is off to the side is a timestamp.
+      const isTimestamp =
+        timed?.day !== null || left - usualLeft > size * 4 || leadingLines.length === 0;
+      return timed?.position === 'alone' && (style === 'alone' || !isTimestamp);
+    }),
+  );
+}
+
+/** A line such as "Cut the cake at 9pm" or "6 dinner" is an item when it sits among them as one. */
+function isStrayItem(
+  line: ListLine,
+  previous?: ListLine,
+  above?: ListLine,
+  below?: ListLine,
+): boolean {
+  const item = above ?? below;
+  const { timed } = line;
+  if (
+    !timed ||
+    timed.position === 'alone' ||
+    !item ||
+    item.timed?.position === 'alone' ||
+    !isSibling(line, item)
+  )
+    return false;
+  if (countWords(timed.rest) > LONGEST_STRAY_ITEM_WORDS || REMARK.test(line.text)) return false;
+  if (timed.time.start?.notation === 'digits' && timed.position !== 'leading') return false;
+  if (startsInLowerCase(line.text) && !startsInLowerCase(item.timed?.rest ?? '')) return false;
+  const gap = above ? getLineGap(previous, line) : getLineGap(line, below);
+  const isInBody = Boolean(above && below) || (gap < PARAGRAPH_GAP && !isAlmanacLine(line));
+  return isInBody && fitsBetween(line, above, below);
+}
+
+/** Marks the lines that start an item, as opposed to those that only mention a time. */
+export function markItemLines(lines: ListLine[], style: ListStyle): ListLine[] {
+  const regularLines = selectRegularLines(lines, style);
+  const regular = new Set(regularLines);
+  // Where unindented notes are common, a line with a time inside it is one of them.
+  const plainNotes = getPairs(lines).filter(
+    ([item, line]) =>
+      regular.has(item) &&
+      !line.timed &&
+      isSibling(line, item) &&
+      getLineGap(item, line) < PARAGRAPH_GAP,
+  );
+  const hasPlainNotes = plainNotes.length >= Math.max(2, regularLines.length / 5);
+
+  let regularCount = 0;
+  return lines.map((line, index) => {
+    if (regular.has(line)) {
+      regularCount += 1;
+      return { ...line, startsItem: true };
+    }
+    const [above, below] = [regularLines[regularCount - 1], regularLines[regularCount]];
+    const mayBeItem = !hasPlainNotes || line.timed?.position === 'leading';
+    return { ...line, startsItem: mayBeItem && isStrayItem(line, lines[index - 1], above, below) };
+  });
+}

@@ -1,0 +1,51 @@
+import { parseLabelledValue } from '../language/fieldNames';
+import { getBullet } from '../language/phrases';
+import { isWrappedLine } from '../layout/wrapping';
+import { splitWhere } from '../statistics';
+import { addDetail, createDraft } from './drafts';
+import type { ListLine } from './listLines';
+import type { Draft } from './types';
+
+/** Text that reaches this many characters may have been wrapped by a margin. */
+const SHORTEST_WRAPPED_LINE = 40;
+
+function getTimeConfidence({ runs, timed, confidence }: ListLine): number {
+  const timeRuns = runs.filter(
+    (run) =>
+      /\d|^[ap]\.?m/i.test(run.text) &&
+      (timed?.time.text.includes(run.text) || run.text.includes(timed?.time.text ?? '')),
+  );
+  return runs.length === 1 ? confidence : Math.min(1, ...timeRuns.map((run) => run.confidence));
+}
+
+function canBeTitle(text: string): boolean {
+  const field = parseLabelledValue(text)?.field;
+  return field === undefined || field === 'title' || field === 'description';
+}
+
+/** Reads the line that has an item's time and the lines under it. Text wraps at `wrapRight`. */
+export function readListItem(itemLine: ListLine, details: ListLine[], wrapRight: number): Draft {
+  const { timed } = itemLine;
+  const isTimeAlone = timed?.position === 'alone';
+  const draft = createDraft({
+    time: timed?.time ?? null,
+    sourceLines: [itemLine, ...details].map((line) => line.text),
+    timeConfidence: getTimeConfidence(itemLine),
+    titleConfidence: (isTimeAlone ? details[0] : itemLine)?.confidence ?? 1,
+    middle: itemLine.middle,
+  });
+  const paragraphs = splitWhere([itemLine, ...details], (previous, next) => {
+    const mayWrap = previous.text.length >= SHORTEST_WRAPPED_LINE;
+    const wrapWidth = mayWrap ? wrapRight - previous.left : Infinity;
+    return (previous === itemLine && isTimeAlone) || !isWrappedLine(previous, next, wrapWidth);
+  }).map((lines) =>
+    lines.map((line) => (line === itemLine ? (timed?.rest ?? '') : line.text)).join(' '),
+  );
+
+  for (const [index, text] of paragraphs.entries()) {
+    const isTitle = index === 0 ? !isTimeAlone : draft.title === '' && canBeTitle(text);
+    if (isTitle) draft.title = index === 0 ? text : text.slice(getBullet(text).length);
+    else addDetail(draft, text);
+  }
+  return draft;
+}
