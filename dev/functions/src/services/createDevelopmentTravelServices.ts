@@ -1,5 +1,10 @@
+import { createGazetteerGeocodingService } from '../../../../functions/src/travel/createGazetteerGeocodingService';
 import type { TravelServices } from '../../../../functions/src/travel/TravelServices';
+import { createFakeRouteService } from '../../../../test/fakes/createFakeRouteService';
 
 export function createDevelopmentTravelServices(): TravelServices {
-  return {};
+  return {
+    getRouteService: createFakeRouteService,
+    getGeocodingService: createGazetteerGeocodingService,
+  };
 }

@@ -70,18 +70,25 @@ export function PlaceResults({
         );
       }
       return (
-        <ListGroup>
-          {search.places.slice(0, maximumCount).map((place, index) => (
-            <ListRow
-              key={index}
-              icon={place.isApproximate ? MapIcon : MapPin}
-              tone="travel"
-              title={place.name}
-              subtitle={describePlace(place)}
-              onPress={() => onChoose(place)}
-            />
-          ))}
-        </ListGroup>
+        <>
+          <ListGroup>
+            {search.places.slice(0, maximumCount).map((place, index) => (
+              <ListRow
+                key={index}
+                icon={place.isApproximate ? MapIcon : MapPin}
+                tone="travel"
+                title={place.name}
+                subtitle={describePlace(place)}
+                onPress={() => onChoose(place)}
+              />
+            ))}
+          </ListGroup>
+          {maximumCount === undefined && search.places.length > 1 && (
+            <Text variant="caption" color="textSecondary">
+              Not listed? Add the state or country.
+            </Text>
+          )}
+        </>
       );
   }
 }
