@@ -1,11 +1,94 @@
+import { MINUTE_MS } from '@cuelight/domain';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
+import { useNow } from '../../hooks/useNow';
+import { usePlanGate } from '../../hooks/usePlanGate';
+import { useRequest } from '../../hooks/useRequest';
+import { useDevice } from '../../hooks/useRuntime';
+import { useAccount, useSession } from '../../hooks/useSession';
+import { findGateReason } from '../../store/billing/findGateReason';
+import { connectCalendar } from '../../store/calendar/calendarActions';
+import { getCalendarStatus } from '../../store/calendar/calendarStatus';
+import { Button } from '../../ui/Button';
+import { MessageState } from '../../ui/MessageState';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useToast } from '../../ui/ToastProvider';
+import { CalendarIntroduction } from './CalendarIntroduction';
+import { ConnectedCalendar } from './ConnectedCalendar';
+import { describeSyncResult } from './describeSyncResult';
+import { DisconnectButton } from './DisconnectButton';
 
 export function CalendarScreen(): ReactElement {
+  const session = useSession();
+  const showToast = useToast();
+  const openGatedAction = usePlanGate();
+  const connection = useRequest();
+  const isOnline = useDevice((state) => state.isOnline);
+  const now = useNow(MINUTE_MS);
+  const status = useAccount((state) => getCalendarStatus(state.user, now));
+  const needsPlan = useAccount(
+    (state) => findGateReason({ kind: 'calendar' }, state, now) !== null,
+  );
+
+  async function connect(): Promise<void> {
+    const result = await connectCalendar(session);
+    if (result) showToast({ message: describeSyncResult(result) });
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Calendar" />
+      <ScreenHeader title="Google Calendar" exit="back" />
+      <ScreenScroll>
+        {!isOnline && (
+          <Notice icon={WifiOff} message="You’re offline. Your jobs stay as they are." />
+        )}
+        <ErrorNotice message={connection.errorMessage} />
+        {status === 'disconnected' && <CalendarIntroduction />}
+        {status === 'connected' && (
+          <ConnectedCalendar
+            isFirstSyncRunning={connection.isPending}
+            onOperationStart={connection.clearError}
+          />
+        )}
+        {status === 'needsReconnect' && (
+          <MessageState
+            icon={CalendarX}
+            tone="warning"
+            title="Cuelight can’t read your calendar"
+            message="Google’s permission was removed, has expired or was only partly given. Your jobs are safe."
+          >
+            <DisconnectButton />
+          </MessageState>
+        )}
+        {status === 'paused' && (
+          <MessageState
+            icon={CalendarOff}
+            tone="warning"
+            title="Syncing is paused"
+            message="Your plan has ended. Your jobs are safe, and syncing resumes with any plan."
+          >
+            <DisconnectButton />
+          </MessageState>
+        )}
+      </ScreenScroll>
+      {status !== 'connected' && (
+        <ScreenFooter>
+          {needsPlan ? (
+            <Button label="See plans" onPress={() => openGatedAction({ kind: 'calendar' })} />
+          ) : (
+            <Button
+              label={status === 'needsReconnect' ? 'Reconnect calendar' : 'Connect Google Calendar'}
+              isLoading={connection.isPending}
+              isDisabled={!isOnline}
+              onPress={() => void connection.run(connect)}
+            />
+          )}
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

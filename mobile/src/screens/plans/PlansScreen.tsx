@@ -1,11 +1,29 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Section } from '../../ui/Section';
+import { ConsumableTiles } from './ConsumableTiles';
+import { CurrentPlanCard } from './CurrentPlanCard';
+import { PlansLayout } from './PlansLayout';
+import { TierPicker } from './TierPicker';
+import { useCheckout } from './useCheckout';
 
 export function PlansScreen(): ReactElement {
+  const checkout = useCheckout();
   return (
-    <Screen>
-      <ScreenHeader title="Plans" />
-    </Screen>
+    <PlansLayout
+      checkout={checkout}
+      renderSummary={(user) => <CurrentPlanCard user={user} />}
+      renderOffers={(user, prices) => (
+        <>
+          <TierPicker user={user} prices={prices} checkout={checkout} />
+          <Section title="No subscription">
+            <ConsumableTiles
+              productIds={['event', 'pack1', 'pack3']}
+              prices={prices}
+              checkout={checkout}
+            />
+          </Section>
+        </>
+      )}
+    />
   );
 }

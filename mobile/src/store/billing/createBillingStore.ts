@@ -1,7 +1,152 @@
+import {
+  getActiveTier,
+  isSubscription,
+  productIdSchema,
+  verifyPurchaseCallable,
+  type ProductId,
+  type PurchaseStatus,
+} from '@cuelight/domain';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand';
+import type { StoreTransaction } from '../../services/BillingService';
+import { buildOfflineError, RequestError } from '../../sync/createFunctionCaller';
 import type { SessionContext } from '../SessionContext';
 
-export type BillingStore = object;
+const billingStateSchema = z.object({
+  /** `pending` awaits the store's approval. `unconfirmed` is paid, and awaits the server's grant. */
+  incompletePurchase: z
+    .object({
+      productId: productIdSchema,
+      status: z.enum(['pending', 'unconfirmed']),
+      startedAt: z.number(),
+    })
+    .nullable(),
+});
+export type BillingState = z.infer<typeof billingStateSchema>;
 
-export function createBillingStore(_context: SessionContext): BillingStore {
-  return {};
+/** `deferred` is a plan change that begins at the next renewal. */
+export type PurchaseOutcome = 'granted' | 'deferred' | 'cancelled' | 'incomplete';
+
+/** Every call rejects with a `RequestError`. */
+export interface BillingStore {
+  store: StoreApi<BillingState>;
+  purchaseProduct(productId: ProductId): Promise<PurchaseOutcome>;
+  /** Resolves to whether the store had an active purchase. */
+  restorePurchases(): Promise<boolean>;
+  /** Submits interrupted purchases, and pending ones that the store has since approved. */
+  completePurchases(): Promise<void>;
+}
+
+const FINAL_REFUSALS = ['otherAccount', 'purchaseNotFound'];
+
+function isFinalRefusal(error: unknown): boolean {
+  return error instanceof RequestError && FINAL_REFUSALS.includes(error.reason);
+}
+
+function throwStoreError(cause: unknown): never {
+  throw new RequestError('storeFailed', 'The store couldn’t complete that. Nothing has changed.', {
+    cause,
+  });
+}
+
+export function createBillingStore(context: SessionContext): BillingStore {
+  const { account, services } = context;
+  const store = context.createLocalStore<BillingState>('billing', billingStateSchema, {
+    incompletePurchase: null,
+  });
+  const runExclusively = pLimit(1);
+  const finishedTokens = new Set<string>();
+
+  /** An unfinished transaction is offered again, so the store is told only after the grant. */
+  async function submitTransaction({
+    receipt,
+    finish,
+  }: StoreTransaction): Promise<{ status: PurchaseStatus; productId: ProductId }> {
+    const result = await context.callFunction(verifyPurchaseCallable, receipt);
+    if (result.status === 'pending') return result;
+    if (store.getState().incompletePurchase?.productId === receipt.productId)
+      store.setState({ incompletePurchase: null });
+    // The grant stands if finishing fails, and the next submission finishes the transaction.
+    await finish().then(
+      () => finishedTokens.add(receipt.token),
+      () => undefined,
+    );
+    return result;
+  }
+
+  /** One refused transaction does not hold up the others. Resolves to whether any is active. */
+  async function submitTransactions(transactions: StoreTransaction[]): Promise<boolean> {
+    const results = await Promise.allSettled(transactions.map(submitTransaction));
+    if (results.some((result) => result.status === 'fulfilled' && result.value.status === 'active'))
+      return true;
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+    return false;
+  }
+
+  /** A Play subscription keeps its token when it renews, so a lapsed plan is always checked again. */
+  function needsSubmission({ receipt }: StoreTransaction): boolean {
+    const { user } = account.getState();
+    const hasPlan = user !== null && getActiveTier(user, services.clock.now()) !== 'none';
+    return !finishedTokens.has(receipt.token) || (isSubscription(receipt.productId) && !hasPlan);
+  }
+
+  function completePurchases(): Promise<void> {
+    return runExclusively(async () => {
+      const transactions = await services.billing.currentEntitlements().catch(throwStoreError);
+      await submitTransactions(transactions.filter(needsSubmission));
+    });
+  }
+
+  function setIncomplete(productId: ProductId, status: 'pending' | 'unconfirmed'): 'incomplete' {
+    store.setState({ incompletePurchase: { productId, status, startedAt: services.clock.now() } });
+    return 'incomplete';
+  }
+
+  async function purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
+    const accountToken = account.getState().user?.purchaseAccountToken;
+    if (!accountToken || !services.connectivity.isOnline()) throw buildOfflineError();
+    const result = await services.billing
+      .purchase({ productId, accountToken })
+      .catch(throwStoreError);
+    if (result.status === 'cancelled') return 'cancelled';
+    if (result.status === 'pending') return setIncomplete(productId, 'pending');
+
+    const grant = await submitTransaction(result.transaction).catch((error: unknown) => {
+      if (isFinalRefusal(error)) throw error;
+      return null;
+    });
+    if (grant === null) return setIncomplete(productId, 'unconfirmed');
+    if (grant.status === 'pending') return setIncomplete(productId, 'pending');
+    if (grant.status === 'ended')
+      throwStoreError(new Error(`The store reports "${productId}" as ended`));
+    return grant.productId === productId ? 'granted' : 'deferred';
+  }
+
+  async function restorePurchases(): Promise<boolean> {
+    if (!services.connectivity.isOnline()) throw buildOfflineError();
+    return submitTransactions(await services.billing.restore().catch(throwStoreError));
+  }
+
+  /** The next launch, foreground or reconnection tries again after a failure. */
+  function completeInBackground(): void {
+    if (account.getState().user && services.connectivity.isOnline())
+      completePurchases().catch(() => undefined);
+  }
+
+  context.onStop(services.lifecycle.onForeground(completeInBackground));
+  context.onStop(
+    account.subscribe((state, previous) => {
+      if (state.listenerStatus === 'live' && previous.listenerStatus !== 'live')
+        completeInBackground();
+    }),
+  );
+
+  return {
+    store,
+    purchaseProduct: (productId) => runExclusively(purchaseProduct, productId),
+    restorePurchases: () => runExclusively(restorePurchases),
+    completePurchases,
+  };
 }

@@ -1,1 +1,3 @@
+export * from './gates';
+export * from './plan';
 export * from './products';

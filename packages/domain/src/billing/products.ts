@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { PlanPeriod, PlanTier } from '../schemas';
 
 /** The product ids in both stores. */
 export const productIdSchema = z.enum([
@@ -22,3 +23,35 @@ export const receiptSchema = z.object({
   token: z.string().min(1).max(4096),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+export const PAID_TIERS = ['mini', 'solo', 'co'] as const satisfies PlanTier[];
+export type PaidTier = (typeof PAID_TIERS)[number];
+export type BillingPeriod = Exclude<PlanPeriod, 'none'>;
+
+export type SubscriptionId = `${PaidTier}_${BillingPeriod}`;
+export type ConsumableId = Exclude<ProductId, SubscriptionId>;
+
+export const TIER_NAMES: Record<PaidTier, string> = { mini: 'Mini', solo: 'Solo', co: 'Co' };
+
+export const SUBSCRIPTIONS: Record<SubscriptionId, { tier: PaidTier; period: BillingPeriod }> = {
+  mini_month: { tier: 'mini', period: 'month' },
+  mini_year: { tier: 'mini', period: 'year' },
+  solo_month: { tier: 'solo', period: 'month' },
+  solo_year: { tier: 'solo', period: 'year' },
+  co_month: { tier: 'co', period: 'month' },
+  co_year: { tier: 'co', period: 'year' },
+};
+
+/** The user's balance that one unit of each consumable adds to. */
+export const CONSUMABLES: Record<
+  ConsumableId,
+  { balance: 'eventCredits' | 'extraUploads'; count: number }
+> = {
+  event: { balance: 'eventCredits', count: 1 },
+  pack1: { balance: 'extraUploads', count: 1 },
+  pack3: { balance: 'extraUploads', count: 3 },
+};
+
+export function isSubscription(productId: ProductId): productId is SubscriptionId {
+  return productId in SUBSCRIPTIONS;
+}

@@ -1,0 +1,3 @@
+import type { FakePurchase } from './FakePurchase';
+
+export const purchasesByToken = new Map<string, FakePurchase>();

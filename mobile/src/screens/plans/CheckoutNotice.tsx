@@ -1,0 +1,41 @@
+import { DAY_MS, HOUR_MS } from '@cuelight/domain';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useNow } from '../../hooks/useNow';
+import { useDevice } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { getProductName } from './productText';
+import type { Checkout } from './useCheckout';
+
+/** The stores report nothing when a pending payment is declined or expires. */
+const INCOMPLETE_NOTICE_DURATION_MS = 3 * DAY_MS;
+
+/** The one thing that most affects buying now, if any. */
+export function CheckoutNotice({ checkout }: { checkout: Checkout }): ReactElement | null {
+  const isOnline = useDevice((state) => state.isOnline);
+  const purchase = useStore(useSession().billing.store, (state) => state.incompletePurchase);
+  const now = useNow(HOUR_MS);
+
+  if (!isOnline)
+    return <Notice icon={WifiOff} message="You’re offline. Connect to buy or restore." />;
+  if (checkout.errorMessage !== null) return <ErrorNotice message={checkout.errorMessage} />;
+  if (!purchase || now > purchase.startedAt + INCOMPLETE_NOTICE_DURATION_MS) return null;
+
+  const name = getProductName(purchase.productId);
+  const messages = {
+    pending: `Your payment for ${name} is waiting for the store’s approval.`,
+    unconfirmed: `You paid for ${name}, and we’re still confirming it. Don’t buy it again.`,
+  };
+  const label = checkout.activeOperation === 'complete' ? 'Checking…' : 'Check now';
+  return (
+    <Notice
+      tone="warning"
+      icon={Hourglass}
+      message={messages[purchase.status]}
+      action={{ label, onPress: checkout.completePurchases }}
+    />
+  );
+}

@@ -1,0 +1,150 @@
+import {
+  getActiveSubscriptionId,
+  MINUTE_MS,
+  MONTHLY_UPLOADS,
+  PAID_TIERS,
+  SUBSCRIPTIONS,
+  TIER_NAMES,
+  type BillingPeriod,
+  type SubscriptionId,
+  type User,
+} from '@cuelight/domain';
+import { spacing } from '@cuelight/theme';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useClockSelector } from '../../hooks/useNow';
+import { useDevice } from '../../hooks/useRuntime';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { CheckMark } from '../../ui/CheckMark';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { PERIOD_NAMES } from './productText';
+import type { Checkout } from './useCheckout';
+import type { Prices } from './usePrices';
+
+const DEFAULT_SUBSCRIPTION_ID: SubscriptionId = 'solo_month';
+const PERIODS: BillingPeriod[] = ['month', 'year'];
+const PERIOD_SEGMENTS = PERIODS.map((value) => ({ value, label: PERIOD_NAMES[value] }));
+
+interface TierCardProps {
+  productId: SubscriptionId;
+  price: string | undefined;
+  isSelected: boolean;
+  isCurrent: boolean;
+  onSelect(): void;
+}
+
+function TierCard({
+  productId,
+  price,
+  isSelected,
+  isCurrent,
+  onSelect,
+}: TierCardProps): ReactElement {
+  const { tier, period } = SUBSCRIPTIONS[productId];
+  const contents = `${MONTHLY_UPLOADS[tier]} run sheets a month`;
+  const labelParts = [
+    TIER_NAMES[tier],
+    contents,
+    price ? `${price} a ${period}` : 'not available',
+    isCurrent && 'your plan',
+  ];
+  return (
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      isSelected={isSelected}
+      onPress={onSelect}
+      style={styles.tierCard}
+    >
+      <CheckMark shape="radio" isChecked={isSelected} />
+      <Row fills wraps justify="space-between" gap="xs">
+        <Column style={styles.tierText}>
+          <Text variant="headline" weight="bold">
+            {TIER_NAMES[tier]}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {contents}
+          </Text>
+        </Column>
+        <Column align="flex-end">
+          <Text weight="bold" isTabular>
+            {price ?? '–'}
+          </Text>
+          <Text
+            variant="caption"
+            color={isCurrent ? 'primary' : 'textSecondary'}
+            weight={isCurrent ? 'semibold' : 'regular'}
+          >
+            {isCurrent ? 'Your plan' : `a ${period}`}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+interface TierPickerProps {
+  user: User;
+  prices: Prices;
+  checkout: Checkout;
+}
+
+export function TierPicker({ user, prices, checkout }: TierPickerProps): ReactElement {
+  const isOnline = useDevice((state) => state.isOnline);
+  const currentId = useClockSelector(MINUTE_MS, (now) => getActiveSubscriptionId(user, now));
+  const [chosenId, setChosenId] = useState<SubscriptionId | null>(null);
+  const selectedId = chosenId ?? currentId ?? DEFAULT_SUBSCRIPTION_ID;
+  const { tier: selectedTier, period } = SUBSCRIPTIONS[selectedId];
+  const price = prices[selectedId];
+
+  return (
+    <Column gap="md">
+      <SegmentedControl
+        label="Billing period"
+        segments={PERIOD_SEGMENTS}
+        value={period}
+        onChange={(value) => setChosenId(`${selectedTier}_${value}`)}
+      />
+      <Column role="radiogroup" aria-label="Plan" gap="sm">
+        {PAID_TIERS.map((tier) => {
+          const productId: SubscriptionId = `${tier}_${period}`;
+          return (
+            <TierCard
+              key={tier}
+              productId={productId}
+              price={prices[productId]}
+              isSelected={productId === selectedId}
+              isCurrent={productId === currentId}
+              onSelect={() => setChosenId(productId)}
+            />
+          );
+        })}
+      </Column>
+      {selectedId !== currentId && price !== undefined && (
+        <Button
+          label={`${currentId ? 'Switch' : 'Subscribe'} to ${TIER_NAMES[selectedTier]} · ${price} a ${period}`}
+          isLoading={checkout.activeOperation === selectedId}
+          isDisabled={!isOnline}
+          onPress={() => checkout.buyProduct(selectedId)}
+        />
+      )}
+      <Text variant="caption" color="textSecondary" align="center">
+        Every plan has unlimited events and Google Calendar.
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tierCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  tierText: { flexShrink: 1 },
+});
