@@ -73,7 +73,7 @@ export function ActiveLink({
       <LinkCard job={jobData.job} shareUrl={shareUrl} />
       <Notice
         icon={Eye}
-        message="Anyone with the link can read the run sheet. Client details and your notes stay private."
+        message="Anyone with the link can read the run sheet. Client details and pre-event notes stay private."
       />
       <Section title="Crew" detail={hasCrew && `${latestCount} of ${statuses.length} up to date`}>
         <CrewList statuses={statuses} />

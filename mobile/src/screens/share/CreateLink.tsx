@@ -47,7 +47,7 @@ export function CreateLink({ jobId }: { jobId: string }): ReactElement {
           <ListRow
             icon={Lock}
             title="Client details stay private"
-            subtitle="So do your own notes. Turn the link off whenever you like."
+            subtitle="So do pre-event notes and notes on the day. Turn the link off whenever you like."
           />
         </ListGroup>
       </ScreenScroll>
