@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { JobLoader } from '../../components/JobLoader';
+import type { ScreenProps } from '../../navigation/routes';
+import { AddJobForm } from './AddJobForm';
+import { EditJobForm } from './EditJobForm';
 
-export function JobFormScreen(): ReactElement {
+export function JobFormScreen({ navigation, route }: ScreenProps<'JobForm'>): ReactElement {
+  const { jobId } = route.params;
+  if (jobId === undefined) return <AddJobForm navigation={navigation} />;
   return (
-    <Screen>
-      <ScreenHeader title="JobForm" />
-    </Screen>
+    <JobLoader jobId={jobId} title="Edit job">
+      {(jobData) => <EditJobForm jobData={jobData} />}
+    </JobLoader>
   );
 }

@@ -1,14 +1,18 @@
 import { LIMITS } from '../limits';
 import type { Job, ParsedRunSheet, RunSheetItem } from '../schemas';
-import { addDays, parseClockTime, resolveLocalTime } from '../time';
+import { addDays, type TimeFormat } from '../time';
+import { describeDaylightSaving, type ItemTimes } from '../timeline';
 import { compareSheet, type ComparedRow } from './compareSheet';
 import type { ConfirmedSheet } from './mergeSheet';
 import type { DraftRow, ReviewDraft } from './reviewDraft';
 import { getSheetDates, type SheetDates } from './sheetDates';
+import { getRowTimes } from './sheetRows';
 
 /** `row.dayOffset` counts from the job's start date. */
 export interface ReviewRow extends ComparedRow<DraftRow> {
   date: string;
+  /** The times that confirming stores. */
+  times: ItemTimes;
   /** Why the user should check the row, in their words. */
   warnings: string[];
 }
@@ -20,20 +24,12 @@ export interface Review extends SheetDates {
   blockingMessage: string | null;
 }
 
-const CLOCK_CHANGE_WARNINGS = {
-  exact: [],
-  skipped: ['The clocks go forward and skip this time, so it moves with them.'],
-  repeated: ['The clocks go back, so this time happens twice. The first is used.'],
-};
-
-function listWarnings(row: DraftRow, date: string, timeZone: string): string[] {
-  const messages = row.warnings.map(({ message }) => message);
-  if (row.startTime === null) return messages;
-  const { status } = resolveLocalTime(
-    { date, minuteOfDay: parseClockTime(row.startTime) },
-    timeZone,
-  );
-  return [...messages, ...CLOCK_CHANGE_WARNINGS[status]];
+function listWarnings(row: DraftRow, date: string, format: TimeFormat): string[] {
+  if (row.isChecked) return [];
+  return [
+    ...row.warnings.map(({ message }) => message),
+    ...describeDaylightSaving({ date, startTime: row.startTime, endTime: row.endTime }, format),
+  ];
 }
 
 function getBlockingMessage(rows: readonly DraftRow[], itemCount: number): string | null {
@@ -53,15 +49,18 @@ export function deriveReview(
   draft: ReviewDraft,
   job: Job,
   items: readonly RunSheetItem[],
+  uses24HourClock: boolean,
 ): Review {
   const sheetDates = getSheetDates(runSheet, job);
   const firstDayOffset = draft.firstDayOffset ?? sheetDates.firstDayOffset;
   const jobRows = draft.rows.map((row) => ({ ...row, dayOffset: row.dayOffset + firstDayOffset }));
   const comparison = compareSheet(jobRows, items, job);
 
-  const rows = comparison.rows.map((comparedRow) => {
-    const date = addDays(job.startDate, comparedRow.row.dayOffset);
-    return { ...comparedRow, date, warnings: listWarnings(comparedRow.row, date, job.timeZone) };
+  const format = { timeZone: job.timeZone, uses24HourClock };
+  const rows = comparison.rows.map(({ row, match, change }) => {
+    const date = addDays(job.startDate, row.dayOffset);
+    const times = match?.revisedItem ?? getRowTimes(row, job);
+    return { row, match, change, date, times, warnings: listWarnings(row, date, format) };
   });
   const unlistedItems = comparison.unlistedItems.map(({ item, isOnSheetDay }) => ({
     item,
@@ -83,7 +82,7 @@ export function deriveReview(
 
 export function buildConfirmedSheet({ rows, unlistedItems }: Review): ConfirmedSheet {
   return {
-    rows: rows.map(({ row: { id, sourceText, warnings, ...row }, match }) => ({
+    rows: rows.map(({ row: { id, sourceText, warnings, isChecked, ...row }, match }) => ({
       ...row,
       itemId: match?.item.id ?? null,
     })),

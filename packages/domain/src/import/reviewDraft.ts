@@ -1,8 +1,15 @@
 import { z } from 'zod';
-import { parsedItemSchema, type ParsedRunSheet } from '../schemas';
+import { parsedItemSchema, type ParsedRunSheet, type RowWarning } from '../schemas';
+import { formatMinuteOfDay, parseClockTime } from '../time';
+
+const MINUTES_PER_DAY = 24 * 60;
 
 /** A row whose `dayOffset` counts from the sheet's first day. */
-const draftRowSchema = parsedItemSchema.extend({ id: z.string() });
+const draftRowSchema = parsedItemSchema.extend({
+  id: z.string(),
+  /** True once the user has accepted the row as it is, which hides its warnings. */
+  isChecked: z.boolean(),
+});
 export type DraftRow = z.infer<typeof draftRowSchema>;
 
 /** The user's edits to a parsed sheet. It stays on the phone until they confirm it. */
@@ -17,10 +24,58 @@ export type ReviewDraft = z.infer<typeof reviewDraftSchema>;
 
 export function buildReviewDraft({ items }: ParsedRunSheet): ReviewDraft {
   return {
-    rows: items.map((item, index) => ({ ...item, id: `row-${index}` })),
+    rows: items.map((item, index) => ({ ...item, id: `row-${index}`, isChecked: false })),
     firstDayOffset: null,
     isRemovedByItemId: {},
   };
+}
+
+export function buildEmptyRow(id: string, dayOffset: number): DraftRow {
+  return {
+    id,
+    title: '',
+    dayOffset,
+    startTime: null,
+    endTime: null,
+    location: null,
+    notes: '',
+    sourceText: '',
+    warnings: [],
+    isChecked: false,
+  };
+}
+
+const TIME_WARNING_CODES: RowWarning['code'][] = [
+  'missingTime',
+  'inferredMeridiem',
+  'approximateTime',
+];
+const DAY_WARNING_CODES: RowWarning['code'][] = ['outOfOrder', 'ambiguousDay'];
+
+/** A row with an end keeps its duration, so a corrected am or pm corrects both times. */
+export function setRowStartTime(row: DraftRow, startTime: string): DraftRow {
+  const warnings = row.warnings.filter(({ code }) => !TIME_WARNING_CODES.includes(code));
+  return { ...row, startTime, endTime: moveEndTime(row, startTime), warnings, isChecked: false };
+}
+
+/** Returns the end that keeps the duration of `times` when they start at `newStartTime`. */
+export function moveEndTime(
+  { startTime, endTime }: Pick<DraftRow, 'startTime' | 'endTime'>,
+  newStartTime: string,
+): string | null {
+  if (startTime === null || endTime === null) return endTime;
+  const endMinute =
+    parseClockTime(endTime) + parseClockTime(newStartTime) - parseClockTime(startTime);
+  return formatMinuteOfDay((endMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY, true);
+}
+
+export function hasDayWarning({ warnings }: DraftRow): boolean {
+  return warnings.some(({ code }) => DAY_WARNING_CODES.includes(code));
+}
+
+export function moveRowByDays(row: DraftRow, dayCount: number): DraftRow {
+  const warnings = row.warnings.filter(({ code }) => !DAY_WARNING_CODES.includes(code));
+  return { ...row, dayOffset: row.dayOffset + dayCount, warnings };
 }
 
 function isNotLater(first: DraftRow, second: DraftRow): boolean {

@@ -1,3 +1,4 @@
 export * from './jobCharge';
 export * from './jobDetails';
 export * from './jobSchedule';
+export * from './searchTimeZones';

@@ -6,7 +6,7 @@ import { countDaysBetween, isTimeZone } from '../time';
 const EARLIEST_DATE = '2000-01-01';
 const LATEST_DATE = '2099-12-31';
 
-function defineText(maximumLength: number): z.ZodString {
+export function defineFormText(maximumLength: number): z.ZodString {
   return z.string().trim().max(maximumLength, `Use ${maximumLength} characters or fewer.`);
 }
 
@@ -19,17 +19,17 @@ export const timeZoneSchema = z.string().refine(isTimeZone, 'Choose a time zone 
 /** The rules of the job form, which the server applies too. Each message is shown to the user. */
 export const jobDetailsSchema = z
   .object({
-    title: defineText(LIMITS.titleCharacters).min(1, 'Give the job a title.'),
+    title: defineFormText(LIMITS.titleCharacters).min(1, 'Give the job a title.'),
     startDate: jobDateSchema,
     endDate: jobDateSchema,
     timeZone: timeZoneSchema,
-    venueAddress: defineText(LIMITS.addressCharacters),
+    venueAddress: defineFormText(LIMITS.addressCharacters),
     venueLat: latitudeSchema.nullable(),
     venueLng: longitudeSchema.nullable(),
     isVenueApproximate: z.boolean(),
     isWedding: z.boolean(),
-    clientName: defineText(LIMITS.nameCharacters),
-    clientContactNote: defineText(LIMITS.notesCharacters),
+    clientName: defineFormText(LIMITS.nameCharacters),
+    clientContactNote: defineFormText(LIMITS.notesCharacters),
   })
   .refine(({ startDate, endDate }) => endDate >= startDate, {
     path: ['endDate'],

@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccount, useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import type { UploadAttempt } from '../../store/imports/createImportStore';
+import { forgetAttempt, sendUpload } from '../../store/imports/importActions';
+import type { UploadSource } from '../../store/imports/uploadSource';
+import { getUserMessage, RequestError } from '../../sync/createFunctionCaller';
+
+export interface UploadFailure {
+  reason: string;
+  message: string;
+}
+
+export interface UploadFlow {
+  /** The source that is being read. */
+  sendingSource: UploadSource | null;
+  /** An upload for this job that can be sent again, also from before a restart. */
+  unfinishedAttempt: UploadAttempt | null;
+  failure: UploadFailure | null;
+  send(source: UploadSource): void;
+  retry(attempt: UploadAttempt): void;
+  forget(attempt: UploadAttempt): void;
+  clearFailure(): void;
+}
+
+/** Sends an upload, and replaces the screen with its review. */
+export function useUpload(
+  jobId: string | undefined,
+  navigation: ScreenProps<'Import'>['navigation'],
+): UploadFlow {
+  const session = useSession();
+  const storedAttempt = useStore(session.imports, (state) => state.attempt);
+  const [sentAttempt, setSentAttempt] = useState<UploadAttempt | null>(null);
+  const [failure, setFailure] = useState<UploadFailure | null>(null);
+  const [isAnswered, setIsAnswered] = useState(false);
+
+  // The listener can deliver the result although the response was lost, so either one counts.
+  const isStored = useAccount(({ uploads }) =>
+    uploads.some(({ id }) => id === sentAttempt?.uploadId),
+  );
+  const doneUploadId = isStored || isAnswered ? sentAttempt?.uploadId : undefined;
+  useEffect(() => {
+    if (doneUploadId !== undefined) navigation.replace('Review', { uploadId: doneUploadId });
+  }, [doneUploadId, navigation]);
+
+  async function sendAttempt(attempt: UploadAttempt): Promise<void> {
+    setFailure(null);
+    setSentAttempt(attempt);
+    try {
+      await sendUpload(session, attempt);
+      setIsAnswered(true);
+    } catch (error) {
+      const reason = error instanceof RequestError ? error.reason : 'unknown';
+      setFailure({ reason, message: getUserMessage(error) });
+      if (reason === 'planRequired' || reason === 'noUploadsLeft') {
+        navigation.navigate('PlanGate', { action: { kind: 'upload', jobId } });
+      }
+    }
+  }
+
+  const unfinishedAttempt = storedAttempt?.jobId === (jobId ?? null) ? storedAttempt : null;
+  return {
+    sendingSource: sentAttempt && (isStored || !failure) ? sentAttempt.source : null,
+    unfinishedAttempt,
+    failure,
+    send(source) {
+      const isRepeated = JSON.stringify(source) === JSON.stringify(unfinishedAttempt?.source);
+      const uploadId =
+        unfinishedAttempt && isRepeated ? unfinishedAttempt.uploadId : session.createId();
+      void sendAttempt({ uploadId, jobId: jobId ?? null, source });
+    },
+    retry: (attempt) => void sendAttempt(attempt),
+    forget: ({ uploadId }) => forgetAttempt(session, uploadId),
+    clearFailure() {
+      setSentAttempt(null);
+      setFailure(null);
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { jobDetailsSchema, type JobDetails } from '@cuelight/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRequest } from '../../hooks/useRequest';
+import { useSession } from '../../hooks/useSession';
+import {
+  deleteJob,
+  getChangedDetails,
+  getJobDetails,
+  updateJob,
+} from '../../store/jobs/jobActions';
+import type { JobData } from '../../sync/AccountState';
+import { Button } from '../../ui/Button';
+import { useConfirm } from '../../ui/ConfirmProvider';
+import { IconButton } from '../../ui/IconButton';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useToast } from '../../ui/ToastProvider';
+import { JobFields } from './JobFields';
+
+function describeDeletion({ job }: JobData): string {
+  return [
+    'Its run sheet, shots, alarms and your notes are deleted for good.',
+    job.shareToken !== null && 'Your crew lose access.',
+    job.paidEvent && 'The event you bought for it isn’t returned.',
+    job.source === 'calendar' && 'The event stays in your calendar.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
+  const session = useSession();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const request = useRequest();
+  const { job, items } = jobData;
+
+  const [initialDetails] = useState(() => getJobDetails(jobData));
+  const form = useForm<JobDetails>({
+    resolver: zodResolver(jobDetailsSchema),
+    defaultValues: initialDetails,
+  });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const [startDate, timeZone] = useWatch({
+    control: form.control,
+    name: ['startDate', 'timeZone'],
+  });
+  const isRescheduled =
+    startDate !== initialDetails.startDate || timeZone !== initialDetails.timeZone;
+
+  async function saveJob(details: JobDetails): Promise<void> {
+    await updateJob(session, jobData, getChangedDetails(initialDetails, details));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete “${job.title}”?`,
+      message: describeDeletion(jobData),
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await request.run(async () => {
+      await deleteJob(session, job.id);
+      allowLeaving();
+      navigation.navigate('Tabs', { screen: 'Jobs' }, { pop: true });
+      showToast({ message: `“${job.title}” was deleted.` });
+    });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Edit job" subtitle={job.title} exit="close">
+        <IconButton
+          icon={Trash}
+          label="Delete job"
+          color="error"
+          isDisabled={request.isPending}
+          onPress={confirmDeletion}
+        />
+      </ScreenHeader>
+      <ScreenScroll>
+        <JobFields form={form} />
+      </ScreenScroll>
+      <ScreenFooter>
+        {isRescheduled && items.length > 0 && (
+          <Notice
+            tone="primary"
+            icon={CalendarClock}
+            message="The run sheet and its alarms move with the job. Every item keeps its clock time."
+          />
+        )}
+        <ErrorNotice message={request.errorMessage} />
+        <Button
+          label="Save job"
+          isLoading={request.isPending}
+          onPress={form.handleSubmit((details) => request.run(() => saveJob(details)))}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  buildReviewDraft,
+  deriveReview,
+  formatCount,
+  setRowStartTime,
+  type Review,
+  type UploadInReview,
+} from '@cuelight/domain';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { DateTimeSheet } from '../../components/DateTimeSheet';
+import type { RequestState } from '../../hooks/useRequest';
+import { useDevice } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { useUploadsLeft } from '../../hooks/useUploads';
+import type { JobData } from '../../sync/AccountState';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Column } from '../../ui/Stack';
+import { isMarked, listDayEntries, listReviewEntries } from './reviewEntries';
+import { ReviewFooter } from './ReviewFooter';
+import { ReviewList } from './ReviewList';
+import { ReviewSummary } from './ReviewSummary';
+import { RowEditorSheet } from './RowEditorSheet';
+import { DEFAULT_START_TIME } from './RowTimeFields';
+import { SheetDateControls } from './SheetDateControls';
+import { SourceOverlay } from './SourceOverlay';
+import { useRowEditing } from './useRowEditing';
+
+export const REVIEW_TITLE = 'Check the run sheet';
+
+function useReview({ id, runSheet }: UploadInReview, { job, items }: JobData): Review {
+  const draft = useStore(useSession().imports, (state) => state.draftsByUploadId[id]);
+  const uses24HourClock = useDevice((state) => state.uses24HourClock);
+  return useMemo(
+    () => deriveReview(runSheet, draft ?? buildReviewDraft(runSheet), job, items, uses24HourClock),
+    [runSheet, draft, job, items, uses24HourClock],
+  );
+}
+
+/** The picker opens on the row's own time, else on that of the nearest row above it. */
+function getInitialTime({ rows }: Review, rowId: string): string {
+  const index = rows.findIndex(({ row }) => row.id === rowId);
+  const timedRow = rows.slice(0, index + 1).findLast(({ row }) => row.startTime !== null);
+  return timedRow?.row.startTime ?? DEFAULT_START_TIME;
+}
+
+interface ReviewFormProps {
+  upload: UploadInReview;
+  jobData: JobData;
+  request: RequestState;
+  onApply(review: Review, shouldResetShift: boolean): void;
+  onDiscard(): void;
+}
+
+export function ReviewForm({
+  upload,
+  jobData,
+  request,
+  onApply,
+  onDiscard,
+}: ReviewFormProps): ReactElement {
+  const review = useReview(upload, jobData);
+  const uploadsLeft = useUploadsLeft(jobData.job);
+  const { actions, openEditor, closeEditor } = useRowEditing(upload, review);
+  const [isFilterOn, setIsFilterOn] = useState(false);
+  const [isSourceOpen, setIsSourceOpen] = useState(false);
+
+  const isFiltered = isFilterOn && review.rows.some(isMarked);
+  const { unassignedLines } = upload.runSheet;
+  const entries = useMemo(
+    () =>
+      isFiltered
+        ? listDayEntries(review.rows.filter(isMarked))
+        : listReviewEntries(review, unassignedLines),
+    [isFiltered, review, unassignedLines],
+  );
+  const subtitle = [
+    uploadsLeft !== null && `${formatCount(uploadsLeft, 'upload')} left`,
+    upload.fileName ?? 'Pasted text',
+  ];
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={REVIEW_TITLE}
+        subtitle={subtitle.filter(Boolean).join(' · ')}
+        exit="close"
+      >
+        <IconButton
+          icon={FileText}
+          label="View the original"
+          onPress={() => setIsSourceOpen(true)}
+        />
+      </ScreenHeader>
+      <ReviewList
+        key={String(isFiltered)}
+        entries={entries}
+        jobData={jobData}
+        actions={actions}
+        header={
+          <Column gap="md">
+            <ReviewSummary
+              review={review}
+              isRevision={jobData.items.length > 0}
+              isFiltered={isFiltered}
+              onToggleFilter={() => setIsFilterOn(!isFiltered)}
+            />
+            <SheetDateControls upload={upload} jobData={jobData} review={review} />
+          </Column>
+        }
+        footer={
+          isFiltered ? (
+            <Button
+              label="Show all rows"
+              variant="text"
+              isCompact
+              onPress={() => setIsFilterOn(false)}
+            />
+          ) : (
+            <Button label="Discard this run sheet" variant="text" isCompact onPress={onDiscard} />
+          )
+        }
+      />
+      <ReviewFooter
+        jobData={jobData}
+        review={review}
+        request={request}
+        onShowMarkedRows={() => setIsFilterOn(true)}
+        onApply={(shouldResetShift) => onApply(review, shouldResetShift)}
+      />
+      {openEditor?.kind === 'time' && (
+        <DateTimeSheet
+          title={openEditor.row.title}
+          mode="time"
+          initialValue={getInitialTime(review, openEditor.row.id)}
+          onPick={(time) => actions.saveRow(setRowStartTime(openEditor.row, time))}
+          onClose={closeEditor}
+        />
+      )}
+      {openEditor && openEditor.kind !== 'time' && (
+        <RowEditorSheet
+          row={openEditor.row}
+          isNew={openEditor.kind === 'newRow'}
+          job={jobData.job}
+          actions={actions}
+          onClose={closeEditor}
+        />
+      )}
+      {isSourceOpen && <SourceOverlay upload={upload} onClose={() => setIsSourceOpen(false)} />}
+    </Screen>
+  );
+}

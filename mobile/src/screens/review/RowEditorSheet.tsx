@@ -1,0 +1,118 @@
+import {
+  addDays,
+  countDaysBetween,
+  LIMITS,
+  rowFormSchema,
+  type DraftRow,
+  type Job,
+  type RowForm,
+} from '@cuelight/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { FormTextField } from '../../components/FormTextField';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { RowTimeFields } from './RowTimeFields';
+import type { RowActions } from './useRowEditing';
+
+interface RowEditorSheetProps {
+  row: DraftRow;
+  isNew: boolean;
+  job: Job;
+  actions: RowActions;
+  onClose(): void;
+}
+
+export function RowEditorSheet({
+  row,
+  isNew,
+  job,
+  actions,
+  onClose,
+}: RowEditorSheetProps): ReactElement {
+  const format = useTimeFormat(job.timeZone);
+  const { control, handleSubmit, getValues, formState } = useForm<RowForm>({
+    resolver: zodResolver(rowFormSchema),
+    defaultValues: {
+      title: row.title,
+      date: addDays(job.startDate, row.dayOffset),
+      startTime: row.startTime,
+      endTime: row.endTime,
+      location: row.location ?? '',
+      notes: row.notes,
+    },
+  });
+  const { isDirty } = formState;
+
+  function saveRow({ date, location, ...fields }: RowForm): void {
+    const dayOffset = countDaysBetween(job.startDate, date);
+    actions.saveRow({ ...row, ...fields, dayOffset, location: location || null, isChecked: true });
+    onClose();
+  }
+
+  // Dismissing keeps valid changes, so a stray swipe loses no text.
+  function dismissSheet(): void {
+    const values = isDirty ? rowFormSchema.safeParse(getValues()).data : undefined;
+    if (values) saveRow(values);
+    else onClose();
+  }
+
+  function deleteRow(): void {
+    actions.deleteRow(row);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={isNew ? 'Add a row' : 'Edit row'}
+      action={
+        !isNew && (
+          <IconButton
+            icon={Trash}
+            label="Delete row"
+            variant="plain"
+            color="error"
+            onPress={deleteRow}
+          />
+        )
+      }
+      onClose={dismissSheet}
+    >
+      {row.sourceText !== '' && (
+        <Text variant="caption" color="textSecondary" numberOfLines={4}>
+          On the sheet: “{row.sourceText}”
+        </Text>
+      )}
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        maxLength={LIMITS.titleCharacters}
+      />
+      <RowTimeFields control={control} format={format} />
+      <FormTextField
+        control={control}
+        name="location"
+        label="Location"
+        maxLength={LIMITS.addressCharacters}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        multiline
+        maxLength={LIMITS.notesCharacters}
+        style={styles.notes}
+      />
+      <Button label="Save row" onPress={handleSubmit(saveRow)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { minHeight: 68 } });

@@ -1,0 +1,68 @@
+import { formatDate, type Review, type ReviewRow } from '@cuelight/domain';
+
+export interface CardPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+type CardEntry =
+  | { kind: 'row'; key: string; reviewRow: ReviewRow }
+  | { kind: 'unlisted'; key: string; unlistedItem: Review['unlistedItems'][number] }
+  | { kind: 'line'; key: string; text: string };
+
+export type ReviewEntry =
+  | { kind: 'heading'; key: string; title: string; detail?: string }
+  | { kind: 'addRow'; key: string }
+  | (CardEntry & CardPosition);
+
+function buildSection(title: string, entries: CardEntry[], detail?: string): ReviewEntry[] {
+  if (entries.length === 0) return [];
+  return [
+    { kind: 'heading', key: `heading/${entries[0]?.key}`, title, detail },
+    ...entries.map((entry, index) => ({
+      ...entry,
+      isFirst: index === 0,
+      isLast: index === entries.length - 1,
+    })),
+  ];
+}
+
+export function isMarked({ warnings }: ReviewRow): boolean {
+  return warnings.length > 0;
+}
+
+/** Each day's rows stay in sheet order, so that they can be read beside the source. */
+export function listDayEntries(rows: readonly ReviewRow[]): ReviewEntry[] {
+  const dates = [...new Set(rows.map(({ date }) => date))].sort();
+  return dates.flatMap((date) =>
+    buildSection(
+      formatDate(date, 'long'),
+      rows
+        .filter((reviewRow) => reviewRow.date === date)
+        .map((reviewRow) => ({ kind: 'row', key: `row/${reviewRow.row.id}`, reviewRow })),
+    ),
+  );
+}
+
+export function listReviewEntries(
+  review: Review,
+  unassignedLines: readonly string[],
+): ReviewEntry[] {
+  return [
+    ...listDayEntries(review.rows),
+    { kind: 'addRow', key: 'addRow' },
+    ...buildSection(
+      'Not on this sheet',
+      review.unlistedItems.map((unlistedItem) => ({
+        kind: 'unlisted',
+        key: `item/${unlistedItem.item.id}`,
+        unlistedItem,
+      })),
+    ),
+    ...buildSection(
+      'Other text on the sheet',
+      unassignedLines.map((text, index) => ({ kind: 'line', key: `line/${index}`, text })),
+      'Tap to add as a row',
+    ),
+  ];
+}

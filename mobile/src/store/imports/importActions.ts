@@ -1,0 +1,101 @@
+import {
+  applyUploadCallable,
+  buildConfirmedSheet,
+  buildReviewDraft,
+  discardUploadCallable,
+  getLocalDate,
+  parseUploadCallable,
+  type Review,
+  type ReviewDraft,
+  type UploadInReview,
+} from '@cuelight/domain';
+import { RequestError } from '../../sync/createFunctionCaller';
+import { waitForState } from '../../sync/waitForState';
+import { LISTENER_TIMEOUT_MS } from '../jobs/jobActions';
+import type { SessionContext } from '../SessionContext';
+import type { ImportStore, UploadAttempt } from './createImportStore';
+import { getSourceKind, readSourceContent } from './uploadSource';
+
+type ImportSession = SessionContext & { imports: ImportStore };
+
+/** The failures that are not caused by the sheet, so the same upload can succeed later. */
+const RETRYABLE_REASONS = [
+  'offline',
+  'unreachable',
+  'rateLimited',
+  'parserFailed',
+  'planRequired',
+  'noUploadsLeft',
+];
+
+export function isRetryableFailure(error: unknown): boolean {
+  return error instanceof RequestError && RETRYABLE_REASONS.includes(error.reason);
+}
+
+export function forgetAttempt({ imports }: ImportSession, uploadId: string): void {
+  if (imports.getState().attempt?.uploadId === uploadId) imports.setState({ attempt: null });
+}
+
+/** The result arrives in `account.uploads`. Rejects with a `RequestError`. */
+export async function sendUpload(session: ImportSession, attempt: UploadAttempt): Promise<void> {
+  const { uploadId, jobId, source } = attempt;
+  const { timeZone } = session.device.store.getState();
+  session.imports.setState({ attempt });
+  try {
+    await session.callFunction(parseUploadCallable, {
+      uploadId,
+      jobId,
+      timeZone,
+      today: getLocalDate(session.services.clock.now(), timeZone),
+      kind: getSourceKind(source),
+      content: await readSourceContent(source, session.services.files),
+    });
+  } catch (error) {
+    if (!isRetryableFailure(error)) forgetAttempt(session, uploadId);
+    throw error;
+  }
+}
+
+export function updateDraft(
+  { imports }: ImportSession,
+  upload: UploadInReview,
+  update: (draft: ReviewDraft) => ReviewDraft,
+): void {
+  imports.setState(({ draftsByUploadId }) => ({
+    draftsByUploadId: {
+      ...draftsByUploadId,
+      [upload.id]: update(draftsByUploadId[upload.id] ?? buildReviewDraft(upload.runSheet)),
+    },
+  }));
+}
+
+async function waitUntilReviewEnds(session: SessionContext, uploadId: string): Promise<void> {
+  await waitForState(
+    session.account,
+    ({ uploads }) => uploads.every(({ id }) => id !== uploadId),
+    LISTENER_TIMEOUT_MS,
+  );
+}
+
+/** Rejects with a `RequestError`, and then the draft is unchanged. */
+export async function applyReview(
+  session: SessionContext,
+  uploadId: string,
+  review: Review,
+  shouldResetShift: boolean,
+): Promise<void> {
+  // The server resolves the rows against the job's date, zone and items as this phone shows them.
+  await session.waitUntilWritesSent();
+  await session.callFunction(applyUploadCallable, {
+    ...buildConfirmedSheet(review),
+    uploadId,
+    shouldResetShift,
+  });
+  await waitUntilReviewEnds(session, uploadId);
+}
+
+/** Rejects with a `RequestError`. */
+export async function discardReview(session: SessionContext, uploadId: string): Promise<void> {
+  await session.callFunction(discardUploadCallable, { uploadId });
+  await waitUntilReviewEnds(session, uploadId);
+}
