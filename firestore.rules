@@ -82,6 +82,11 @@ service cloud.firestore {
           && user.isReminderMailEnabled is bool;
       }
 
+      // An ID token outlives its deleted account by up to an hour, and must leave nothing behind.
+      function isExistingUser() {
+        return isUser(uid) && exists(/databases/$(database)/documents/users/$(uid));
+      }
+
       allow get: if isUser(uid);
       allow update: if isUser(uid) && isLatestWrite() && isValidUser(request.resource.data);
 
@@ -101,7 +106,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(uid);
-        allow create, update: if isUser(uid) && isLatestWrite() && isValidNote(request.resource.data);
+        allow create, update: if isExistingUser() && isLatestWrite() && isValidNote(request.resource.data);
       }
 
       match /alarmOverrides/{itemId} {
@@ -114,7 +119,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(uid);
-        allow create, update: if isUser(uid) && isLatestWrite() && isValidOverride(request.resource.data);
+        allow create, update: if isExistingUser() && isLatestWrite() && isValidOverride(request.resource.data);
       }
 
       match /{collection}/{documentId} {

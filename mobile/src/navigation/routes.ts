@@ -22,10 +22,9 @@ export type RootParams = {
   /** Creates the job from the run sheet when `jobId` is absent. */
   Import: { jobId?: string };
   Review: { uploadId: string };
-  /** Adds an item when `itemId` is absent. */
-  ItemEditor: { jobId: string; itemId?: string };
-  /** `captureAt` starts a note with that stamp. */
-  Notes: { jobId: string; captureAt?: number };
+  /** Adds an item, on `date`, when `itemId` is absent. */
+  ItemEditor: { jobId: string; itemId?: string; date?: string };
+  Notes: { jobId: string };
   Export: { jobId: string };
   Share: { jobId: string };
   Join: { token: string };

@@ -13,6 +13,7 @@ import { createAlarmStore, type AlarmStore } from './alarms/createAlarmStore';
 import { createBillingStore, type BillingStore } from './billing/createBillingStore';
 import type { DeviceStore } from './createDeviceStore';
 import { createImportStore, type ImportStore } from './imports/createImportStore';
+import { createJobStore, type JobStore } from './jobs/createJobStore';
 import { createNoteStore, type NoteStore } from './notes/createNoteStore';
 import type { SessionContext } from './SessionContext';
 import { createSharingStore, type SharingStore } from './sharing/createSharingStore';
@@ -25,6 +26,7 @@ export interface Session extends SessionContext {
   alarms: AlarmStore;
   billing: BillingStore;
   imports: ImportStore;
+  jobs: JobStore;
   notes: NoteStore;
   sharing: SharingStore;
   travel: TravelStore;
@@ -106,6 +108,7 @@ export async function startSession(
     alarms,
     billing: createBillingStore(context),
     imports: createImportStore(context),
+    jobs: createJobStore(context),
     notes: createNoteStore(context),
     sharing: createSharingStore(context),
 

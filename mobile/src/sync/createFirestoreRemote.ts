@@ -18,6 +18,7 @@ import {
   startAfter,
   where,
   writeBatch,
+  type Firestore,
   type FirestoreError,
 } from 'firebase/firestore';
 import type { z } from 'zod';
@@ -28,6 +29,10 @@ import { listenToDocument, listenToQuery } from './listenToQuery';
 import type { RemoteDatabase } from './RemoteDatabase';
 
 const REFUSAL_CODES = ['permission-denied', 'not-found', 'invalid-argument', 'failed-precondition'];
+
+// `enableNetwork` on an enabled instance resets its open write stream, after which the SDK fails an
+// internal assertion and stops for good. An instance outlives a session, so this state does too.
+const disabledInstances = new WeakSet<Firestore>();
 
 export function createFirestoreRemote(
   { auth, firestore }: FirebaseService,
@@ -110,7 +115,13 @@ export function createFirestoreRemote(
       return (await callFunction(startSessionCallable, { displayName })).serverTime;
     },
 
-    setNetworkEnabled: (isEnabled) =>
-      isEnabled ? enableNetwork(firestore) : disableNetwork(firestore),
+    async setNetworkEnabled(isEnabled) {
+      if (!isEnabled) {
+        disabledInstances.add(firestore);
+        await disableNetwork(firestore);
+      } else if (disabledInstances.delete(firestore)) {
+        await enableNetwork(firestore);
+      }
+    },
   };
 }

@@ -10,10 +10,11 @@ import { loadPendingWrites } from './pendingWrites';
 import type { RemoteDatabase } from './RemoteDatabase';
 import { loadServerCopy } from './serverCopy';
 import { createSubscriptions } from './subscriptions';
-import type { SyncIssue } from './syncIssues';
+import { refusedWriteIssueSchema, type SyncIssue } from './syncIssues';
 import { createWriteQueue } from './writeQueue';
 
 const LAST_SYNCED_AT_ENTRY = 'lastSyncedAt';
+const REFUSED_WRITES_ENTRY = 'refusedWrites';
 
 export interface SyncEngineOptions {
   uid: string;
@@ -65,6 +66,16 @@ export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncE
   const serverCopy = loadServerCopy(storage);
   const pendingWrites = loadPendingWrites(storage);
   const updateView = createAccountView(uid, serverCopy, pendingWrites);
+
+  // A write can be refused during a background refresh, long before the user sees the banner.
+  storage.read(REFUSED_WRITES_ENTRY, z.array(refusedWriteIssueSchema))?.forEach(addIssue);
+  store.subscribe(({ issues }, previous) => {
+    if (issues === previous.issues) return;
+    void storage.save(
+      REFUSED_WRITES_ENTRY,
+      issues.filter(({ kind }) => kind === 'refusedWrite'),
+    );
+  });
 
   function publishScopes(scopeIds: string[]): void {
     const writes = pendingWrites.list();

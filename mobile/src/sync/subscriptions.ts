@@ -1,4 +1,4 @@
-import { addDays, getLocalDate, type Job } from '@cuelight/domain';
+import type { Job } from '@cuelight/domain';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import {
   ACCOUNT_SCOPE_ID,
@@ -8,12 +8,8 @@ import {
 } from './collections';
 import { createListenerPool, type ListenerDefinition, type ListenerStatus } from './listenerPool';
 import type { RemoteDatabase } from './RemoteDatabase';
+import { getMinimumListenedEndDate, getRetainedScope } from './retention';
 import type { ServerCopy } from './serverCopy';
-
-/** Covers items after midnight, a 24-hour shift and the zone's offset from UTC. */
-const LISTENED_DAYS_AFTER_END = 3;
-/** A finished job stays on the phone, without listeners, so that its notes export offline. */
-const STORED_DAYS_AFTER_END = 30;
 
 interface SubscriptionOptions {
   uid: string;
@@ -27,7 +23,7 @@ interface SubscriptionOptions {
   onInvalidDocument(): void;
 }
 
-/** Decides what to listen to and what to keep: every unfinished job, and any job that is open. */
+/** Decides what to listen to: every unfinished job, and any job that is open. */
 export interface Subscriptions {
   setEnabled(isEnabled: boolean): void;
   openJob(jobId: string): Unsubscribe;
@@ -39,10 +35,6 @@ export function createSubscriptions(options: SubscriptionOptions): Subscriptions
   const openJobs = new Set<{ jobId: string }>();
   let unfinishedJobIds = new Set<string>();
   let isEnabled = false;
-
-  function getDateDaysAgo(dayCount: number): string {
-    return addDays(getLocalDate(now(), 'UTC'), -dayCount);
-  }
 
   function getListenedJobIds(): Set<string> {
     return new Set([...unfinishedJobIds, ...[...openJobs].map(({ jobId }) => jobId)]);
@@ -77,16 +69,17 @@ export function createSubscriptions(options: SubscriptionOptions): Subscriptions
   function receiveUnfinishedJobs(jobs: Job[], minimumEndDate: string): void {
     unfinishedJobIds = new Set(jobs.map(({ id }) => id));
     const listenedJobIds = getListenedJobIds();
-    const minimumStoredEndDate = getDateDaysAgo(STORED_DAYS_AFTER_END);
-    const removedIds = serverCopy.listScopeIds().filter((scopeId) => {
-      if (scopeId === ACCOUNT_SCOPE_ID || listenedJobIds.has(scopeId)) return false;
-      const endDate = serverCopy.getScope(scopeId).jobs?.[0]?.endDate;
-      // An unfinished job that the query omits was deleted or revoked.
-      return !endDate || endDate >= minimumEndDate || endDate < minimumStoredEndDate;
+    const unlistenedIds = serverCopy
+      .listScopeIds()
+      .filter((scopeId) => scopeId !== ACCOUNT_SCOPE_ID && !listenedJobIds.has(scopeId));
+    const prunedIds = unlistenedIds.filter((scopeId) => {
+      const scope = serverCopy.getScope(scopeId);
+      const retainedScope = getRetainedScope(scope, minimumEndDate, now());
+      if (retainedScope !== scope) serverCopy.setScope(scopeId, retainedScope);
+      return retainedScope !== scope;
     });
-    for (const scopeId of removedIds) serverCopy.setScope(scopeId, {});
     const changedIds = jobs.filter(storeJob).map(({ id }) => id);
-    options.onScopesChange([...removedIds, ...changedIds]);
+    options.onScopesChange([...prunedIds, ...changedIds]);
     options.onJobsLoaded();
     updateListeners();
   }
@@ -103,7 +96,7 @@ export function createSubscriptions(options: SubscriptionOptions): Subscriptions
   function defineJobsListener(): ListenerDefinition {
     return {
       listen(observer) {
-        const minimumEndDate = getDateDaysAgo(LISTENED_DAYS_AFTER_END);
+        const minimumEndDate = getMinimumListenedEndDate(now());
         const onDocuments = (jobs: Job[]): void => receiveUnfinishedJobs(jobs, minimumEndDate);
         return remote.listenToJobs(minimumEndDate, { ...observer, onDocuments, onInvalidDocument });
       },

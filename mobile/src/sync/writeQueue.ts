@@ -43,8 +43,8 @@ export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
       void pendingWrites.save({ ...write, isRefused: true });
       options.onIssue({ id: 'refusedNotes', kind: 'refusedNotes' });
     } else {
-      void pendingWrites.remove(write);
       if (description !== null) options.onIssue({ id, kind: 'refusedWrite', description });
+      void pendingWrites.remove(write);
     }
     reportChange(write);
   }

@@ -1,11 +1,82 @@
+import { LIMITS } from '@cuelight/domain';
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
+import { useForm } from 'react-hook-form';
+import { FormTextField } from '../../components/FormTextField';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePreferences, useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { updatePreferences } from '../../store/account/accountActions';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Row } from '../../ui/Stack';
+import { Touchable } from '../../ui/Touchable';
 
-export function ProfileScreen(): ReactElement {
+const PROFESSIONS = [
+  'Photographer',
+  'Videographer',
+  'Second shooter',
+  'Planner',
+  'Coordinator',
+  'DJ',
+  'MC',
+  'Celebrant',
+];
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
+  const session = useSession();
+  const { displayName, profession } = usePreferences();
+  const { control, handleSubmit, setValue, formState } = useForm({
+    defaultValues: { displayName, profession },
+  });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+
+  const save = handleSubmit((values) => {
+    void updatePreferences(session, {
+      displayName: values.displayName.trim(),
+      profession: values.profession.trim(),
+    });
+    allowLeaving();
+    navigation.goBack();
+  });
+
   return (
     <Screen>
-      <ScreenHeader title="Profile" />
+      <ScreenHeader
+        title="Your profile"
+        subtitle="Shown on the jobs you share or join"
+        exit="close"
+      />
+      <ScreenScroll>
+        <FormTextField
+          control={control}
+          name="displayName"
+          label="Name"
+          autoComplete="name"
+          autoCapitalize="words"
+          maxLength={LIMITS.nameCharacters}
+        />
+        <FormTextField
+          control={control}
+          name="profession"
+          label="What you do"
+          maxLength={LIMITS.nameCharacters}
+        />
+        <Row wraps style={{ rowGap: 0 }}>
+          {PROFESSIONS.map((suggestion) => (
+            <Touchable
+              key={suggestion}
+              onPress={() => setValue('profession', suggestion, { shouldDirty: true })}
+            >
+              <Chip label={suggestion} tone="primary" />
+            </Touchable>
+          ))}
+        </Row>
+      </ScreenScroll>
+      <ScreenFooter>
+        <Button label="Save" onPress={() => void save()} />
+      </ScreenFooter>
     </Screen>
   );
 }

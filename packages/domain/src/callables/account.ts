@@ -11,13 +11,6 @@ export const emailSchema = z
   .max(254)
   .pipe(z.email('Enter an email address, like name@example.com.'));
 
-export const signInCodeSchema = z
-  .string()
-  .regex(
-    new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
-    `Enter the ${SIGN_IN_CODE_LENGTH} digits from the email.`,
-  );
-
 export const requestSignInCodeCallable = defineCallable({
   name: 'requestSignInCode',
   request: z.object({ email: emailSchema }),
@@ -26,7 +19,7 @@ export const requestSignInCodeCallable = defineCallable({
 
 export const redeemSignInCodeCallable = defineCallable({
   name: 'redeemSignInCode',
-  request: z.object({ email: emailSchema, code: signInCodeSchema }),
+  request: z.object({ email: emailSchema, code: z.string().length(SIGN_IN_CODE_LENGTH) }),
   response: z.object({ customToken: z.string() }),
 });
 

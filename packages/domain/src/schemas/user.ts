@@ -39,6 +39,8 @@ export const userSchema = editableDocumentSchema.extend({
   planTier: planTierSchema,
   planPeriod: planPeriodSchema,
   planExpiresAt: instantSchema.nullable(),
+  /** The next charge. `null` when the plan will not renew. */
+  planRenewsAt: instantSchema.nullable(),
   /** The instant whose monthly anniversaries reset `periodUploadsUsed`. */
   periodAnchorAt: instantSchema.nullable(),
   periodResetAt: instantSchema.nullable(),
@@ -62,6 +64,7 @@ export function buildUser(fields: UserIdentity & Partial<User>): User {
     planTier: 'none',
     planPeriod: 'none',
     planExpiresAt: null,
+    planRenewsAt: null,
     periodAnchorAt: null,
     periodResetAt: null,
     periodUploadsUsed: 0,

@@ -1,0 +1,91 @@
+import { formatDuration } from '@cuelight/domain';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState, type ReactElement } from 'react';
+import { AlarmStyleRow } from '../../components/alarms/AlarmStyleRow';
+import { TestAlarmRow } from '../../components/alarms/TestAlarmRow';
+import { useDevice } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { updatePreferences } from '../../store/account/accountActions';
+import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+
+function formatLead(minutes: number): string {
+  return minutes === 0 ? 'At the start' : `${formatDuration(minutes)} before`;
+}
+
+const LEAD_CHOICES = [0, 2, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
+  value,
+  label: formatLead(value),
+}));
+
+function NotificationRow(): ReactElement {
+  const { device, services } = useSession();
+  const { notifications, exactAlarms } = useDevice((state) => state.permissions);
+  const row = { icon: BellRing, title: 'Notifications' };
+
+  if (notifications === 'undetermined') {
+    return (
+      <ListRow
+        {...row}
+        tone="warning"
+        subtitle="Not set up. Tap to allow alarms"
+        onPress={() => void device.requestPermission('notifications')}
+      />
+    );
+  }
+  const openNotificationSettings = (): void =>
+    void services.permissions.openSettings('notifications');
+  if (notifications === 'denied') {
+    return (
+      <ListRow
+        {...row}
+        tone="warning"
+        subtitle="Off. Alarms can’t ring"
+        onPress={openNotificationSettings}
+      />
+    );
+  }
+  if (exactAlarms === 'denied') {
+    return (
+      <ListRow
+        {...row}
+        tone="warning"
+        subtitle="On, but alarms may ring late"
+        onPress={() => void services.permissions.openSettings('exactAlarms')}
+      />
+    );
+  }
+  return <ListRow {...row} subtitle="On" onPress={openNotificationSettings} />;
+}
+
+export function AlarmSettings({ defaultLeadMin }: { defaultLeadMin: number }): ReactElement {
+  const session = useSession();
+  const [isChoosingLead, setIsChoosingLead] = useState(false);
+  return (
+    <Section title="Alarms">
+      <ListGroup>
+        <ListRow
+          icon={Timer}
+          title="Default alarm"
+          subtitle={formatLead(defaultLeadMin)}
+          onPress={() => setIsChoosingLead(true)}
+        />
+        <AlarmStyleRow />
+        <NotificationRow />
+        <TestAlarmRow />
+      </ListGroup>
+      {isChoosingLead && (
+        <ChoiceSheet
+          title="Default alarm"
+          choices={LEAD_CHOICES}
+          value={defaultLeadMin}
+          onChange={(minutes) => void updatePreferences(session, { defaultLeadMin: minutes })}
+          onClose={() => setIsChoosingLead(false)}
+        />
+      )}
+    </Section>
+  );
+}

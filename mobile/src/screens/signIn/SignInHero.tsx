@@ -1,0 +1,52 @@
+import { darkColors, spacing } from '@cuelight/theme';
+import Bell from 'lucide-react-native/icons/bell';
+import Car from 'lucide-react-native/icons/car';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Chip } from '../../ui/Chip';
+import { HeroBackground } from '../../ui/HeroBackground';
+import { Logo } from '../../ui/Logo';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { ThemeProvider } from '../../ui/theme';
+
+export function SignInHero(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <ThemeProvider palette="hero">
+      <Column gap="xxl" style={[styles.hero, { paddingTop: top + spacing.xxl }]}>
+        <HeroBackground endColor={darkColors.background} />
+        <Row gap="md">
+          <Logo />
+          <Text variant="heading">Cuelight</Text>
+        </Row>
+        <Column gap="md">
+          <Text role="heading" variant="display" style={styles.headline}>
+            Be there before the moment.
+          </Text>
+          <Text variant="headline" weight="regular" color="textSecondary">
+            Your run sheet as a live timeline, with alarms, leave times and golden hour.
+          </Text>
+          <Row wraps style={styles.chips}>
+            <Chip icon={Bell} tone="primary" label="Alarm in 10 min" />
+            <Chip icon={Car} tone="travel" label="Leave 13:40 · 35 min" />
+            <Chip icon={Sun} tone="warning" label="Golden hour 18:44" />
+          </Row>
+        </Column>
+      </Column>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    paddingHorizontal: 28,
+    paddingBottom: 56,
+    backgroundColor: darkColors.background,
+  },
+  headline: { maxWidth: 300, fontSize: 38, lineHeight: 42 },
+  chips: { marginTop: spacing.md },
+});
