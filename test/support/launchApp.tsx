@@ -9,6 +9,7 @@ import { createFakeServices, type FakeServices } from '../../dev/fakes/createFak
 import { App } from '../../mobile/src/App';
 import { startRuntime } from '../../mobile/src/store/startRuntime';
 import { addCleanup } from './cleanups';
+import { createStalledPersistence } from './createStalledPersistence';
 
 export interface LaunchOptions {
   /** Omit it to launch signed out. */
@@ -23,6 +24,7 @@ export class TestApp {
   runtime: ReturnType<typeof startRuntime>;
   /** The queries of this app only. */
   screen: RenderResult;
+  private resumeAuth?: () => void;
 
   constructor(readonly services: FakeServices) {
     this.start();
@@ -35,16 +37,28 @@ export class TestApp {
 
   async stop(): Promise<void> {
     this.screen.unmount();
-    await this.runtime.stop();
+    const runtimeStopped = this.runtime.stop();
+    // Firestore cannot shut down while it waits for Auth.
+    this.resumeAuth?.();
+    await runtimeStopped;
     await disconnectFromEmulators(this.services.firebase);
   }
 
-  /** Keeps what a phone keeps: storage, the Auth session and the fakes. Firestore's cache is lost. */
-  async restart(): Promise<void> {
+  /**
+   * Keeps what a phone keeps: storage, the Auth session and the fakes. Firestore's cache is lost.
+   * With `isAuthRestored: false`, Auth never reports its state.
+   */
+  async restart({ isAuthRestored = true } = {}): Promise<void> {
     const uid = this.services.firebase.auth.currentUser?.uid;
     await this.stop();
-    this.services.firebase = connectToEmulators(BACKENDS.test);
-    if (uid) await signInAs(this.services.firebase, uid);
+    if (isAuthRestored) {
+      this.services.firebase = connectToEmulators(BACKENDS.test);
+      if (uid) await signInAs(this.services.firebase, uid);
+    } else {
+      const { persistence, resume } = createStalledPersistence();
+      this.services.firebase = connectToEmulators(BACKENDS.test, persistence);
+      this.resumeAuth = resume;
+    }
     this.start();
   }
 
