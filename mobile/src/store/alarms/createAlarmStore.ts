@@ -114,7 +114,7 @@ export function createAlarmStore(
     ]);
     if (isStopped) return;
     // An alarm that the system refused must not count as rung once its time passes.
-    if (isScheduled) history.setState(plan.history);
+    history.setState(isScheduled ? plan.history : { jobIds: plan.history.jobIds });
     status.setState({ plan, hasSchedulingFailed: !isScheduled, hasCountdownFailed: !isShown });
   }
 
