@@ -29,7 +29,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
   [
     'location',
-    /^(?:(?:event|session) )?(?:locations?|loc|where|venue|room|place|space|area|stage|site|address|hall|zone|lieu|ort|raum|lugar|sala|locatie)(?: (?:room|venue|location|area|address|name|space))?$/,
+    /^(?:(?:event|session) )?(?:locations?|loc|where|venue|room|place|space|area|stage|site|address|hall|zone|lieu|ort|raum|lugar|sala|locatie)(?: (?:room|venue|location|area|address|name|space|position))?$/,
   ],
   [
     'notes',
@@ -89,11 +89,11 @@ export function isHeaderRow(cells: string[]): boolean {
     return false;
   }
   const fields = names.map(classifyFieldName);
-  if (fields.includes('start')) return fields.length > 2 || !names[0]?.endsWith(':');
-  return (
-    isCastListHeader(names) ||
-    (fields.includes('title') && fields.filter((field) => field !== null).length >= 3)
-  );
+  const knownCount = fields.filter((field) => field !== null).length;
+  if (fields.includes('start') && (fields[0] === 'start' || knownCount > 1)) {
+    return fields.length > 2 || !names[0]?.endsWith(':');
+  }
+  return isCastListHeader(names) || (fields.includes('title') && knownCount >= 3);
 }
 
 /** A call sheet's cast list gives several times for each person. It is not the schedule. */

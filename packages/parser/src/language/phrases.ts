@@ -6,6 +6,7 @@ const EMPHASIS = /\*+(?=\S)|(?<=\S)\*+|(?<![\p{L}\d])_+|_+(?![\p{L}\d])|`/gu;
 const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Co}]|\ufe0f|\u200d|\u20e3/gu;
 const LEADING_PUNCTUATION = /^(?:\(\s*\)|\[\s*\]|[\s\-–—:;,.|·•●○◦▪■□◆◇*>=→›»~_/)\]…\ufffd])+/;
 const TRAILING_PUNCTUATION = /(?<![\s\-–—:;,.|·•●○◦▪■*=→_/([…@])[\s\-–—:;,.|·•●○◦▪■*=→_/([…@]+$/;
+const PREPOSITION_AT_END = / (?:at|by|until|from|to|around|before|after|and|for|than)$/;
 const BULLET =
   /^(?:[-–—•●○◦▪■□◆◇‣⁃*+>→↳✓✔☐·]|\p{Co}|o(?=\s)|\d{1,3}[.)](?=\s)|[a-z][.)](?=\s)|\[[ x]?\])/u;
 
@@ -48,4 +49,9 @@ export function isUpperCase(text: string): boolean {
 
 export function startsInLowerCase(text: string): boolean {
   return /^\p{Ll}/u.test(text);
+}
+
+/** True for a line of prose that stops before the time that it is about to give. */
+export function endsMidSentence(text: string): boolean {
+  return PREPOSITION_AT_END.test(text) && countWords(text) > 4;
 }

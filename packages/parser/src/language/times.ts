@@ -13,6 +13,9 @@ export interface TimeMention {
 
 const PLACEHOLDER =
   /(?:\btime:? )?(?:\bT\.?B\.?[ACD]\b\.?|\bto be (?:confirmed|announced|advised|decided|determined)\b|\?\?:\?\?|^\?{2,})/gi;
+/** The remains of a time that was mistyped or misread, at the start of a row: `7:5pm`, `6:75`. */
+const MALFORMED_TIME =
+  /^(?:\d\d?[:;]\w{1,3}(?: ?[ap]m)?|(?:\S{0,5}\d\S{0,4}|[^\s\p{L}]{0,3})[ap]m)(?=\s+[-–—|]\s|\t|:? \p{Lu}|$)/u;
 const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|A[ECW][SD]T|NZ[SD]T|GMT|BST|UTC|CES?T|IST)\b`;
 const RANGE_CONNECTOR = new RegExp(
   String.raw`^(?:ish)?\s*(?:[-–—~→>]{1,2}|to|until|till?|'til|thru|through|bis|à|a)\s*(?:~|approx\.? )?$`,
@@ -76,15 +79,16 @@ function createMention(text: string, start: ClockMatch, end: ClockMatch | null):
   };
 }
 
-function findPlaceholders(text: string): TimeMention[] {
-  return [...text.matchAll(PLACEHOLDER)].map((match) => ({
+function createPlaceholder(match: RegExpExecArray): TimeMention {
+  const endIndex = match.index + match[0].length;
+  return {
     start: null,
     end: null,
     isApproximate: false,
     text: match[0],
     startIndex: match.index,
-    endIndex: match.index + match[0].length,
-  }));
+    endIndex,
+  };
 }
 
 /** Finds the time mentions of `text` in order. Callers judge the doubtful notations by context. */
@@ -103,7 +107,15 @@ export function findTimes(text: string): TimeMention[] {
     rangeEnd = next && isRange(text, start, next) ? next : null;
     mentions.push(createMention(text, start, rangeEnd));
   }
-  return [...mentions, ...findPlaceholders(text)].sort((a, b) => a.startIndex - b.startIndex);
+  const malformed = MALFORMED_TIME.exec(text);
+  if (
+    malformed &&
+    !mentions.some((time) => time.startIndex < malformed[0].length && !isBareNumber(time))
+  ) {
+    return [createPlaceholder(malformed)];
+  }
+  const placeholders = [...text.matchAll(PLACEHOLDER)].map(createPlaceholder);
+  return [...mentions, ...placeholders].sort((a, b) => a.startIndex - b.startIndex);
 }
 
 /** True when the notation alone shows that `time` is no price, count or street number. */

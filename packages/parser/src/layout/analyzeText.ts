@@ -1,7 +1,7 @@
 import { normalizeCharacters, removeEmphasis } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { splitWhere } from '../statistics';
-import { analyzeTables } from './analyzePages';
+import { analyzeSections } from './analyzePages';
 import { createGridBlock, findDelimitedTable } from './grids';
 import { createLine } from './lines';
 import { findPanelSplit } from './panels';
@@ -44,7 +44,7 @@ function analyzeTextLines(lines: Line[]): Block[] {
   );
   const split = hasTwoTimes ? findPanelSplit(lines) : null;
   if (!split || split.right.length < split.left.length / 2) {
-    return analyzeTables(lines, (rest) => [{ kind: 'list', lines: rest }]);
+    return analyzeSections(lines, () => null);
   }
   return [
     { kind: 'list', lines: split.above },

@@ -1,5 +1,5 @@
-import { classifyFieldName, isHeaderRow } from '../language/fieldNames';
 import { findMaximum, getPairs } from '../statistics';
+import { NARROWEST_CELL_GAP } from './headers';
 import { getCenter, groupSpans, mergeRuns, splitRunAt } from './lines';
 import type { Line, TextRun } from './types';
 
@@ -10,7 +10,6 @@ interface Strip {
   spanCount: number;
 }
 
-const NARROWEST_HEADER_GAP = 0.5;
 /** The share of lines that may run through a gap between columns. */
 const OVERFLOW_SHARE = 0.1;
 
@@ -41,21 +40,10 @@ function getBoundary(strip: Strip, size: number): number {
   return Math.max((strip.left + strip.right) / 2, strip.right - size);
 }
 
-/** Returns the column names of `line`, or null when it is not a table header. */
-export function findHeaderSpans(line: Line): TextRun[] | null {
-  const spans = groupSpans(line.runs, NARROWEST_HEADER_GAP).flatMap((span) => {
-    const runs = line.runs.filter((run) => run.left >= span.left && run.right <= span.right);
-    const hasSeveralNames =
-      !classifyFieldName(span.text) && runs.every((run) => classifyFieldName(run.text));
-    return hasSeveralNames ? runs : [span];
-  });
-  return isHeaderRow(spans.map((span) => span.text)) ? spans : null;
-}
-
 /** Returns the x between each pair of adjacent header names that the least text crosses. */
 export function findBoundariesUnderHeader(header: TextRun[], lines: Line[]): number[] {
   const runs = lines.flatMap((line) => line.runs);
-  const spans = lines.flatMap((line) => groupSpans(line.runs, NARROWEST_HEADER_GAP));
+  const spans = lines.flatMap((line) => groupSpans(line.runs, NARROWEST_CELL_GAP));
   // Runs count as well as spans, because the spans of cells without padding touch.
   const strips = listStrips([...header, ...spans, ...runs]);
   return getPairs(header).map(([name, next]) => {

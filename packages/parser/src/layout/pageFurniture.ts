@@ -1,6 +1,6 @@
 import { findLeadingTime } from '../language/times';
 import { METADATA } from '../language/vocabulary';
-import { findHeaderSpans } from './columns';
+import { findHeaderSpans } from './headers';
 import type { Line } from './types';
 
 const PAGE_NUMBER =

@@ -1,8 +1,8 @@
 import { classifyFieldName } from '../language/fieldNames';
 import { hasWord } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
-import { findMaximum, getShare, splitWhere } from '../statistics';
-import { findHeaderSpans } from './columns';
+import { findMaximum, getPairs, getShare, splitWhere } from '../statistics';
+import { findHeaderSpans } from './headers';
 import { getCenter, groupLines } from './lines';
 import type { Line, TextRun } from './types';
 
@@ -14,7 +14,7 @@ export interface PanelSplit {
   below: Line[];
 }
 
-const FEWEST_TIMES_IN_PANEL = 2;
+const FEWEST_CARDS_IN_ROW = 2;
 const MOST_GUTTER_CANDIDATES = 12;
 
 function isTimeSpan(span: TextRun): boolean {
@@ -26,20 +26,20 @@ function hasTitle(span: TextRun): boolean {
 }
 
 /** Groups times that are above one another, from left to right. */
-function groupTimeColumns(times: TextRun[]): TextRun[][] {
+function groupTimeColumns(times: TextRun[], fewestTimes: number): TextRun[][] {
   return splitWhere(
     times.toSorted((a, b) => a.left - b.left),
     (previous, next) => next.left > previous.right || next.left - previous.left > next.size * 5,
-  ).filter((column) => column.length >= FEWEST_TIMES_IN_PANEL);
+  ).filter((column) => column.length >= fewestTimes);
 }
 
 /** A column of end times or durations fails this test: it has no titles or starts near 0:00. */
-function isSchedule(lines: Line[]): boolean {
+function isSchedule(lines: Line[], fewestTimes: number): boolean {
   const spans = lines.flatMap((line) => line.spans);
   const clocks = spans.flatMap((span) => findLeadingTime(span.text)?.start ?? []);
   const timedLineCount = lines.filter((line) => line.spans.some(isTimeSpan)).length;
   return (
-    timedLineCount >= Math.max(FEWEST_TIMES_IN_PANEL, lines.length / 6) &&
+    timedLineCount >= Math.max(fewestTimes, lines.length / 6) &&
     spans.filter(hasTitle).length >= timedLineCount * 0.8 &&
     getShare(clocks, (clock) => clock.hour === 0) < 0.5
   );
@@ -52,7 +52,12 @@ function hasSingleTableHeader(lines: Line[]): boolean {
   });
 }
 
-function splitAtGutter(lines: Line[], x: number, times: Set<TextRun>): PanelSplit | null {
+function splitAtGutter(
+  lines: Line[],
+  x: number,
+  times: Set<TextRun>,
+  fewestTimes: number,
+): PanelSplit | null {
   function isCrossing(line: Line): boolean {
     return line.spans.some((span) => span.left < x && span.right > x);
   }
@@ -71,7 +76,7 @@ function splitAtGutter(lines: Line[], x: number, times: Set<TextRun>): PanelSpli
   const runs = band.flatMap((line) => line.runs);
   const left = groupLines(runs.filter((run) => getCenter(run) < x));
   const right = groupLines(runs.filter((run) => getCenter(run) >= x));
-  if (!isSchedule(left) || !isSchedule(right)) return null;
+  if (!isSchedule(left, fewestTimes) || !isSchedule(right, fewestTimes)) return null;
   const below = lines.slice(startIndex + band.length);
   return { above: lines.slice(0, startIndex), left, right, below };
 }
@@ -87,11 +92,26 @@ function findPanelLeft(column: TextRun[], spans: TextRun[]): number {
   return (isCentered ? Math.min(...centered.map((span) => span.left)) : timeLeft) - size / 3;
 }
 
+/** A line of nothing but times, over a line with as many titles, is a row of cards. */
+function hasCardRow(lines: Line[]): boolean {
+  return getPairs(lines).some(
+    ([{ spans }, below]) =>
+      spans.length >= FEWEST_CARDS_IN_ROW &&
+      spans.every((span) => findLeadingTime(span.text) && !hasTitle(span)) &&
+      below.spans.length === spans.length &&
+      !below.spans.some(isTimeSpan),
+  );
+}
+
 /** Finds two schedules that are side by side: columns, cards or the two sides of a timeline. */
 export function findPanelSplit(lines: Line[]): PanelSplit | null {
+  const fewestTimes = hasCardRow(lines) ? 1 : 2;
   const spans = lines.flatMap((line) => line.spans);
   const times = spans.filter(isTimeSpan);
-  const [firstColumn, ...otherColumns] = groupTimeColumns(times).slice(0, MOST_GUTTER_CANDIDATES);
+  const [firstColumn, ...otherColumns] = groupTimeColumns(times, fewestTimes).slice(
+    0,
+    MOST_GUTTER_CANDIDATES,
+  );
   if (!firstColumn || otherColumns.length === 0) return null;
 
   const gutters = otherColumns.map((column) => findPanelLeft(column, spans));
@@ -101,7 +121,7 @@ export function findPanelSplit(lines: Line[]): PanelSplit | null {
     ) > 0.7;
   if (titlesComeFirst) gutters.unshift(Math.max(...firstColumn.map((time) => time.right + 1)));
   for (const x of gutters) {
-    const split = splitAtGutter(lines, x, new Set(times));
+    const split = splitAtGutter(lines, x, new Set(times), fewestTimes);
     if (split) return split;
   }
   return null;

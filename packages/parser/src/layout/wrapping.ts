@@ -24,7 +24,11 @@ export function isWrappedLine(previous: TextRun, next: TextRun, wrapWidth: numbe
   const requiredWidth = previous.right - previous.left + firstWordWidth;
   if (startsInLowerCase(next.text))
     return wrapWidth === Infinity || requiredWidth > wrapWidth * 0.7;
-  return requiredWidth > wrapWidth && previous.text.length >= NARROWEST_WRAPPING_TEXT;
+  // OCR reports no fonts, but a note in smaller type than its title has narrower characters.
+  const isSmaller =
+    next.text.length > 12 &&
+    characterWidth < ((previous.right - previous.left) / previous.text.length) * 0.88;
+  return !isSmaller && requiredWidth > wrapWidth && previous.text.length >= NARROWEST_WRAPPING_TEXT;
 }
 
 /** Joins the lines of a cell, with a newline between paragraphs. */

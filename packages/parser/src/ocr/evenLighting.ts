@@ -1,5 +1,11 @@
 import { createImage, type GrayImage, WHITE } from './GrayImage';
 
+export interface EvenImage {
+  image: GrayImage;
+  /** The brightness that the background had at a pixel. */
+  getPaperLevel(x: number, y: number): number;
+}
+
 /** The paper's brightness is estimated on a grid of cells of this many pixels a side. */
 const CELL = 8;
 /** Dark features narrower than twice this many cells are ink, and wider ones are shadow. */
@@ -87,10 +93,18 @@ function divideByPaper(image: GrayImage, paper: GrayImage): GrayImage {
   return result;
 }
 
-/** Returns `image` as dark text on white, without shadows or the colour of the paper. */
-export function evenLighting(image: GrayImage): GrayImage {
-  const positive = hasLightText(image)
-    ? { ...image, pixels: image.pixels.map((value) => WHITE - value) }
-    : image;
-  return divideByPaper(positive, estimatePaper(positive));
+/** Returns `photo` as dark text on white, without shadows or the colour of the paper. */
+export function evenLighting(photo: GrayImage): EvenImage {
+  const positive = hasLightText(photo)
+    ? { ...photo, pixels: photo.pixels.map((value) => WHITE - value) }
+    : photo;
+  const paper = estimatePaper(positive);
+  return {
+    image: divideByPaper(positive, paper),
+    getPaperLevel(x, y) {
+      const column = Math.min(paper.width - 1, Math.max(0, Math.floor(x / CELL)));
+      const row = Math.min(paper.height - 1, Math.max(0, Math.floor(y / CELL)));
+      return paper.pixels[row * paper.width + column] ?? 0;
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import { getMedian, getQuantile } from '../statistics';
 import { type Blob, getHeight, getWidth, visitBlobs } from './blobs';
+import type { EvenImage } from './evenLighting';
 import { type GrayImage, WHITE } from './GrayImage';
 
 /** The blobs that look like letters, or like words where blur has joined the letters. */
@@ -15,6 +16,7 @@ const LARGEST_SIDE_SHARE = 0.08;
 const MOST_ELONGATION = 9;
 const MOST_BLOBS = 40_000;
 const NEIGHBORHOOD_SIDE = 96;
+const EDGE_DISTANCE = 16;
 const BRIGHTEST_MARGIN_NOISE = 228;
 
 function hasGlyphShape(blob: Blob, image: GrayImage): boolean {
@@ -42,10 +44,24 @@ function isOnPaper(blob: Blob, { pixels, width, height }: GrayImage): boolean {
   return cleanCount >= 22;
 }
 
-export function findGlyphs(image: GrayImage): Glyphs {
+/** The texture of a desk looks like a row of letters where it meets the edge of the page. */
+function isAtPaperEdge(blob: Blob, lighting: EvenImage): boolean {
+  const [x, y] = [(blob.left + blob.right) / 2, (blob.top + blob.bottom) / 2];
+  const levels = [
+    lighting.getPaperLevel(blob.left - EDGE_DISTANCE, y),
+    lighting.getPaperLevel(blob.right + EDGE_DISTANCE, y),
+    lighting.getPaperLevel(x, blob.top - EDGE_DISTANCE),
+    lighting.getPaperLevel(x, blob.bottom + EDGE_DISTANCE),
+  ];
+  return Math.min(...levels) < Math.max(...levels) * 0.78;
+}
+
+export function findGlyphs(lighting: EvenImage): Glyphs {
+  const { image } = lighting;
   const candidates: Blob[] = [];
   visitBlobs(image, FAINTEST_INK_LEVEL, (blob) => {
-    if (hasGlyphShape(blob, image) && isOnPaper(blob, image)) candidates.push(blob);
+    if (hasGlyphShape(blob, image) && isOnPaper(blob, image) && !isAtPaperEdge(blob, lighting))
+      candidates.push(blob);
   });
   const strokeLevel = getQuantile(
     candidates.map((blob) => blob.darkestLevel),

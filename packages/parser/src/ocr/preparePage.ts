@@ -17,8 +17,9 @@ const FEWEST_GLYPHS = 8;
 
 /** Returns the text of a photo upright, level and alone on white, or null when it has none. */
 export function preparePage(photo: GrayImage): GrayImage | null {
-  let image = evenLighting(photo);
-  const { blobs, strokeLevel } = findGlyphs(image);
+  const lighting = evenLighting(photo);
+  let { image } = lighting;
+  const { blobs, strokeLevel } = findGlyphs(lighting);
   let pairs = findNeighborPairs(blobs);
   if (pairs.length < FEWEST_GLYPHS) return null;
 

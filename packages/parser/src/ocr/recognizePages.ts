@@ -11,7 +11,11 @@ import { straightenColumns } from './straightenColumns';
 const SAMPLE_SIZE = 6;
 const UPRIGHT_CONFIDENCE = 0.7;
 const LOWEST_LEGIBLE_CONFIDENCE = 0.45;
-const LOWEST_TEXT_CONFIDENCE = 0.35;
+const LOWEST_TEXT_CONFIDENCE = 0.55;
+/** In glyph heights. */
+const NARROWEST_WORD = 1.5;
+const ICON = /^(?:[oO@&]|\p{Ll})$/u;
+const SUBSTANTIAL_TEXT = /\d\S?\d|\d ?[ap]m|\p{L}{4}/iu;
 /** Several times what a dense page has. It bounds the time that a photo of a texture can take. */
 const MOST_SEGMENTS = 1200;
 /** A phone's clock, alone or before the network and battery indicators. */
@@ -56,6 +60,15 @@ function removeStatusBar(words: TextRun[]): TextRun[] {
     : words;
 }
 
+/** Icons and textures read as a few doubtful letters. A doubtful time or long word is kept. */
+function isText(segment: Segment, words: TextRun[]): boolean {
+  const text = words.map((word) => word.text).join(' ');
+  const confidence = getMeanConfidence(words);
+  if (getAspect(segment) <= NARROWEST_WORD)
+    return confidence > UPRIGHT_CONFIDENCE && !ICON.test(text);
+  return confidence > LOWEST_TEXT_CONFIDENCE || SUBSTANTIAL_TEXT.test(text);
+}
+
 async function recognizePage(photo: GrayImage): Promise<TextRun[]> {
   const prepared = preparePage(photo);
   if (!prepared) return [];
@@ -65,12 +78,9 @@ async function recognizePage(photo: GrayImage): Promise<TextRun[]> {
   const words: TextRun[] = [];
   for (const segment of segments) {
     const first = readings.get(segment) ?? (await readSegmentOnce(page, segment));
-    const isWordShaped = getAspect(segment) > 1.5;
-    const best = isWordShaped ? await improveReading(page, segment, first) : first;
-    const isText =
-      getMeanConfidence(best) > (isWordShaped ? LOWEST_TEXT_CONFIDENCE : UPRIGHT_CONFIDENCE);
-    if (isText || (isWordShaped && best.some((word) => /\d.*\d|\p{L}{4}/u.test(word.text))))
-      words.push(...best);
+    const best =
+      getAspect(segment) > NARROWEST_WORD ? await improveReading(page, segment, first) : first;
+    if (isText(segment, best)) words.push(...best);
   }
   const isScreenshot = photo.height > photo.width * TALLEST_PAGE_ASPECT;
   return straightenColumns(isScreenshot ? removeStatusBar(words) : words);

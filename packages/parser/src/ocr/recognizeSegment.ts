@@ -21,12 +21,16 @@ const OTHER_RENDERINGS: Rendering[] = [
   { scaleX: 1.25, scaleY: 1.25, gamma: 1.4 },
 ];
 const FONT_SIZE_PER_GLYPH_HEIGHT = 1.4;
+const VOTE_WEIGHT = 0.3;
 const PADDING = 12;
 const EDGE = 3;
-const TRUSTED_CONFIDENCE = 0.8;
+const TRUSTED_CONFIDENCE = 0.85;
 const LOWEST_SHORT_WORD_CONFIDENCE = 0.3;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const MEANINGFUL_SYMBOL = /^[-–—&+@~•*/:?|]$/;
+const IMPOSSIBLE_HOUR = /^(?:0|1[3-9]|2\d)(?:[:.]\d\d)? ?[ap]/i;
+/** Tesseract merges two narrow digits, and reads 11:15 as 1:15 with full confidence. */
+const ONE_O_CLOCK = /^1[:.]\d/;
 const TIME_LIKE = /^\W?\w{0,2}\d|^\S{0,6} ?[ap]m\b/i;
 
 function drawSegment(
@@ -110,15 +114,19 @@ export function getMeanConfidence(words: TextRun[]): number {
   return words.reduce((sum, word) => sum + (word.confidence * word.text.length) / length, 0);
 }
 
+/** The digits of the time that `words` start with. Null for "15 PM", which has lost a character. */
+function getTimeDigits(words: TextRun[]): string | null {
+  const time = findLeadingTime(joinWords(words));
+  return time?.start && !IMPOSSIBLE_HOUR.test(time.text) ? time.text.replace(/\D/g, '') : null;
+}
+
 function hasDoubtfulTime(words: TextRun[]): boolean {
   const text = joinWords(words);
   if (!TIME_LIKE.test(text)) return false;
-  const doubtful = words
+  if (getTimeDigits(words) === null) return words.length <= 2 || /^\S*[ap]m\b/i.test(text);
+  return words
     .slice(0, 3)
     .some((word) => /\d/.test(word.text) && word.confidence < TRUSTED_CONFIDENCE);
-  return (
-    doubtful || (words.length <= 2 && !findLeadingTime(text) && getMeanConfidence(words) < 0.9)
-  );
 }
 
 export function readSegmentOnce(page: GrayImage, segment: Segment): Promise<TextRun[]> {
@@ -132,23 +140,36 @@ export async function improveReading(
   segment: Segment,
   first: TextRun[],
 ): Promise<TextRun[]> {
+  const isDoubtful =
+    hasDoubtfulTime(first) || ONE_O_CLOCK.test(joinWords(first)) || getMeanConfidence(first) < 0.6;
+  if (!isDoubtful) return first;
   const readings = [first];
-  let best = first;
   for (const rendering of OTHER_RENDERINGS) {
-    if (!hasDoubtfulTime(best) && getMeanConfidence(best) > 0.6) break;
-    readings.push(await readWords(page, segment, rendering));
-    best =
-      findMaximum(
-        readings,
-        (words) => getMeanConfidence(words) + (findLeadingTime(joinWords(words)) ? 0.3 : 0),
-      ) ?? first;
+    const reading = await readWords(page, segment, rendering);
+    readings.push(reading);
+    if (
+      getTimeDigits(reading) === getTimeDigits(first) &&
+      !hasDoubtfulTime(reading) &&
+      getMeanConfidence(reading) >= 0.6
+    )
+      break;
   }
-  // Readings that disagree about the time leave it in doubt, however confident the best one is.
-  const times = new Set(
-    readings.flatMap((words) => findLeadingTime(joinWords(words))?.text.replace(/\D/g, '') ?? []),
-  );
-  if (times.size <= 1) return best;
-  return best.map((word) =>
-    /\d/.test(word.text) ? { ...word, confidence: Math.min(word.confidence, 0.6) } : word,
-  );
+  const times = readings.map(getTimeDigits).filter((digits) => digits !== null);
+  const best =
+    findMaximum(readings, (words) => {
+      const voteCount = times.filter((digits) => digits === getTimeDigits(words)).length;
+      return getMeanConfidence(words) + voteCount * VOTE_WEIGHT;
+    }) ?? first;
+  // Agreement between renderings says more about a time than Tesseract's confidence does.
+  const isUnanimous = times.length === readings.length && new Set(times).size === 1;
+  if (times.length === 0) return best;
+  return best.map((word) => {
+    if (!/\d/.test(word.text)) return word;
+    return {
+      ...word,
+      confidence: isUnanimous
+        ? word.confidence + (1 - word.confidence) / 2
+        : Math.min(word.confidence, 0.6),
+    };
+  });
 }

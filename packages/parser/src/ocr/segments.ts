@@ -14,8 +14,8 @@ export interface Segment {
   darkestLevel: number;
 }
 
-const INK_LEVEL = 165;
-const FAINTEST_TEXT_LEVEL = 135;
+const INK_LEVEL = 178;
+const FAINTEST_TEXT_LEVEL = 155;
 /** Lengths in glyph heights. */
 const WIDEST_WORD_SPACE = 1.3;
 const TALLEST_LETTER = 5;

@@ -128,7 +128,8 @@ export function assignColumnRoles(header: string[], rows: string[][]): Column[] 
   const columnCount = Math.max(header.length, ...rows.map((cells) => cells.length));
   const columns = Array.from({ length: columnCount }, (_, index): Column => {
     const name = header[index] ?? '';
-    const values = rows.flatMap((cells) => cells[index] || []);
+    // Paragraphs after the first are details, which say nothing about the column.
+    const values = rows.flatMap((cells) => cells[index]?.split('\n')[0] || []);
     return { index, name, role: classifyFieldName(name), values };
   });
   assignTimeRoles(columns);

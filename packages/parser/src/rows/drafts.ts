@@ -10,7 +10,7 @@ const LOCATION_IN_TITLE =
 const END_IN_TITLE = /[(,]? ?\b(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
 const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
 const REMARK_SEPARATOR =
-  /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{4})[.!]\s(?=\p{Lu})|\s(?=(?:notes?|nb):)/iu;
+  /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft))[.!]\s|\s(?=(?:notes?|nb):)/iu;
 const FEWEST_REMARK_WORDS = 4;
 
 export function createDraft(values: Partial<Draft>): Draft {

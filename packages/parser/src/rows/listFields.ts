@@ -43,7 +43,7 @@ function splitTitle(draft: Draft, separator: RegExp | undefined): void {
 }
 
 /** The same unlabelled field of most rows is their location when its values read as places. */
-function moveLocations(drafts: Draft[]): void {
+export function moveLocations(drafts: Draft[]): void {
   const index = [0, 1].find((candidate) => {
     const values = drafts.flatMap(
       ({ notes, location }) => (location === null && notes[candidate]) || [],

@@ -1,10 +1,12 @@
 import { type DayMention, findDay } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { countWords, getBullet, hasWord } from '../language/phrases';
+import { countWords, endsMidSentence, getBullet, hasWord } from '../language/phrases';
 import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
 import { CONTACT_DETAILS, METADATA, STREET_ADDRESS } from '../language/vocabulary';
+import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import type { Line } from '../layout/types';
+import { joinSplitRanges } from './joinSplitRanges';
 import { splitRunOnLines } from './splitRunOnLines';
 
 /** Where a line has its time: before the title, after it, inside it or with no title. */
@@ -108,10 +110,12 @@ function findTimedText(lineText: string): TimedText | null {
 }
 
 /** Finds the time that each line would have as an item. */
-export function classifyLines(lines: Line[]): ListLine[] {
-  return splitRunOnLines(lines).map((line) => ({
-    ...line,
-    timed: findTimedText(line.text),
-    startsItem: false,
-  }));
+export function classifyLines(sourceLines: Line[]): ListLine[] {
+  const lines = splitRunOnLines(joinSplitRanges(sourceLines));
+  return lines.map((line, index) => {
+    const previous = lines[index - 1];
+    const isWrapped =
+      previous && endsMidSentence(previous.text) && getLineGap(previous, line) < PARAGRAPH_GAP;
+    return { ...line, timed: isWrapped ? null : findTimedText(line.text), startsItem: false };
+  });
 }

@@ -50,7 +50,9 @@ function fitsBetween(line: ListLine, above?: ListLine, below?: ListLine): boolea
 function isSibling(line: ListLine, item: ListLine): boolean {
   const [marker, itemMarker] = [line, item].map(({ text }) => getBullet(text).replace(/\d+/, '1'));
   return (
-    line.left - item.left < line.size * 0.9 && marker === itemMarker && line.style === item.style
+    Math.abs(line.left - item.left) < line.size * 0.9 &&
+    marker === itemMarker &&
+    line.style === item.style
   );
 }
 
@@ -112,6 +114,14 @@ function selectRegularLines(lines: ListLine[], style: ListStyle): ListLine[] {
   );
 }
 
+/** "Reception (6pm - 11pm)" above an item at 6pm introduces that item and the ones after it. */
+function isSectionHeading({ timed }: ListLine, below: ListLine | undefined): boolean {
+  const [start, nextStart] = [timed?.time.start, below?.timed?.time.start];
+  return Boolean(
+    timed?.time.end && start && nextStart && getShortestInterval(start, nextStart) === 0,
+  );
+}
+
 /** A line such as "Cut the cake at 9pm" or "6 dinner" is an item when it sits among them as one. */
 function isStrayItem(
   line: ListLine,
@@ -132,6 +142,7 @@ function isStrayItem(
   if (countWords(timed.rest) > LONGEST_STRAY_ITEM_WORDS || REMARK.test(line.text)) return false;
   if (timed.time.start?.notation === 'digits' && timed.position !== 'leading') return false;
   if (startsInLowerCase(line.text) && !startsInLowerCase(item.timed?.rest ?? '')) return false;
+  if (isSectionHeading(line, below)) return false;
   const gap = above ? getLineGap(previous, line) : getLineGap(line, below);
   const isInBody = Boolean(above && below) || (gap < PARAGRAPH_GAP && !isAlmanacLine(line));
   return isInBody && fitsBetween(line, above, below);

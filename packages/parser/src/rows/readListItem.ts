@@ -1,5 +1,5 @@
 import { parseLabelledValue } from '../language/fieldNames';
-import { getBullet } from '../language/phrases';
+import { getBullet, hasWord } from '../language/phrases';
 import { isWrappedLine } from '../layout/wrapping';
 import { splitWhere } from '../statistics';
 import { addDetail, createDraft } from './drafts';
@@ -20,6 +20,7 @@ function getTimeConfidence({ runs, timed, confidence }: ListLine): number {
 
 function canBeTitle(text: string): boolean {
   const field = parseLabelledValue(text)?.field;
+  if (!hasWord(text)) return false;
   return field === undefined || field === 'title' || field === 'description';
 }
 

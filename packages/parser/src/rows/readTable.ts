@@ -37,7 +37,8 @@ function findSecondSchedule(header: string[], rows: TableRow[]): number {
   const firstName = header.find(Boolean);
   if (firstName) {
     const startCount = header.filter((name) => classifyFieldName(name) === 'start').length;
-    return startCount > 1 ? header.indexOf(firstName, header.indexOf(firstName) + 1) : -1;
+    const index = header.indexOf(firstName, header.indexOf(firstName) + 2);
+    return startCount > 1 && index < header.length - 1 ? index : -1;
   }
   const columnsOfItems = (rows[0]?.cells ?? []).flatMap((_, index) => {
     const cells = rows.flatMap((row) => row.cells[index] || []);

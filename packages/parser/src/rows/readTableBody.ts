@@ -5,6 +5,7 @@ import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { createTextLines } from '../layout/analyzeText';
 import type { TableRow } from '../layout/types';
 import { addDetail, createLooseEntry } from './drafts';
+import { moveLocations } from './listFields';
 import { classifyLines } from './listLines';
 import { detectListStyle } from './markItemLines';
 import { readList } from './readList';
@@ -93,6 +94,9 @@ export function readTableBody(rows: TableRow[], table: Table): Entry[] {
     } else {
       entries.push(createLooseEntry(formatRow(row)));
     }
+  }
+  if (!table.columns.some(({ role }) => role === 'location' || role === 'notes')) {
+    moveLocations(entries.filter(isDraft));
   }
   return entries;
 }

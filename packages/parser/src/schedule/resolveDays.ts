@@ -55,7 +55,17 @@ function resolveFirstDay(entries: Entry[], referenceDate: string): CurrentDay {
       : [],
   );
   const heading = headings.at(-1);
-  const dated = [...headings.toReversed(), ...remarks].find((day) => day.dates.length > 0);
+  const last = preamble.at(-1);
+  // A letter's own date has no weekday and is not directly above the rows.
+  const dated = findMaximum(
+    [...headings.toReversed(), ...remarks].filter((day) => day.dates.length > 0),
+    (day) =>
+      Number(
+        day.weekday !== null ||
+          (last?.kind === 'day' && last.day === day) ||
+          resolveDate(day, referenceDate) === referenceDate,
+      ),
+  );
   let date = dated ? resolveDate(dated, referenceDate) : null;
   if (date && heading && heading !== dated && heading.weekday !== null) {
     // "Friday" under a title dated Saturday is the day before.
