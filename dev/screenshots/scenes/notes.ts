@@ -15,7 +15,8 @@ export const scenes: Scene[] = [
     async run({ page, open, press, capture, control }) {
       const { owner } = await seedWedding();
       await open({ user: owner });
-      await page.getByText('Family photos').first().waitFor();
+      await press('Today', 'tab');
+      await page.getByText('Amara & Theo').last().waitFor();
       await press('Take a note');
       await page.getByText('Grandmother’s reading').waitFor();
       await control((services) => services.connectivity.setOnline(false));
@@ -37,7 +38,8 @@ export const scenes: Scene[] = [
     async run({ page, open, press, capture }) {
       const { crewMember } = await seedWedding();
       await open({ user: crewMember, permissions: { microphone: 'denied' } });
-      await page.getByText('Family photos').first().waitFor();
+      await press('Today', 'tab');
+      await page.getByText('Amara & Theo').last().waitFor();
       await press('Take a note');
       await capture('typing');
       await press('Delete note');
@@ -46,8 +48,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'no-job',
-    async run({ open, press, capture }) {
+    async run({ page, open, press, capture }) {
       await open({ user: await seedUser() });
+      await page.getByText('Join with a crew link').waitFor();
       await press('Take a note');
       await capture();
     },
@@ -63,7 +66,8 @@ export const scenes: Scene[] = [
         shiftedWithDay: true,
       });
       await open({ user: owner });
-      await page.getByText('Family photos').first().waitFor();
+      await press('Today', 'tab');
+      await page.getByText('Amara & Theo').last().waitFor();
       await press('Take a note');
       await press('Stop and save');
       await page.getByText('Marked moment').waitFor();

@@ -6,8 +6,8 @@ function declareColors(colors: Colors): string {
 }
 
 export const PAGE_STYLES = `
-:root { color-scheme: light dark; ${declareColors(lightColors)} }
-@media screen and (prefers-color-scheme: dark) { :root { ${declareColors(darkColors)} } }
+:root { ${declareColors(lightColors)} }
+@media screen and (prefers-color-scheme: dark) { :root { color-scheme: dark; ${declareColors(darkColors)} } }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body { max-width: 40rem; margin: 0 auto; padding: 1rem; background: var(--background); color: var(--text); font: 1rem/1.35 Figtree, system-ui, sans-serif; overflow-wrap: anywhere; }
 header { padding: 1.25rem; border-radius: 1.5rem; background: linear-gradient(135deg, ${heroGradient.start}, ${heroGradient.end}); color: ${heroColors.text}; }
@@ -18,16 +18,17 @@ h2 { margin: 1.5rem .25rem .5rem; color: var(--secondary); break-after: avoid; }
 .brand { display: flex; align-items: center; gap: .5rem; }
 .open { display: block; margin-top: 1.25rem; padding: .9rem; border-radius: 1rem; background: ${heroColors.primary}; color: ${heroColors.onPrimary}; font-weight: 700; text-align: center; text-decoration: none; }
 ol { padding: 0 1rem; border: 1px solid var(--border); border-radius: 1.25rem; background: var(--surface); list-style: none; }
-li { display: grid; grid-template-columns: 4.9rem 1fr; gap: .5rem; padding: .8rem 0; break-inside: avoid; }
+li { display: grid; grid-template-columns: 5.75rem 1fr; gap: .5rem; padding: .8rem 0; break-inside: avoid; }
 li + li { border-top: 1px solid var(--border); }
 strong { font-weight: 600; }
 small { display: block; color: var(--secondary); font-size: .85rem; font-weight: 400; }
 .time { color: var(--primary); font-weight: 700; font-variant-numeric: tabular-nums; }
 footer, .empty { padding: 1.5rem .25rem; color: var(--secondary); font-size: .9rem; text-align: center; }
+footer p { text-wrap: balance; }
 footer a { display: inline-block; padding: .8rem .6rem; color: var(--primary); font-weight: 600; }
 .install { margin-top: .75rem; }
 @media print {
-  body { max-width: none; padding: 0; background: none; font-size: 11pt; }
+  body { max-width: none; background: none; font-size: 11pt; }
   header { padding: 0; background: none; color: inherit; }
   header p, .time { color: inherit; }
   h2 { margin-left: 0; }

@@ -3,12 +3,14 @@ import { usePlanGate } from '../../hooks/usePlanGate';
 import { useSession } from '../../hooks/useSession';
 import { findNoteJob } from '../../store/notes/findNoteJob';
 import { useConfirm } from '../../ui/ConfirmProvider';
+import { useToast } from '../../ui/ToastProvider';
 
 /** Stamps a note and starts listening before the screen opens. Without a job, it offers to add one. */
 export function useStartNote(): () => void {
   const { account, notes, services } = useSession();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const showToast = useToast();
   const openGatedAction = usePlanGate();
 
   async function offerToAddJob(): Promise<void> {
@@ -23,7 +25,11 @@ export function useStartNote(): () => void {
   }
 
   return () => {
-    const jobId = findNoteJob(account.getState().jobs, services.clock.now())?.job.id;
+    const { jobs, hasLoadedJobs } = account.getState();
+    const jobId = findNoteJob(jobs, services.clock.now())?.job.id;
+    if (jobId === undefined && !hasLoadedJobs) {
+      return showToast({ message: 'Your jobs haven’t loaded yet. Try again in a moment.' });
+    }
     if (jobId === undefined) return void offerToAddJob();
     notes.composer.start(jobId, 'voice');
     services.haptics.trigger('impact');

@@ -62,7 +62,9 @@ export function NoteList({
   );
 
   const newestId = notes.at(-1)?.id;
-  useEffect(() => list.current?.scrollToEnd({ animated: false }), [newestId]);
+  useEffect(() => {
+    list.current?.scrollToEnd({ animated: false });
+  }, [newestId]);
 
   function renderNote({ item: note }: { item: FieldNote }): ReactElement {
     const context = findNoteContext(timedItems, getNoteTime(note));
