@@ -5,10 +5,12 @@ import type { Page } from 'playwright-core';
 const AXE_OPTIONS: axe.RunOptions = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
   resultTypes: ['violations'],
-  // These concern keyboard focus in a browser.
   rules: {
+    // These two concern keyboard focus in a browser.
     'scrollable-region-focusable': { enabled: false },
     'aria-hidden-focus': { enabled: false },
+    // A phone reads a card as one element, whose label summarizes its text in speaking order.
+    'label-content-name-mismatch': { enabled: false },
   },
 };
 

@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser, BrowserContext } from 'playwright-core';
@@ -47,9 +48,11 @@ async function writeArea(
   let failureCount = 0;
 
   for (const scene of scenes) {
+    const failureImagePath = path.join(areaDirectory, `${scene.name}-failure.png`);
+    rmSync(failureImagePath, { force: true });
     const problems = await runScene(context, scene, {
       phone,
-      failureImagePath: path.join(areaDirectory, `${scene.name}-failure.png`),
+      failureImagePath,
       async inspectCapture({ page, name, theme }) {
         await page.screenshot({ path: path.join(areaDirectory, `${name}-${theme}.png`) });
         if (theme === 'dark') captureNames.push(name);
