@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
       await capture('end');
       await control((services) => {
         services.connectivity.setOnline(false);
-        services.storage.setFailure(new Error('The disk is full'));
+        services.storage.setItem = () => Promise.reject(new Error('The disk is full'));
       });
       await press(/^Reminder emails/, 'switch');
       await page.getByText('This phone couldn’t save').waitFor();

@@ -3,7 +3,7 @@ import type { AccountServices } from './AccountServices';
 
 export function createProductionAccountServices(): AccountServices {
   const clientId = defineString('APPLE_SIGN_IN_CLIENT_ID', { description: 'The iOS bundle id' });
-  const teamId = defineString('APPLE_SIGN_IN_TEAM_ID');
+  const teamId = defineString('APPLE_TEAM_ID');
   const keyId = defineString('APPLE_SIGN_IN_KEY_ID');
   const privateKey = defineSecret('APPLE_SIGN_IN_PRIVATE_KEY');
   return {

@@ -83,6 +83,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.md) },
       ]}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {tabs.slice(0, 2)}
         <View style={styles.noteButtonGap} />
@@ -101,6 +102,15 @@ const useStyles = createStyles((colors) => ({
     bottom: 0,
     paddingTop: NOTE_BUTTON_RISE,
     pointerEvents: 'box-none',
+  },
+  // Hides the content that would show between the bar and the edge of the screen.
+  backdrop: {
+    position: 'absolute',
+    top: NOTE_BUTTON_RISE + radii.banner,
+    bottom: 0,
+    left: -SCREEN_MARGIN,
+    right: -SCREEN_MARGIN,
+    backgroundColor: colors.background,
   },
   bar: {
     flexDirection: 'row',

@@ -41,11 +41,23 @@ export const ACCOUNT_SCOPE_ID = '@account';
 /** An absent collection has not been received yet. */
 export type ScopeDocuments = { [Name in CollectionName]?: DocumentOf<Name>[] };
 
-export const scopeDocumentsSchema = z.object(
-  Object.fromEntries(
-    Object.entries(DOCUMENT_SCHEMAS).map(([name, schema]) => [name, z.array(schema).optional()]),
-  ),
-) as z.ZodType<ScopeDocuments>;
+const documentListSchema = z.custom(
+  (value) => Array.isArray(value) && value.every((document) => typeof document?.id === 'string'),
+);
+
+/**
+ * Each document was validated when it arrived. Validating the two long lists field by field again
+ * would take three quarters of a cold start, so only their structure is checked.
+ */
+export const scopeDocumentsSchema = z
+  .object({
+    ...Object.fromEntries(
+      Object.entries(DOCUMENT_SCHEMAS).map(([name, schema]) => [name, z.array(schema)]),
+    ),
+    items: documentListSchema,
+    checklistEntries: documentListSchema,
+  })
+  .partial() as z.ZodType<ScopeDocuments>;
 
 export interface CollectionAddress {
   scopeId: string;

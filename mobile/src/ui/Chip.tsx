@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     maxWidth: '100%',
     gap: 5,
     paddingHorizontal: 10,

@@ -1,5 +1,5 @@
 import { formatDuration } from '@cuelight/domain';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import BellDot from 'lucide-react-native/icons/bell-dot';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { AlarmStyleRow } from '../../components/alarms/AlarmStyleRow';
@@ -24,7 +24,7 @@ const LEAD_CHOICES = [0, 2, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
 function NotificationRow(): ReactElement {
   const { device, services } = useSession();
   const { notifications, exactAlarms } = useDevice((state) => state.permissions);
-  const row = { icon: BellRing, title: 'Notifications' };
+  const row = { icon: BellDot, title: 'Notifications' };
 
   if (notifications === 'undetermined') {
     return (

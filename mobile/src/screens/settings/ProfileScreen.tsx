@@ -1,6 +1,7 @@
 import { LIMITS } from '@cuelight/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePreferences, useSession } from '../../hooks/useSession';
@@ -63,7 +64,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
           label="What you do"
           maxLength={LIMITS.nameCharacters}
         />
-        <Row wraps style={{ rowGap: 0 }}>
+        <Row wraps style={styles.suggestions}>
           {PROFESSIONS.map((suggestion) => (
             <Touchable
               key={suggestion}
@@ -80,3 +81,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
     </Screen>
   );
 }
+
+// Each chip's touch target already separates the rows.
+const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

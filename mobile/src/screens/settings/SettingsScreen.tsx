@@ -46,7 +46,7 @@ function AccountSettings(): ReactElement {
           <SwitchRow
             icon={Mail}
             title="Reminder emails"
-            subtitle="Missing run sheets and client messages"
+            subtitle="Run sheets and client messages"
             value={user.isReminderMailEnabled}
             onChange={(isReminderMailEnabled) =>
               void updatePreferences(session, { isReminderMailEnabled })
