@@ -115,7 +115,8 @@ export const scenes: Scene[] = [
       await press('Close sheet');
       await press('Delete item');
       await capture('deleted');
-      await press(/^Add an item on/);
+      await press('Undo');
+      await press('Add an item on Saturday 13 March');
       await press('Save');
       await waitForText(page, 'Give this item a title.');
       await capture('new-invalid');

@@ -8,8 +8,8 @@ import { setShotTicked } from '../../store/checklists/checklistActions';
 import type { Shot } from '../../store/checklists/getChecklists';
 import type { JobData } from '../../sync/AccountState';
 import { CheckMark } from '../../ui/CheckMark';
-import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -39,18 +39,19 @@ export function ShotRow({ jobData, shot, onDelete }: ShotRowProps): ReactElement
         onPress={toggleTick}
         style={styles.target}
       >
-        <CheckMark isChecked={isTickedByUser} />
+        {isTaken && !isTickedByUser ? (
+          <IconTile icon={Check} size={24} />
+        ) : (
+          <CheckMark isChecked={isTickedByUser} />
+        )}
         <Column fills>
           <Text weight="medium" color={isTaken ? 'textSecondary' : 'text'}>
             {entry.text}
           </Text>
           {tickersLabel && (
-            <Row gap="xs">
-              <Icon source={Check} size={14} color="primary" />
-              <Text variant="label" color="primary" style={styles.tickers}>
-                {tickersLabel}
-              </Text>
-            </Row>
+            <Text variant="caption" color="primary">
+              {tickersLabel}
+            </Text>
           )}
         </Column>
       </Touchable>
@@ -78,5 +79,4 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: spacing.sm,
   },
-  tickers: { flexShrink: 1 },
 });

@@ -33,6 +33,14 @@ import { useNowScroll } from './useNowScroll';
 
 const NOW_BUTTON_CLEARANCE = 52;
 
+/**
+ * FlashList's `scrollToIndex` stops at the last row and ignores a footer or padding, which would
+ * leave the last item behind the tab bar. The footer is therefore a row.
+ */
+const FOOTER_ROW = { kind: 'footer', key: 'footer' } as const;
+
+type ListRow = TimelineRow | typeof FOOTER_ROW;
+
 interface TimelineListProps {
   jobData: JobData;
   legs: ReadonlyMap<string, TravelLeg>;
@@ -59,16 +67,20 @@ function ListHeader({ jobData }: { jobData: JobData }): ReactElement {
   );
 }
 
-function AddItemButton({ jobId }: { jobId: string }): ReactElement {
+function ListFooter({ jobData }: { jobData: JobData }): ReactElement {
   const navigation = useNavigation();
+  const paddingBottom = useBottomInset() + NOW_BUTTON_CLEARANCE;
   return (
-    <Button
-      label="Add item"
-      icon={Plus}
-      variant="soft"
-      onPress={() => navigation.navigate('ItemEditor', { jobId })}
-      style={styles.addItem}
-    />
+    <Column style={[styles.footer, { paddingBottom }]}>
+      {jobData.role === 'owner' && (
+        <Button
+          label="Add item"
+          icon={Plus}
+          variant="soft"
+          onPress={() => navigation.navigate('ItemEditor', { jobId: jobData.job.id })}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -80,14 +92,16 @@ export function TimelineList({ jobData, legs }: TimelineListProps): ReactElement
   const checklists = useChecklists(jobData);
   const bottomInset = useBottomInset();
   const rows = useMemo(() => buildTimelineRows(job, schedule, format), [job, schedule, format]);
+  const listRows = useMemo(() => [...rows, FOOTER_ROW], [rows]);
   const dayIndices = useMemo(
     () => rows.flatMap(({ kind }, index) => (kind === 'day' ? [index] : [])),
     [rows],
   );
-  const { listProps, direction, scrollToNow } = useNowScroll(rows, schedule.span);
+  const { listProps, direction, scrollToNow } = useNowScroll<ListRow>(rows, schedule.span);
 
   const renderRow = useCallback(
-    ({ item: row }: { item: TimelineRow }): ReactElement => {
+    ({ item: row }: { item: ListRow }): ReactElement => {
+      if (row.kind === 'footer') return <ListFooter jobData={jobData} />;
       if (row.kind === 'day') return <TimelineDayRow row={row} jobData={jobData} />;
       if (row.kind === 'sun') return <TimelineSunRow row={row} />;
       const { item } = row.scheduledItem;
@@ -118,14 +132,12 @@ export function TimelineList({ jobData, legs }: TimelineListProps): ReactElement
     <Column fills style={styles.container}>
       <FlashList
         {...listProps}
-        data={rows}
+        data={listRows}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         stickyHeaderIndices={dayIndices}
         ListHeaderComponent={<ListHeader jobData={jobData} />}
-        ListFooterComponent={role === 'owner' ? <AddItemButton jobId={job.id} /> : null}
-        contentContainerStyle={{ paddingBottom: bottomInset + NOW_BUTTON_CLEARANCE }}
       />
       {direction && (
         <Button
@@ -146,6 +158,6 @@ const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs },
   drive: { paddingLeft: spacing.md },
-  addItem: { marginHorizontal: SCREEN_MARGIN, marginTop: spacing.lg },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.lg },
   nowButton: { position: 'absolute', right: SCREEN_MARGIN },
 });

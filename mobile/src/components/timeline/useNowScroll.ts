@@ -9,23 +9,25 @@ import { DAY_ROW_HEIGHT } from './rows/TimelineDayRow';
 const SCROLL_PARAMS = { viewOffset: -DAY_ROW_HEIGHT };
 const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 60 };
 
-type ListProps = Pick<
-  FlashListProps<TimelineRow>,
+type ListProps<Row> = Pick<
+  FlashListProps<Row>,
   'initialScrollIndex' | 'initialScrollIndexParams' | 'viewabilityConfig' | 'onViewableItemsChanged'
-> & { ref: RefObject<FlashListRef<TimelineRow> | null> };
+> & { ref: RefObject<FlashListRef<Row> | null> };
 
-interface NowScroll {
-  listProps: ListProps;
+type Direction = 'above' | 'below';
+
+interface NowScroll<Row> {
+  listProps: ListProps<Row>;
   /** Where the row of the current time is. `null` while it is visible or there is none. */
-  direction: 'above' | 'below' | null;
+  direction: Direction | null;
   scrollToNow(): void;
 }
 
 /** Opens the list at the current time, and returns there when the app comes to the foreground. */
-export function useNowScroll(rows: readonly TimelineRow[], span: JobSpan): NowScroll {
+export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): NowScroll<Row> {
   const { lifecycle } = useServices();
   const isReducedMotion = useReducedMotion();
-  const ref = useRef<FlashListRef<TimelineRow>>(null);
+  const ref = useRef<FlashListRef<Row>>(null);
   const [visibleRange, setVisibleRange] = useState<{ first: number; last: number } | null>(null);
   const nowIndex = useClockSelector(MINUTE_MS, (now) =>
     now < span.start ? null : findNowRowIndex(rows, now),
@@ -50,7 +52,7 @@ export function useNowScroll(rows: readonly TimelineRow[], span: JobSpan): NowSc
     setIsScrollPending(false);
   }, [isScrollPending, scrollToNow]);
 
-  const onViewableItemsChanged = useCallback<NonNullable<ListProps['onViewableItemsChanged']>>(
+  const onViewableItemsChanged = useCallback<NonNullable<ListProps<Row>['onViewableItemsChanged']>>(
     ({ viewableItems }) => {
       const indices = viewableItems.flatMap(({ index }) => index ?? []);
       if (indices.length === 0) return;
@@ -59,10 +61,11 @@ export function useNowScroll(rows: readonly TimelineRow[], span: JobSpan): NowSc
     [],
   );
 
-  function getDirection(): NowScroll['direction'] {
+  function getDirection(): Direction | null {
     if (nowIndex === null || visibleRange === null) return null;
     if (nowIndex < visibleRange.first) return 'above';
-    return nowIndex > visibleRange.last ? 'below' : null;
+    // The last viewable row is behind the floating tab bar.
+    return nowIndex >= visibleRange.last ? 'below' : null;
   }
 
   return {

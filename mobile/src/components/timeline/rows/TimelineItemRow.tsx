@@ -6,7 +6,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useClockSelector } from '../../../hooks/useNow';
 import { Chip } from '../../../ui/Chip';
 import { Row } from '../../../ui/Stack';
@@ -16,6 +16,9 @@ import { Touchable } from '../../../ui/Touchable';
 import { ChecklistChip } from '../../checklists/ChecklistChip';
 import { describeItemRow, type ItemRowContent, type ItemStatus } from './describeItemRow';
 import { RowFrame, RowTime } from './RowFrame';
+
+/** Below this window width, in points at the default text size, the chips go under the title. */
+const SIDE_BY_SIDE_WIDTH = 310;
 
 const TIME_COLORS: Record<ItemStatus, ColorName> = {
   past: 'textSecondary',
@@ -51,6 +54,8 @@ export function TimelineItemRow(props: ItemRowContent): ReactElement {
   const { item } = row.scheduledItem;
   const styles = useStyles();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
   const status = useClockSelector(MINUTE_MS, (now) => getItemStatus(row.timedItem, now));
   const detail = [item.location, row.endLabel && `until ${row.endLabel}`]
     .filter(Boolean)
@@ -74,31 +79,32 @@ export function TimelineItemRow(props: ItemRowContent): ReactElement {
     >
       <RowFrame marker={status} time={time}>
         <View style={[styles.card, status === 'current' && styles.currentCard]}>
-          <Row justify="space-between" wraps style={styles.heading}>
-            <Text
-              variant="headline"
-              color={status === 'past' ? 'textSecondary' : 'text'}
-              numberOfLines={3}
-              style={styles.title}
-            >
-              {item.title}
-            </Text>
-            <Row gap="xs" wraps style={styles.chips}>
-              {item.isFixed && <Chip icon={Lock} label="Fixed" />}
-              {checklist && <ChecklistChip checklist={checklist} />}
+          <View style={isStacked ? styles.stacked : styles.sideBySide}>
+            <View style={styles.text}>
+              <Text
+                variant="headline"
+                color={status === 'past' ? 'textSecondary' : 'text'}
+                numberOfLines={3}
+              >
+                {item.title}
+              </Text>
+              {detail !== '' && (
+                <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                  {detail}
+                </Text>
+              )}
+            </View>
+            <View style={isStacked ? styles.chipRow : styles.chipColumn}>
               {status === 'upcoming' && (
                 <Chip
                   icon={alarmLead === null ? BellOff : Bell}
                   label={String(alarmLead ?? 'Off')}
                 />
               )}
-            </Row>
-          </Row>
-          {detail !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {detail}
-            </Text>
-          )}
+              {checklist && <ChecklistChip checklist={checklist} />}
+              {item.isFixed && <Chip icon={Lock} label="Fixed" />}
+            </View>
+          </View>
           {row.overlapLabel && status !== 'past' && (
             <Row>
               <Chip icon={TriangleAlert} tone="warning" label={row.overlapLabel} />
@@ -112,7 +118,7 @@ export function TimelineItemRow(props: ItemRowContent): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   card: {
-    gap: 2,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md - 1,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
@@ -124,9 +130,11 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 3px 10px ${colors.shadow}`,
   },
-  heading: { minHeight: 26, rowGap: 2 },
-  title: { flexShrink: 1, paddingVertical: 2 },
-  chips: { flexShrink: 1 },
+  sideBySide: { flexDirection: 'row', gap: spacing.sm },
+  stacked: { gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 2 },
+  chipColumn: { alignItems: 'flex-end', gap: spacing.xs },
+  chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   missingTime: { alignSelf: 'stretch', marginTop: -spacing.sm, paddingVertical: 2 },
   addTime: {
     minHeight: 40,
