@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
-import { useServices } from '../../hooks/useRuntime';
-import { Column, Row } from '../../ui/Stack';
+import { LegalLinks } from '../../components/LegalLinks';
+import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 
 /** The disclosures that both stores require beside a subscription's price. */
 export function SubscriptionTerms(): ReactElement {
-  const { appInfo, links } = useServices();
-  const documents = [
-    { label: 'Terms of use', url: appInfo.termsUrl },
-    { label: 'Privacy policy', url: appInfo.privacyUrl },
-  ];
   return (
     <Column>
       <Text variant="caption" color="textSecondary" align="center">
@@ -19,15 +13,7 @@ export function SubscriptionTerms(): ReactElement {
         subscription settings. Monthly uploads don’t roll over. Events and extra uploads never
         expire.
       </Text>
-      <Row justify="center" gap="lg" wraps>
-        {documents.map(({ label, url }) => (
-          <Touchable key={label} role="link" onPress={() => void links.openUrl(url)}>
-            <Text variant="label" color="primary">
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+      <LegalLinks />
     </Column>
   );
 }

@@ -57,13 +57,19 @@ export function createBillingStore(context: SessionContext): BillingStore {
   });
   const runExclusively = pLimit(1);
   const finishedTokens = new Set<string>();
+  const refusedTokens = new Set<string>();
 
   /** An unfinished transaction is offered again, so the store is told only after the grant. */
   async function submitTransaction({
     receipt,
     finish,
   }: StoreTransaction): Promise<{ status: PurchaseStatus; productId: ProductId }> {
-    const result = await context.callFunction(verifyPurchaseCallable, receipt);
+    const result = await context
+      .callFunction(verifyPurchaseCallable, receipt)
+      .catch((error: unknown) => {
+        if (isFinalRefusal(error)) refusedTokens.add(receipt.token);
+        throw error;
+      });
     if (result.status === 'pending') return result;
     if (store.getState().incompletePurchase?.productId === receipt.productId)
       store.setState({ incompletePurchase: null });
@@ -87,6 +93,7 @@ export function createBillingStore(context: SessionContext): BillingStore {
 
   /** A Play subscription keeps its token when it renews, so a lapsed plan is always checked again. */
   function needsSubmission({ receipt }: StoreTransaction): boolean {
+    if (refusedTokens.has(receipt.token)) return false;
     const { user } = account.getState();
     const hasPlan = user !== null && getActiveTier(user, services.clock.now()) !== 'none';
     return !finishedTokens.has(receipt.token) || (isSubscription(receipt.productId) && !hasPlan);

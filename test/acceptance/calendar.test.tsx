@@ -1,0 +1,71 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { seedUser, type SeededUser } from '../../dev/seeds';
+import {
+  buildGoogleEvent,
+  buildPrimaryCalendar,
+  seedCalendarConnection,
+  setGoogleEvents,
+} from '../../dev/seeds/seedCalendar';
+import { readGoogleAccount, updateGoogleAccount } from '../../dev/servers/google/fakeGoogleClient';
+import { launchApp, type TestApp } from '../support/launchApp';
+
+const GALA = buildGoogleEvent('Gala');
+
+async function launchConnectedApp(): Promise<{ app: TestApp; user: SeededUser }> {
+  const user = await seedUser({ planTier: 'solo' });
+  await seedCalendarConnection(user, { calendars: [buildPrimaryCalendar([GALA])] });
+  const app = await launchApp({ user });
+  await app.screen.findByRole('button', { name: /^Gala/ });
+  return { app, user };
+}
+
+async function pullDown(app: TestApp): Promise<void> {
+  await act(async () => fireEvent(app.screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+}
+
+describe('Google Calendar', () => {
+  it('lists the bookings as jobs after connecting', async () => {
+    const app = await launchApp({ user: await seedUser({ planTier: 'solo' }) });
+    await app.press(/^Connect calendar/);
+    await app.press('Connect Google Calendar');
+    await app.screen.findByText('3 upcoming jobs');
+    await app.press('Back');
+    expect(await app.screen.findByRole('button', { name: /^Maya & Oliver wedding/ })).toBeTruthy();
+  });
+
+  it('adds the jobs of a calendar that is ticked', async () => {
+    const app = await launchApp({ user: await seedUser({ planTier: 'solo' }) });
+    await app.press(/^Connect calendar/);
+    await app.press('Connect Google Calendar');
+    await app.press('Bookings', 'checkbox');
+    expect(await app.screen.findByText('5 upcoming jobs')).toBeTruthy();
+  });
+
+  it('keeps the old jobs on screen during a slow pull-down sync', async () => {
+    const { app, user } = await launchConnectedApp();
+    await setGoogleEvents(user, [GALA, buildGoogleEvent('Launch')]);
+    await updateGoogleAccount(user.id, { delayMs: 500 });
+    await pullDown(app);
+    expect(app.screen.getByRole('button', { name: /^Gala/ })).toBeTruthy();
+    expect(await app.screen.findByRole('button', { name: /^Launch/ })).toBeTruthy();
+  });
+
+  it('offers Reconnect calendar in Settings after Google refuses', async () => {
+    const { app, user } = await launchConnectedApp();
+    await updateGoogleAccount(user.id, { hasGrant: false });
+    await pullDown(app);
+    await app.press('Settings', 'tab');
+    expect(await app.screen.findByRole('button', { name: /^Reconnect calendar/ })).toBeTruthy();
+  });
+
+  it('revokes the grant on disconnecting', async () => {
+    const { app, user } = await launchConnectedApp();
+    await app.press('Settings', 'tab');
+    await app.press(/^Google Calendar/);
+    await app.press('Disconnect calendar');
+    await app.press('Disconnect');
+    await app.screen.findByText('Calendar disconnected');
+    expect(await readGoogleAccount(user.id)).toMatchObject({ hasGrant: false });
+  });
+});

@@ -1,0 +1,171 @@
+import {
+  buildItem,
+  COLLECTION_PATHS,
+  deleteJobCallable,
+  getInstant,
+  type Job,
+} from '@cuelight/domain';
+import { describe, expect, it } from 'vitest';
+import {
+  buildGoogleEvent,
+  buildPrimaryCalendar,
+  getFutureDate,
+  setGoogleEvents,
+} from '../../../dev/seeds/seedCalendar';
+import { updateGoogleAccount } from '../../../dev/servers/google/fakeGoogleClient';
+import {
+  getClientDetailsReference,
+  getJobReference,
+} from '../../../functions/src/common/documents';
+import { getDatabase, SAMPLE_TIME_ZONE } from '../../support';
+import {
+  createConnectedUser,
+  getOnlyJob,
+  listJobs,
+  listJobTitles,
+  requestSync,
+  syncEvents,
+} from '../../support/calendar';
+
+const GALA = buildGoogleEvent('Gala', 30, { location: 'Town Hall' });
+const MOVED_GALA = buildGoogleEvent('Gala', 37, { location: 'Town Hall' });
+const CANCELLED_GALA = { ...GALA, status: 'cancelled' };
+
+function getNoon(dayOffset: number): number {
+  return getInstant({ date: getFutureDate(dayOffset), minuteOfDay: 720 }, SAMPLE_TIME_ZONE);
+}
+
+async function getUpdateTime(job: Job): Promise<unknown> {
+  return (await getJobReference(job.id).get()).updateTime;
+}
+
+describe('a new event', () => {
+  it('becomes a job with its title, venue, dates and the calendar’s zone', async () => {
+    const festival = buildGoogleEvent('Festival', 30, {
+      location: 'The Domain',
+      end: { date: getFutureDate(33) },
+    });
+    expect(await getOnlyJob(await createConnectedUser([festival]))).toMatchObject({
+      title: 'Festival',
+      venueAddress: 'The Domain',
+      startDate: festival.start?.date,
+      endDate: getFutureDate(32),
+      timeZone: SAMPLE_TIME_ZONE,
+      source: 'calendar',
+    });
+  });
+
+  it('is a wedding when its title says so', async () => {
+    expect(
+      await getOnlyJob(await createConnectedUser([buildGoogleEvent('Lee wedding')])),
+    ).toMatchObject({ isWedding: true });
+  });
+
+  it('is found after an empty page', async () => {
+    const user = await createConnectedUser([buildGoogleEvent('Past', -30), GALA], { pageSize: 1 });
+    expect(await listJobTitles(user)).toEqual(['Gala']);
+  });
+
+  it('waits while it is more than a year away', async () => {
+    expect(await listJobs(await createConnectedUser([buildGoogleEvent('Gala', 400)]))).toEqual([]);
+  });
+
+  it('becomes one job under concurrent syncs', async () => {
+    const user = await createConnectedUser([], { delayMs: 200 });
+    await setGoogleEvents(user, [GALA]);
+    await Promise.all([requestSync(user), requestSync(user)]);
+    expect(await listJobTitles(user)).toEqual(['Gala']);
+  });
+});
+
+describe('an unchanged event', () => {
+  it('causes no write when another event changes', async () => {
+    const user = await createConnectedUser([GALA]);
+    const job = await getOnlyJob(user);
+    const updateTime = await getUpdateTime(job);
+    await syncEvents(user, [GALA, buildGoogleEvent('Launch')]);
+    expect(await getUpdateTime(job)).toEqual(updateTime);
+  });
+
+  it('keeps its job’s zone when the calendar’s zone changes', async () => {
+    const user = await createConnectedUser([GALA]);
+    await updateGoogleAccount(user.id, {
+      calendars: [{ ...buildPrimaryCalendar([GALA]), timeZone: 'Europe/Rome' }],
+    });
+    await requestSync(user);
+    expect(await getOnlyJob(user)).toMatchObject({ timeZone: SAMPLE_TIME_ZONE });
+  });
+});
+
+describe('a changed event', () => {
+  it('updates the fields that the user has not edited', async () => {
+    const user = await createConnectedUser([GALA]);
+    await getJobReference((await getOnlyJob(user)).id).update({ title: 'My title', updatedAt: 1 });
+    await syncEvents(user, [{ ...GALA, summary: 'Winter gala', location: 'Opera House' }]);
+    expect(await getOnlyJob(user)).toMatchObject({
+      title: 'My title',
+      venueAddress: 'Opera House',
+      updatedAt: 1,
+    });
+  });
+
+  it('moves the items with its date', async () => {
+    const user = await createConnectedUser([GALA]);
+    const job = await getOnlyJob(user);
+    const itemReference = getDatabase().collection(COLLECTION_PATHS.items(job.id)).doc('lunch');
+    await itemReference.set(
+      buildItem({
+        id: 'lunch',
+        jobId: job.id,
+        title: 'Lunch',
+        sortKey: 1,
+        originalStart: getNoon(30),
+      }),
+    );
+    await syncEvents(user, [MOVED_GALA]);
+    expect((await itemReference.get()).get('originalStart')).toBe(getNoon(37));
+  });
+
+  it('moves a chosen client reminder with its date', async () => {
+    const user = await createConnectedUser([GALA]);
+    const detailsReference = getClientDetailsReference((await getOnlyJob(user)).id);
+    await detailsReference.update({ clientReminderAt: getNoon(28) });
+    await syncEvents(user, [MOVED_GALA]);
+    expect((await detailsReference.get()).get('clientReminderAt')).toBe(getNoon(35));
+  });
+
+  it('moves its job when it leaves the window', async () => {
+    const user = await createConnectedUser([GALA]);
+    await syncEvents(user, [buildGoogleEvent('Gala', 500)]);
+    expect(await getOnlyJob(user)).toMatchObject({
+      startDate: getFutureDate(500),
+      isRemovedFromCalendar: false,
+    });
+  });
+
+  it('does not bring back a job that the user deleted', async () => {
+    const user = await createConnectedUser([GALA]);
+    await user.call(deleteJobCallable, { jobId: (await getOnlyJob(user)).id });
+    await syncEvents(user, [MOVED_GALA]);
+    expect(await listJobs(user)).toEqual([]);
+  });
+});
+
+describe('a cancelled event', () => {
+  it.each([
+    ['is still listed', [CANCELLED_GALA]],
+    ['has disappeared', []],
+  ])('marks its job and keeps its data when it %s', async (_case, events) => {
+    const user = await createConnectedUser([GALA]);
+    const job = await getOnlyJob(user);
+    await syncEvents(user, events);
+    expect(await getOnlyJob(user)).toEqual({ ...job, isRemovedFromCalendar: true });
+  });
+
+  it('loses the mark when it returns', async () => {
+    const user = await createConnectedUser([GALA]);
+    await syncEvents(user, [CANCELLED_GALA]);
+    await syncEvents(user, [GALA]);
+    expect(await getOnlyJob(user)).toMatchObject({ isRemovedFromCalendar: false });
+  });
+});
