@@ -77,7 +77,7 @@ export function JobsScreen(): ReactElement {
               returnKeyType="search"
             />
           )}
-          <SegmentedControl
+          <SegmentedControl<JobPeriod>
             label="Jobs to show"
             role="tab"
             segments={PERIODS}

@@ -106,7 +106,7 @@ export function SheetDateControls({
         </ListGroup>
       )}
       {isChoosingDay && (
-        <ChoiceSheet
+        <ChoiceSheet<number>
           title="First day of this sheet"
           choices={[...dayOffsets].map((offset) => ({
             value: offset,

@@ -1,0 +1,178 @@
+import { addDays, COLLECTION_PATHS } from '@cuelight/domain';
+import { waitFor } from '@testing-library/react-native';
+import {
+  getSampleInstant,
+  SAMPLE_DATE,
+  SAMPLE_NOW,
+  seedJob,
+  seedUser,
+  seedWedding,
+} from '../../dev/seeds';
+import { launchApp } from '../support/launchApp';
+import { readCollection, readStoredItems, readStoredJob } from '../support/storedDocuments';
+
+const FOUR_DAYS_BEFORE = getSampleInstant('09:00', -4);
+
+describe('Jobs', () => {
+  it('acceptance check 1: a new account sees the three add options and no sample data', async () => {
+    const { screen } = await launchApp({ user: await seedUser() });
+
+    await screen.findByText('Your first job starts here');
+
+    for (const name of [/^Upload run sheet/, /^Connect calendar/, /^Add job/]) {
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    }
+    expect(screen.queryByText('Owner')).toBeNull();
+  });
+
+  it('shows the next item of today’s job', async () => {
+    const { owner } = await seedWedding();
+    const { screen } = await launchApp({ user: owner, now: SAMPLE_NOW });
+
+    expect(await screen.findByText('Next: Family photos')).toBeOnTheScreen();
+  });
+
+  it('finds a past job beyond the first page', async () => {
+    const user = await seedUser();
+    await Promise.all(
+      Array.from({ length: 32 }, (_, index) =>
+        seedJob(user, {
+          title: index === 31 ? 'Oldest gala' : 'Wedding',
+          startDate: addDays(SAMPLE_DATE, -40 - index),
+        }),
+      ),
+    );
+    const app = await launchApp({ user, now: SAMPLE_NOW });
+
+    await app.press('Past', 'tab');
+    await app.press('Search');
+    await app.type('Search jobs', 'gala');
+
+    expect(await app.screen.findByText('Oldest gala')).toBeOnTheScreen();
+  });
+});
+
+describe('Add job', () => {
+  async function openForm(): ReturnType<typeof launchApp> {
+    const app = await launchApp({ user: await seedUser({ planTier: 'solo' }), now: SAMPLE_NOW });
+    await app.screen.findByText('Your first job starts here');
+    await app.press(/^Add job/);
+    return app;
+  }
+
+  it('opens Job Detail after saving', async () => {
+    const app = await openForm();
+
+    await app.type('Title', 'Elena & Paolo');
+    await app.type('Client name', 'Elena');
+    await app.press('Save job');
+
+    expect(await app.screen.findByText('Message Elena')).toBeOnTheScreen();
+  });
+
+  it('asks for a title', async () => {
+    const app = await openForm();
+
+    await app.press('Save job');
+
+    expect(await app.screen.findByText('Give the job a title.')).toBeOnTheScreen();
+  });
+
+  it('keeps a job typed offline across a restart', async () => {
+    const app = await openForm();
+    await app.type('Title', 'Elena & Paolo');
+    await app.setOnline(false);
+    await app.press('Save job');
+    await app.screen.findByText(/What you typed is kept/);
+
+    await app.restart();
+    await app.press(/^Add job/);
+
+    expect(await app.screen.findByDisplayValue('Elena & Paolo')).toBeOnTheScreen();
+  });
+});
+
+describe('Edit job', () => {
+  it('moves the items with the start date', async () => {
+    const user = await seedUser();
+    const { job } = await seedJob(user, { items: [{ title: 'Ceremony', start: '14:00' }] });
+    const app = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+    await app.press(/^Test job/);
+    await app.press('Edit job');
+
+    await app.press(/^Start date/);
+    await app.type('Date (YYYY-MM-DD)', addDays(SAMPLE_DATE, 35));
+    await app.press('Done');
+    await app.press('Save job');
+
+    await waitFor(async () =>
+      expect(await readStoredItems(job.id)).toMatchObject([
+        { originalStart: getSampleInstant('14:00', 35) },
+      ]),
+    );
+  });
+
+  it('deletes the job after asking', async () => {
+    const user = await seedUser();
+    const { job } = await seedJob(user);
+    const app = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+    await app.press(/^Test job/);
+    await app.press('Edit job');
+
+    await app.press('Delete job');
+    await app.press('Delete for good');
+
+    await app.screen.findByText('Your first job starts here');
+    expect(await readStoredJob(job.id)).toMatchObject({ deleted: true });
+  });
+});
+
+describe('Job Detail', () => {
+  it('sends pre-event notes that were typed offline', async () => {
+    const user = await seedUser();
+    const { job } = await seedJob(user);
+    const app = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+    await app.press(/^Test job/);
+    await app.press('Add pre-event notes');
+    await app.setOnline(false);
+
+    await app.type('Your notes', 'Park behind the barn.');
+    await app.press('Save notes');
+    await app.setOnline(true);
+
+    await waitFor(async () =>
+      expect(await readCollection(COLLECTION_PATHS.clientDetails(job.id))).toMatchObject([
+        { preEventNotes: 'Park behind the barn.' },
+      ]),
+    );
+  });
+
+  it('reschedules the client reminder', async () => {
+    const user = await seedUser();
+    await seedJob(user);
+    const app = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+    await app.press(/^Test job/);
+    await app.press(/^Message the client/);
+
+    await app.press(/^Time, 09:00/);
+    await app.type('Time (HH:mm)', '18:30');
+    await app.press('Done');
+
+    await waitFor(() =>
+      expect(app.services.push.getScheduledAlarms()).toContainEqual(
+        expect.objectContaining({ kind: 'clientReminder', fireAt: getSampleInstant('18:30', -3) }),
+      ),
+    );
+  });
+
+  it('shows crew neither client details nor the edit button', async () => {
+    const { crewMember } = await seedWedding();
+    const app = await launchApp({ user: crewMember, now: FOUR_DAYS_BEFORE });
+
+    await app.press(/^Amara & Theo/);
+    await app.screen.findByText('Leave this job');
+
+    expect(app.screen.queryByText(/Message Amara|Park behind the barn/)).toBeNull();
+    expect(app.screen.queryByRole('button', { name: 'Edit job' })).toBeNull();
+  });
+});
