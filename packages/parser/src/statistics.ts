@@ -48,3 +48,7 @@ export function splitWhere<Value>(
   }
   return groups;
 }
+
+export function clamp(value: number, lowest: number, highest: number): number {
+  return Math.min(highest, Math.max(lowest, value));
+}

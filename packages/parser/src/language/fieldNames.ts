@@ -80,6 +80,7 @@ export function parseLabelledValue(text: string): LabelledValue | null {
 }
 
 const CLOCK_DIGITS = /\d[:.]\d\d|\d ?[ap]m\b|^tb[acd]$|^\d{4}$/i;
+const TIME_COLUMN = /^(?:time|start|heure|uhrzeit|zeit|tijd)/i;
 const CAST_COLUMN = /^(?:character|role)$/i;
 
 /** True when `cells` name the columns of a schedule, or of a call sheet's cast list. */
@@ -90,7 +91,7 @@ export function isHeaderRow(cells: string[]): boolean {
   }
   const fields = names.map(classifyFieldName);
   const knownCount = fields.filter((field) => field !== null).length;
-  if (fields.includes('start') && (fields[0] === 'start' || knownCount > 1)) {
+  if (fields.includes('start') && (knownCount > 1 || TIME_COLUMN.test(names[0] ?? ''))) {
     return fields.length > 2 || !names[0]?.endsWith(':');
   }
   return isCastListHeader(names) || (fields.includes('title') && knownCount >= 3);
@@ -101,6 +102,6 @@ export function isCastListHeader(names: string[]): boolean {
   return (
     names.length > 3 &&
     names.some((name) => CAST_COLUMN.test(name)) &&
-    !names.some((name) => /^(?:time|start)/i.test(name))
+    !names.some((name) => TIME_COLUMN.test(name))
   );
 }

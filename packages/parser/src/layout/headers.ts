@@ -26,15 +26,18 @@ function canBeHeaderPart(line: Line): boolean {
 }
 
 function stackLines(lines: Line[]): Line {
-  const spans = lines.flatMap((line) => line.spans).sort((a, b) => a.left - b.left);
-  const columns = splitWhere(spans, (previous, next) => next.left > previous.right);
+  const spans = lines
+    .flatMap((line) => groupSpans(line.runs, NARROWEST_CELL_GAP))
+    .sort((a, b) => a.left - b.left);
+  const columns = splitWhere(spans, (previous, next) => next.left > previous.right - next.size / 4);
   return createLine(
-    columns.map((column) =>
-      mergeRuns(
+    columns.map((column) => ({
+      ...mergeRuns(
         column.sort((a, b) => a.middle - b.middle),
         ' ',
       ),
-    ),
+      endsCell: true,
+    })),
   );
 }
 

@@ -26,7 +26,8 @@ export function mergeRuns(runs: TextRun[], separator?: string): TextRun {
 export function groupSpans(runs: TextRun[], gap = NARROWEST_COLUMN_GAP): TextRun[] {
   return splitWhere(
     runs,
-    (previous, next) => next.left - previous.right > Math.min(previous.size, next.size) * gap,
+    (previous, next) =>
+      previous.endsCell || next.left - previous.right > Math.min(previous.size, next.size) * gap,
   ).map((spanRuns) => mergeRuns(spanRuns));
 }
 

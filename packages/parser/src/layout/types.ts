@@ -11,6 +11,8 @@ export interface TextRun {
   style: string;
   /** From 0 to 1. Only OCR gives less than 1. */
   confidence: number;
+  /** A table's rule follows the run, so the next one is in another cell however close it is. */
+  endsCell?: boolean;
 }
 
 /** The runs at one height. `text` has a tab between spans. */

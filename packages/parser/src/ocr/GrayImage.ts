@@ -5,6 +5,12 @@ export interface GrayImage {
   height: number;
 }
 
+/** An image of text alone. */
+export interface Page extends GrayImage {
+  /** 1 for each pixel at which a vertical rule was erased. */
+  verticalRules: Uint8Array;
+}
+
 export const WHITE = 255;
 
 export function createImage(width: number, height: number): GrayImage {

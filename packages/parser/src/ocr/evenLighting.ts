@@ -1,3 +1,4 @@
+import { clamp } from '../statistics';
 import { createImage, type GrayImage, WHITE } from './GrayImage';
 
 export interface EvenImage {
@@ -73,7 +74,7 @@ function divideByPaper(image: GrayImage, paper: GrayImage): GrayImage {
   const result = createImage(width, height);
   const gains = new Float32Array(paper.width + 1);
   for (let y = 0; y < height; y += 1) {
-    const row = Math.min(paper.height - 1, Math.max(0, y / CELL - 0.5));
+    const row = clamp(y / CELL - 0.5, 0, paper.height - 1);
     const [above, below] = [Math.floor(row) * paper.width, Math.ceil(row) * paper.width];
     for (let column = 0; column <= paper.width; column += 1) {
       const x = Math.min(column, paper.width - 1);
@@ -102,8 +103,8 @@ export function evenLighting(photo: GrayImage): EvenImage {
   return {
     image: divideByPaper(positive, paper),
     getPaperLevel(x, y) {
-      const column = Math.min(paper.width - 1, Math.max(0, Math.floor(x / CELL)));
-      const row = Math.min(paper.height - 1, Math.max(0, Math.floor(y / CELL)));
+      const column = clamp(Math.floor(x / CELL), 0, paper.width - 1);
+      const row = clamp(Math.floor(y / CELL), 0, paper.height - 1);
       return paper.pixels[row * paper.width + column] ?? 0;
     },
   };

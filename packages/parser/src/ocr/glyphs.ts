@@ -1,4 +1,4 @@
-import { getMedian, getQuantile } from '../statistics';
+import { clamp, getMedian, getQuantile } from '../statistics';
 import { type Blob, getHeight, getWidth, visitBlobs } from './blobs';
 import type { EvenImage } from './evenLighting';
 import { type GrayImage, WHITE } from './GrayImage';
@@ -37,8 +37,8 @@ function isOnPaper(blob: Blob, { pixels, width, height }: GrayImage): boolean {
   for (let index = 0; index < 49; index += 1) {
     const x = blob.left - margin + ((getWidth(blob) + 2 * margin) * (index % 7)) / 6;
     const y = blob.top - margin + ((getHeight(blob) + 2 * margin) * Math.floor(index / 7)) / 6;
-    const isInside = x >= 0 && x < width && y >= 0 && y < height;
-    const level = isInside ? (pixels[Math.floor(y) * width + Math.floor(x)] ?? 0) : WHITE;
+    const level =
+      pixels[clamp(Math.floor(y), 0, height - 1) * width + clamp(Math.floor(x), 0, width - 1)] ?? 0;
     if (level > BRIGHTEST_MARGIN_NOISE) cleanCount += 1;
   }
   return cleanCount >= 22;

@@ -1,6 +1,6 @@
 import { getShare, getSum } from '../statistics';
 import { type Blob, getHeight } from './blobs';
-import { createImage, type GrayImage } from './GrayImage';
+import { createImage, type GrayImage, type Page } from './GrayImage';
 
 export function isSideways(pairs: [Blob, Blob][]): boolean {
   const stackedShare = getShare(
@@ -40,6 +40,10 @@ export function rotateBlobClockwise(blob: Blob, imageHeight: number): Blob {
   };
 }
 
-export function rotateHalfTurn(image: GrayImage): GrayImage {
-  return { ...image, pixels: image.pixels.toReversed() };
+export function rotateHalfTurn(page: Page): Page {
+  return {
+    ...page,
+    pixels: page.pixels.toReversed(),
+    verticalRules: page.verticalRules.toReversed(),
+  };
 }

@@ -2,7 +2,7 @@ import { getMedian } from '../statistics';
 import { type Blob, getHeight } from './blobs';
 import { evenLighting } from './evenLighting';
 import { findGlyphs, findNeighborPairs, measureGlyphHeight } from './glyphs';
-import type { GrayImage } from './GrayImage';
+import type { GrayImage, Page } from './GrayImage';
 import {
   isSideways,
   isUpsideDown,
@@ -16,7 +16,7 @@ import { straightenText } from './straighten';
 const FEWEST_GLYPHS = 8;
 
 /** Returns the text of a photo upright, level and alone on white, or null when it has none. */
-export function preparePage(photo: GrayImage): GrayImage | null {
+export function preparePage(photo: GrayImage): Page | null {
   const lighting = evenLighting(photo);
   let { image } = lighting;
   const { blobs, strokeLevel } = findGlyphs(lighting);
@@ -33,7 +33,8 @@ export function preparePage(photo: GrayImage): GrayImage | null {
   }
   const medianHeight = getMedian(pairs.map(([blob]) => getHeight(blob)));
   const letters = pairs.map(([blob]) => blob).filter((blob) => getHeight(blob) < medianHeight * 5);
-  const page = straightenText(image, letters, measureGlyphHeight(letters), strokeLevel);
-  removeGraphics(page);
+  const page = removeGraphics(
+    straightenText(image, letters, measureGlyphHeight(letters), strokeLevel),
+  );
   return isUpsideDown(pairs) ? rotateHalfTurn(page) : page;
 }

@@ -1,7 +1,7 @@
 import { groupLines } from '../layout/lines';
 import type { TextRun } from '../layout/types';
 import { RunSheetError } from '../RunSheetError';
-import type { GrayImage } from './GrayImage';
+import type { GrayImage, Page } from './GrayImage';
 import { rotateHalfTurn } from './orientation';
 import { preparePage } from './preparePage';
 import { getMeanConfidence, improveReading, readSegmentOnce } from './recognizeSegment';
@@ -24,7 +24,7 @@ const TALLEST_PAGE_ASPECT = 1.7;
 
 /** A page, and the readings of a few of its segments. */
 interface Sample {
-  page: GrayImage;
+  page: Page;
   segments: Segment[];
   readings: Map<Segment, TextRun[]>;
   confidence: number;
@@ -34,7 +34,7 @@ function getAspect(segment: Segment): number {
   return (segment.right - segment.left) / segment.glyphHeight;
 }
 
-async function samplePage(page: GrayImage): Promise<Sample> {
+async function samplePage(page: Page): Promise<Sample> {
   const segments = findSegments(page);
   const widest = segments.toSorted((a, b) => getAspect(b) - getAspect(a));
   const stride = Math.ceil(widest.length / 2 / SAMPLE_SIZE);
@@ -46,7 +46,7 @@ async function samplePage(page: GrayImage): Promise<Sample> {
 }
 
 /** The shapes of capitals and digits do not show which way is up, but a trial reading does. */
-async function sampleUprightPage(page: GrayImage): Promise<Sample> {
+async function sampleUprightPage(page: Page): Promise<Sample> {
   const sample = await samplePage(page);
   if (sample.confidence >= UPRIGHT_CONFIDENCE) return sample;
   const turned = await samplePage(rotateHalfTurn(page));

@@ -98,6 +98,7 @@ async function readWords(
         middle: segment.baseline - glyphHeight / 2,
         size,
         style: '',
+        endsCell: nextLeft === undefined && segment.isBeforeRule,
         confidence: repairTime(text) === text ? confidence / 100 : Math.min(0.5, confidence / 100),
       };
     })
