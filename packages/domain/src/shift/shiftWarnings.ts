@@ -52,26 +52,42 @@ function findConflict(earlierMove: ItemMove, laterMove: ItemMove): ShiftConflict
   return isReordered ? { kind: 'reordered', earlier, later } : null;
 }
 
+function findFirstConflict(
+  move: ItemMove,
+  moves: readonly ItemMove[],
+  startIndex: number,
+  smallestMove: number,
+): ShiftConflict | null {
+  const { start, end } = getMovedInterval(move);
+  const latestAffectedStart = (end ?? start) - smallestMove * MINUTE_MS;
+  for (let index = startIndex; ; index += 1) {
+    const laterMove = moves[index];
+    if (!laterMove || laterMove.timedItem.start > latestAffectedStart) return null;
+    const conflict = findConflict(move, laterMove);
+    if (conflict) return conflict;
+  }
+}
+
 /**
  * The first overlap or change of order that the moves cause for each item. `moves` holds every
  * timed item, in its order before the shift.
  */
 export function findShiftConflicts(moves: readonly ItemMove[]): ShiftConflict[] {
   const smallestMove = moves.reduce((least, { minutes }) => Math.min(least, minutes), Infinity);
+  const conflicts: ShiftConflict[] = [];
+  // Consecutive items that move equally cannot conflict, so each search starts after their run.
+  let runEndIndex = 0;
 
-  function findFirstConflict(move: ItemMove, index: number): ShiftConflict | null {
-    if (move.minutes === smallestMove) return null;
-    const { start, end } = getMovedInterval(move);
-    const latestAffectedStart = (end ?? start) - smallestMove * MINUTE_MS;
-    for (let laterIndex = index + 1; ; laterIndex += 1) {
-      const laterMove = moves[laterIndex];
-      if (!laterMove || laterMove.timedItem.start > latestAffectedStart) return null;
-      const conflict = findConflict(move, laterMove);
-      if (conflict) return conflict;
+  for (const [index, move] of moves.entries()) {
+    if (move.minutes === smallestMove) continue;
+    if (runEndIndex <= index) {
+      runEndIndex = index + 1;
+      while (moves[runEndIndex]?.minutes === move.minutes) runEndIndex += 1;
     }
+    const conflict = findFirstConflict(move, moves, runEndIndex, smallestMove);
+    if (conflict) conflicts.push(conflict);
   }
-
-  return moves.flatMap((move, index) => findFirstConflict(move, index) ?? []);
+  return conflicts;
 }
 
 /** The items of a wedding that start or end by sunset, and would do so after it once moved. */

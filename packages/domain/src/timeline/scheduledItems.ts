@@ -12,7 +12,22 @@ export function getNextSortKey(documents: readonly { sortKey: number }[]): numbe
   return documents.reduce((highest, { sortKey }) => Math.max(highest, sortKey), 0) + SORT_KEY_STEP;
 }
 
-function scheduleItem(job: ScheduleSettings, item: RunSheetItem): ScheduledItem {
+type GetDate = (instant: number) => string;
+
+/** `getLocalDate` for instants that mostly share the date of the previous one. */
+function createDateLookup(timeZone: string): GetDate {
+  let day = { date: '', start: Infinity, end: -Infinity };
+  return (instant) => {
+    if (instant < day.start || instant >= day.end) {
+      const date = getLocalDate(instant, timeZone);
+      const start = getStartOfDay(date, timeZone);
+      day = { date, start, end: getStartOfDay(addDays(date, 1), timeZone) };
+    }
+    return day.date;
+  };
+}
+
+function scheduleItem(job: ScheduleSettings, item: RunSheetItem, getDate: GetDate): ScheduledItem {
   if (item.originalStart === null) {
     const date = addDays(job.startDate, item.dayOffset);
     return { item, start: null, end: null, shiftMinutes: 0, date };
@@ -21,7 +36,7 @@ function scheduleItem(job: ScheduleSettings, item: RunSheetItem): ScheduledItem 
   const shiftMs = shiftMinutes * MINUTE_MS;
   const start = item.originalStart + shiftMs;
   const end = item.originalEnd === null ? null : item.originalEnd + shiftMs;
-  return { item, start, end, shiftMinutes, date: getLocalDate(start, job.timeZone) };
+  return { item, start, end, shiftMinutes, date: getDate(start) };
 }
 
 /**
@@ -30,7 +45,7 @@ function scheduleItem(job: ScheduleSettings, item: RunSheetItem): ScheduledItem 
  */
 function findAnchors(
   itemsInSheetOrder: readonly ScheduledItem[],
-  timeZone: string,
+  getDate: GetDate,
 ): Map<ScheduledItem, ScheduledItem> {
   const anchors = new Map<ScheduledItem, ScheduledItem>();
   if (itemsInSheetOrder.every(({ start }) => start !== null)) return anchors;
@@ -45,7 +60,7 @@ function findAnchors(
       if (previous) anchors.set(scheduledItem, previous);
       else leadingItems.push(scheduledItem);
     } else {
-      const originalDate = getLocalDate(originalStart, timeZone);
+      const originalDate = getDate(originalStart);
       if (!firstByDate.has(originalDate)) firstByDate.set(originalDate, scheduledItem);
       previousByDate.set(originalDate, scheduledItem);
     }
@@ -62,12 +77,13 @@ export function getScheduledItems(
   job: ScheduleSettings,
   items: readonly RunSheetItem[],
 ): ScheduledItem[] {
+  const getDate = createDateLookup(job.timeZone);
   const scheduledItems = items
     .filter((item) => !item.deleted)
     .sort((first, second) => first.sortKey - second.sortKey)
-    .map((item) => scheduleItem(job, item));
+    .map((item) => scheduleItem(job, item, getDate));
 
-  const anchors = findAnchors(scheduledItems, job.timeZone);
+  const anchors = findAnchors(scheduledItems, getDate);
   for (const [untimedItem, anchor] of anchors) untimedItem.date = anchor.date;
 
   function getSortInstant(scheduledItem: ScheduledItem): number {

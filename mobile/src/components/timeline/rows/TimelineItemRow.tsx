@@ -5,7 +5,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useClockSelector } from '../../../hooks/useNow';
 import { Chip } from '../../../ui/Chip';
@@ -49,7 +49,7 @@ function MissingTime({ canEdit }: { canEdit: boolean }): ReactElement {
   );
 }
 
-export function TimelineItemRow(props: ItemRowContent): ReactElement {
+function ItemRowView(props: ItemRowContent): ReactElement {
   const { row, checklist, alarmLead, canEdit } = props;
   const { item } = row.scheduledItem;
   const styles = useStyles();
@@ -115,6 +115,9 @@ export function TimelineItemRow(props: ItemRowContent): ReactElement {
     </Touchable>
   );
 }
+
+/** Memoised, because the list renders again for each new position and route estimate. */
+export const TimelineItemRow = memo(ItemRowView);
 
 const useStyles = createStyles((colors) => ({
   card: {

@@ -80,9 +80,13 @@ export function ShiftPreviewCard({
     <Column gap="sm">
       {firstMove && lastMove && (
         <View style={styles.card}>
-          <MoveRow label="First" move={firstMove} format={format} />
-          <Divider />
-          <MoveRow label="Last" move={lastMove} format={format} />
+          <MoveRow label={moves.length > 1 ? 'First' : 'Only'} move={firstMove} format={format} />
+          {moves.length > 1 && (
+            <>
+              <Divider />
+              <MoveRow label="Last" move={lastMove} format={format} />
+            </>
+          )}
         </View>
       )}
       <Column gap="xs" justify="center" aria-live="polite" style={styles.warnings}>

@@ -1,23 +1,22 @@
-import { formatShift, formatShiftDirection, LIMITS, SHIFT_STEP_MINUTES } from '@cuelight/domain';
+import { formatShiftDirection, LIMITS, SHIFT_STEP_MINUTES } from '@cuelight/domain';
 import { radii } from '@cuelight/theme';
-import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
+import WheelPicker, {
+  withVirtualized,
+  type RenderItemContainerProps,
+} from '@quidone/react-native-wheel-picker';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { createContext, useContext, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../../hooks/useRuntime';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
+import { STEP_HEIGHT, WheelSelectionContext, WheelStep } from './WheelStep';
 
 const VirtualizedWheel = withVirtualized(WheelPicker);
 
-const STEP_HEIGHT = 48;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-/** Lets a step restyle itself without a new `renderItem`, which would render the whole wheel. */
-const SelectedMinutesContext = createContext(0);
 
 /** Every multiple of the step, and `initialMinutes`, which "Starts now" can leave between two. */
 function listSteps(initialMinutes: number): { value: number }[] {
@@ -30,25 +29,8 @@ function listSteps(initialMinutes: number): { value: number }[] {
     .map((value) => ({ value }));
 }
 
-function Step({ minutes }: { minutes: number }): ReactElement {
-  const isSelected = useContext(SelectedMinutesContext) === minutes;
-  return (
-    <View style={useStyles().step}>
-      <Text
-        variant={isSelected ? 'title' : 'headline'}
-        color={isSelected ? 'primary' : 'text'}
-        align="center"
-        maxFontSizeMultiplier={1.1}
-        isTabular
-      >
-        {formatShift(minutes)}
-      </Text>
-    </View>
-  );
-}
-
-function renderStep({ item }: { item: { value: number } }): ReactElement {
-  return <Step minutes={item.value} />;
+function renderStep({ key, item }: RenderItemContainerProps<{ value: number }>): ReactElement {
+  return <WheelStep key={key} minutes={item.value} />;
 }
 
 interface ShiftWheelProps {
@@ -64,18 +46,35 @@ export function ShiftWheel({ minutes, isCompact, onChange }: ShiftWheelProps): R
   const [steps] = useState(() => listSteps(minutes));
   // The wheel scrolls to its `value`, so that must not follow `minutes` during a drag.
   const [restingMinutes, setRestingMinutes] = useState(minutes);
-  const restingIndex = steps.findIndex(({ value }) => value === restingMinutes);
+  // While the wheel scrolls to a tapped value, the steps that it passes are not selections.
+  const tappedMinutes = useRef<number | null>(null);
+  const index = steps.findIndex(({ value }) => value === minutes);
 
-  function selectStep(value: number): void {
+  function selectMinutes(value: number): void {
     if (value !== minutes) haptics.trigger('selection');
     onChange(value);
   }
 
-  function restAtIndex(index: number): void {
-    const step = steps[index];
-    if (!step) return;
-    setRestingMinutes(step.value);
-    selectStep(step.value);
+  function scrollToMinutes(value: number | undefined): void {
+    if (value === undefined || value === minutes) return;
+    tappedMinutes.current = value;
+    setRestingMinutes(value);
+    selectMinutes(value);
+  }
+
+  function handleScroll(value: number): void {
+    if (tappedMinutes.current === null) selectMinutes(value);
+    else if (tappedMinutes.current === value) tappedMinutes.current = null;
+  }
+
+  function handleScrollEnd(value: number): void {
+    if (tappedMinutes.current !== null) return;
+    setRestingMinutes(value);
+    selectMinutes(value);
+  }
+
+  function stepBy(stepCount: number): void {
+    scrollToMinutes(steps[index + stepCount]?.value);
   }
 
   return (
@@ -86,8 +85,8 @@ export function ShiftWheel({ minutes, isCompact, onChange }: ShiftWheelProps): R
         label={`${SHIFT_STEP_MINUTES} minutes earlier`}
         variant="plain"
         color="primary"
-        isDisabled={restingIndex === 0}
-        onPress={() => restAtIndex(restingIndex - 1)}
+        isDisabled={index === 0}
+        onPress={() => stepBy(-1)}
       />
       <View
         accessible
@@ -99,11 +98,12 @@ export function ShiftWheel({ minutes, isCompact, onChange }: ShiftWheelProps): R
         aria-valuetext={minutes === 0 ? 'No shift' : formatShiftDirection(minutes)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          restAtIndex(restingIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          stepBy(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
+        onTouchMove={() => (tappedMinutes.current = null)}
         style={styles.wheel}
       >
-        <SelectedMinutesContext value={minutes}>
+        <WheelSelectionContext value={{ minutes, onPress: scrollToMinutes }}>
           <VirtualizedWheel
             testID="shift-wheel"
             data={steps}
@@ -114,21 +114,20 @@ export function ShiftWheel({ minutes, isCompact, onChange }: ShiftWheelProps): R
             initialNumToRender={5}
             maxToRenderPerBatch={10}
             windowSize={7}
-            enableScrollByTapOnItem
-            renderItem={renderStep}
+            renderItemContainer={renderStep}
             renderOverlay={null}
-            onValueChanging={({ item }) => selectStep(item.value)}
-            onValueChanged={({ index }) => restAtIndex(index)}
+            onValueChanging={({ item }) => handleScroll(item.value)}
+            onValueChanged={({ item }) => handleScrollEnd(item.value)}
           />
-        </SelectedMinutesContext>
+        </WheelSelectionContext>
       </View>
       <IconButton
         icon={Plus}
         label={`${SHIFT_STEP_MINUTES} minutes later`}
         variant="plain"
         color="primary"
-        isDisabled={restingIndex === steps.length - 1}
-        onPress={() => restAtIndex(restingIndex + 1)}
+        isDisabled={index === steps.length - 1}
+        onPress={() => stepBy(1)}
       />
     </Row>
   );
@@ -144,5 +143,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.primaryContainer,
   },
   wheel: { flex: 1, overflow: 'hidden' },
-  step: { height: STEP_HEIGHT, justifyContent: 'center' },
 }));
