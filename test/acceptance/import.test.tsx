@@ -86,8 +86,7 @@ describe('Import', () => {
 
     await app.restart();
     await app.setOnline(true);
-    await app.press(/^Test job/);
-    await app.press('Run sheet');
+    await app.press(/^Upload not finished/);
     await app.press('Try again');
 
     expect(await app.screen.findByText('12 items')).toBeOnTheScreen();

@@ -97,7 +97,7 @@ export const scenes: Scene[] = [
       await page.getByText('12 items').waitFor();
       await capture();
       await press('View the original');
-      await page.locator('canvas').first().waitFor();
+      await page.getByAltText('Page 1').waitFor();
       await capture('original');
       await press('Done');
       await press('Close');

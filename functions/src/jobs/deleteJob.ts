@@ -31,17 +31,22 @@ async function deleteOwnerDocuments({ id, ownerId }: Job): Promise<void> {
   await Promise.all([writer.close(), ...deletions]);
 }
 
-/** Each step is idempotent, so calling it again with the tombstone finishes an interrupted run. */
-export async function deleteJobData(job: Job): Promise<void> {
-  const reference = getJobReference(job.id);
-  // Revoking copies the job's title for the crew's notes, so it precedes the tombstone.
-  await revokeShareLink(job);
-  await reference.set(buildTombstone(job));
-  const collections = await reference.listCollections();
+async function deleteContent(job: Job): Promise<void> {
+  const collections = await getJobReference(job.id).listCollections();
   await Promise.all([
     ...collections.map((collection) => getDatabase().recursiveDelete(collection)),
     deleteOwnerDocuments(job),
   ]);
+}
+
+/** Each step is idempotent, so calling it again finishes an interrupted run. */
+export async function deleteJobData(job: Job): Promise<void> {
+  await revokeShareLink(job);
+  // The job stays listed until its content is gone, so that its owner can retry after a failure.
+  await deleteContent(job);
+  await getJobReference(job.id).set(buildTombstone(job));
+  // Rules accepted the owner's writes until the tombstone was stored.
+  await deleteContent(job);
 }
 
 export async function deleteJob({ jobId }: { jobId: string }, uid: string): Promise<object> {

@@ -76,7 +76,7 @@ function ImportForm({ job, navigation }: ImportFormProps): ReactElement {
         ) : (
           <Skeleton heights={[112]} />
         )}
-        <ImportNotices upload={upload} pickerProblem={pickers.problem} />
+        <ImportNotices upload={upload} pickerProblem={isPasting ? null : pickers.problem} />
         {isChoosing && job && <PendingReviews jobId={job.id} />}
         {isChoosing && uploadsLeft === 0 && (
           <Button

@@ -115,7 +115,6 @@ export function ClientReminderSheet({
             )}
           </>
         )}
-        <Button label="Close" variant="soft" onPress={onClose} />
       </Sheet>
       {pickerMode && (
         <DateTimeSheet

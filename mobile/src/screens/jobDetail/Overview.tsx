@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ReadinessCheck } from '../../components/alarms/ReadinessCheck';
 import { CrewStatusRow } from '../../components/crew/CrewStatusRow';
 import { PendingReviews } from '../../components/imports/PendingReviews';
+import { UnfinishedUpload } from '../../components/imports/UnfinishedUpload';
 import { NotesRow } from '../../components/notes/NotesRow';
 import { SyncStatus } from '../../components/SyncStatus';
 import { useClockSelector } from '../../hooks/useNow';
@@ -34,6 +35,7 @@ export function Overview({ jobData }: { jobData: JobData }): ReactElement {
           message="Removed from calendar. The job and its alarms are kept until it’s deleted."
         />
       )}
+      <UnfinishedUpload jobId={job.id} />
       <PendingReviews jobId={job.id} />
       <Column gap="md">
         <OverviewHero jobData={jobData} />

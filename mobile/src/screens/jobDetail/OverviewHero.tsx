@@ -49,7 +49,11 @@ export function OverviewHero({ jobData }: { jobData: JobData }): ReactElement {
   const goldenHour = sunEvents.find(
     ({ kind, start, end }) => kind === 'goldenHour' && (end ?? start) > now,
   );
-  const leaveAt = [...useTravelLegs(jobData).values()][0]?.drive?.leaveAt;
+  const nextLeg = [...useTravelLegs(jobData).values()][0];
+  const leaveAt = nextLeg?.drive?.leaveAt;
+  // Without its destination, a drive later in the day would read as the time to leave home.
+  const destination =
+    nextLeg?.itemId === timedItems[0]?.item.id ? '' : ` for ${nextLeg?.itemTitle}`;
   const needsVenue = job.isWedding && job.venueLat === null && now < span.end;
 
   const referenceDate =
@@ -78,7 +82,7 @@ export function OverviewHero({ jobData }: { jobData: JobData }): ReactElement {
         </Text>
       </Column>
       {(goldenHour || needsVenue || leaveAt !== undefined) && (
-        <Row wraps style={styles.facts}>
+        <Row wraps>
           {goldenHour && (
             <HeroFact
               icon={Sun}
@@ -90,7 +94,11 @@ export function OverviewHero({ jobData }: { jobData: JobData }): ReactElement {
             <HeroFact icon={Sun} color="warning" text="Add venue to see golden hour" />
           )}
           {leaveAt !== undefined && (
-            <HeroFact icon={Car} color="travel" text={`Leave ${formatFactTime(leaveAt)}`} />
+            <HeroFact
+              icon={Car}
+              color="travel"
+              text={`Leave ${formatFactTime(leaveAt)}${destination}`}
+            />
           )}
         </Row>
       )}
@@ -99,6 +107,5 @@ export function OverviewHero({ jobData }: { jobData: JobData }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: 14, marginTop: 2 },
-  fact: { flexShrink: 1 },
+  fact: { flexShrink: 1, marginRight: 2 },
 });

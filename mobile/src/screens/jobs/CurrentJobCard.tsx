@@ -18,7 +18,12 @@ import { HeroCard } from '../../ui/HeroCard';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { describeRole } from './jobChips';
+
+function describeRole(job: Job, uid: string): string {
+  if (job.ownerId !== uid) return 'Crew';
+  const crewCount = job.memberIds.length - 1;
+  return crewCount > 0 ? `Owner · ${crewCount} crew` : 'Owner';
+}
 
 function describeDay({ startDate, endDate, timeZone }: Job, now: number): string {
   const today = getLocalDate(now, timeZone);
@@ -29,8 +34,10 @@ function describeDay({ startDate, endDate, timeZone }: Job, now: number): string
 function describeProgress(timedItems: TimedItem[], now: number): { title: string; time: string } {
   const { current, next } = getTimelinePhase(timedItems, now);
   if (next) {
-    const minutes = Math.ceil((next.start - now) / MINUTE_MS);
-    return { title: `Next: ${next.item.title}`, time: `in ${formatDuration(minutes)}` };
+    // `now` is the start of the current minute, which must not be counted as time left.
+    const minutes = Math.ceil((next.start - now) / MINUTE_MS) - 1;
+    const time = minutes > 0 ? `in ${formatDuration(minutes)}` : 'in under 1 min';
+    return { title: `Next: ${next.item.title}`, time };
   }
   if (current[0]) return { title: `Now: ${current[0].item.title}`, time: 'Last item' };
   return { title: timedItems.length > 0 ? 'That’s a wrap' : 'No run sheet yet', time: '' };

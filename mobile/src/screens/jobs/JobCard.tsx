@@ -16,7 +16,9 @@ export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactEl
   const styles = useStyles();
   const navigation = useNavigation();
   const upcomingJobData = useAccount((state) => (isPast ? undefined : state.jobs[job.id]));
-  const chips = listJobChips(job, upcomingJobData, useSession().uid, useNow(HOUR_MS));
+  const { uid } = useSession();
+  const chips = listJobChips(job, upcomingJobData, uid, useNow(HOUR_MS));
+  const role = job.ownerId === uid ? 'Owner' : 'Crew';
   const dates =
     job.startDate === job.endDate
       ? formatDate(job.startDate, 'dayAndMonth')
@@ -25,11 +27,11 @@ export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactEl
 
   return (
     <Card
-      aria-label={[job.title, details, ...chips.map(({ label }) => label)].join(', ')}
+      aria-label={[job.title, details, role, ...chips.map(({ label }) => label)].join(', ')}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
       style={styles.card}
     >
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align={chips.length > 0 ? 'flex-start' : 'center'}>
         <View style={styles.dateTile}>
           <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
             {formatDate(job.startDate, 'weekday')}
@@ -39,17 +41,24 @@ export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactEl
           </Text>
         </View>
         <Column fills>
-          <Text variant="headline" weight="bold" numberOfLines={2}>
-            {job.title}
-          </Text>
+          <Row align="baseline">
+            <Text variant="headline" weight="bold" numberOfLines={2} style={styles.title}>
+              {job.title}
+            </Text>
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+              {role}
+            </Text>
+          </Row>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
-          <Row wraps style={styles.chips}>
-            {chips.map((chip) => (
-              <Chip key={chip.label} {...chip} />
-            ))}
-          </Row>
+          {chips.length > 0 && (
+            <Row wraps style={styles.chips}>
+              {chips.map((chip) => (
+                <Chip key={chip.label} {...chip} />
+              ))}
+            </Row>
+          )}
         </Column>
       </Row>
     </Card>
@@ -67,5 +76,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceMuted,
   },
-  chips: { marginTop: spacing.sm, columnGap: 6, rowGap: 6 },
+  title: { flex: 1 },
+  chips: { marginTop: spacing.sm },
 }));

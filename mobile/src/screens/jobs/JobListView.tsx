@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { AlarmPermissionBanner } from '../../components/alarms/AlarmPermissionBanner';
 import { PendingReviews } from '../../components/imports/PendingReviews';
+import { UnfinishedUpload } from '../../components/imports/UnfinishedUpload';
 import { SyncStatus } from '../../components/SyncStatus';
 import { useCalendarSync } from '../../hooks/useCalendarSync';
 import { ErrorNotice } from '../../ui/Notice';
@@ -81,6 +82,7 @@ export function JobListView({ list, isPast, emptyState }: JobListViewProps): Rea
             action={{ label: 'Try again', onPress: refreshJobs }}
           />
           {status === 'ready' && !isPast && <AlarmPermissionBanner />}
+          {!isPast && <UnfinishedUpload />}
           {!isPast && <PendingReviews />}
           {/* An empty last child adds the gap only when a notice precedes it. */}
           <View />

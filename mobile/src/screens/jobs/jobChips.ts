@@ -21,13 +21,6 @@ export interface JobChip {
   tone?: Tone;
 }
 
-/** "Crew", "Owner" or "Owner · 2 crew". */
-export function describeRole(job: Job, uid: string): string {
-  if (job.ownerId !== uid) return 'Crew';
-  const crewCount = job.memberIds.length - 1;
-  return crewCount > 0 ? `Owner · ${crewCount} crew` : 'Owner';
-}
-
 function listPreparationChips(
   { job, role, items, clientDetails }: JobData,
   now: number,
@@ -66,6 +59,7 @@ export function listJobChips(
   if (job.source === 'calendar' && job.ownerId === uid && !job.isRemovedFromCalendar) {
     chips.push({ label: 'Calendar', icon: Calendar });
   }
-  chips.push({ label: describeRole(job, uid), icon: job.memberIds.length > 1 ? Users : undefined });
+  const crewCount = job.memberIds.length - 1;
+  if (job.ownerId === uid && crewCount > 0) chips.push({ label: `${crewCount} crew`, icon: Users });
   return chips;
 }

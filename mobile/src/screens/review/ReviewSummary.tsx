@@ -65,7 +65,7 @@ export function ReviewSummary({
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: 6, rowGap: 6, paddingTop: 9 },
+  chips: { paddingTop: 9 },
   // The 44-point target overlaps the gaps, so that the chip aligns with the others.
   filter: { marginVertical: -9 },
 });

@@ -9,7 +9,6 @@ import {
 import { radii, spacing } from '@cuelight/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -52,7 +51,7 @@ export function RowWarnings({
           On the sheet: “{row.sourceText}”
         </Text>
       )}
-      <Row wraps style={styles.actions}>
+      <View style={styles.actions}>
         <WarningAction
           label={row.startTime === null ? 'Leave without a time' : 'Looks right'}
           rowTitle={row.title}
@@ -67,7 +66,7 @@ export function RowWarnings({
               onPress={() => onChange(moveRowByDays(row, dayCount))}
             />
           ))}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -80,5 +79,10 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.small,
     backgroundColor: colors.warningContainer,
   },
-  actions: { columnGap: spacing.xl, rowGap: 0, marginTop: -spacing.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    marginTop: -spacing.xs,
+  },
 }));

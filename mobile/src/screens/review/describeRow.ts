@@ -22,6 +22,15 @@ function getChip({ warnings, change }: ReviewRow, isRevision: boolean): RowDescr
   return { label: change === 'added' ? 'New' : 'Moved', tone: 'travel' };
 }
 
+function describeLocation({ row, match }: ReviewRow): string | null {
+  if (!match) return row.location;
+  const { location } = match.revisedItem;
+  const previousLocation = match.item.location;
+  return previousLocation && previousLocation !== location
+    ? `${location}, was ${previousLocation}`
+    : location;
+}
+
 export function describeRow(
   reviewRow: ReviewRow,
   shotCount: number,
@@ -32,7 +41,7 @@ export function describeRow(
   const previousStart = change === 'moved' ? (match?.item.originalStart ?? null) : null;
   const details = [
     times.originalEnd !== null && `Until ${formatTime(times.originalEnd, format)}`,
-    match?.revisedItem.location ?? row.location,
+    describeLocation(reviewRow),
     match && match.item.title !== row.title && `Was “${match.item.title}”`,
     row.startTime === null && times.originalStart !== null && 'Earlier time kept',
     shotCount > 0 && `${formatCount(shotCount, 'shot')} kept`,

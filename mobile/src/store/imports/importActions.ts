@@ -28,7 +28,7 @@ const RETRYABLE_REASONS = [
   'noUploadsLeft',
 ];
 
-export function isRetryableFailure(error: unknown): boolean {
+function isRetryableFailure(error: unknown): boolean {
   return error instanceof RequestError && RETRYABLE_REASONS.includes(error.reason);
 }
 
