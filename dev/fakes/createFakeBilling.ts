@@ -25,11 +25,10 @@ const PRICES: Record<ProductId, string> = {
 
 export interface FakeBilling extends BillingService {
   getOutcome(): PurchaseOutcome;
+  /** `success` also approves the pending payments, which the app finds when it next asks. */
   setOutcome(outcome: PurchaseOutcome): void;
   /** While false, `getProducts` and `restore` reject. */
   setReachable(isReachable: boolean): void;
-  /** Completes the pending payments. The app learns of them when it next enters the foreground. */
-  approvePendingPurchases(): Promise<void>;
   listUnfinishedReceipts(): Receipt[];
 }
 
@@ -64,6 +63,9 @@ export function createFakeBilling(backend: Backend): FakeBilling {
   }
 
   async function listEntitlements(): Promise<StoreTransaction[]> {
+    if (outcome === 'success') {
+      for (const request of pendingRequests.splice(0)) await completePayment(request);
+    }
     const purchases = new Set(unfinishedPurchases);
     if (subscription) purchases.add(subscription);
     return [...purchases].map(buildTransaction);
@@ -93,9 +95,6 @@ export function createFakeBilling(backend: Backend): FakeBilling {
     },
     setReachable(value) {
       isReachable = value;
-    },
-    async approvePendingPurchases() {
-      for (const request of pendingRequests.splice(0)) await completePayment(request);
     },
     listUnfinishedReceipts: () =>
       [...unfinishedPurchases].map((purchase) => buildTransaction(purchase).receipt),

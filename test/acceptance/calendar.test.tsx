@@ -1,20 +1,15 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { seedUser, type SeededUser } from '../../dev/seeds';
-import {
-  buildGoogleEvent,
-  buildPrimaryCalendar,
-  seedCalendarConnection,
-  setGoogleEvents,
-} from '../../dev/seeds/seedCalendar';
+import { buildGoogleEvent, setGoogleEvents } from '../../dev/seeds/googleEvents';
 import { readGoogleAccount, updateGoogleAccount } from '../../dev/servers/google/fakeGoogleClient';
+import { createConnectedUser } from '../support/calendar';
 import { launchApp, type TestApp } from '../support/launchApp';
 
 const GALA = buildGoogleEvent('Gala');
 
 async function launchConnectedApp(): Promise<{ app: TestApp; user: SeededUser }> {
-  const user = await seedUser({ planTier: 'solo' });
-  await seedCalendarConnection(user, { calendars: [buildPrimaryCalendar([GALA])] });
+  const user = await createConnectedUser([GALA]);
   const app = await launchApp({ user });
   await app.screen.findByRole('button', { name: /^Gala/ });
   return { app, user };

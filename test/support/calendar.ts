@@ -6,7 +6,7 @@ import {
   type Job,
 } from '@cuelight/domain';
 import { getDatabase } from '../../dev/backend/admin';
-import { buildPrimaryCalendar, setGoogleEvents } from '../../dev/seeds/seedCalendar';
+import { buildPrimaryCalendar, setGoogleEvents } from '../../dev/seeds/googleEvents';
 import type { FakeGoogleAccount, GoogleEvent } from '../../dev/servers/google/FakeGoogleAccount';
 import { updateGoogleAccount } from '../../dev/servers/google/fakeGoogleClient';
 import { createTestUser, type TestUser } from './testClients';

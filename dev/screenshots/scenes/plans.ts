@@ -62,6 +62,11 @@ export const scenes: Scene[] = [
       await press(/^Subscribe to Solo/);
       await page.getByText('waiting for the store’s approval').waitFor();
       await capture('pending');
+
+      await control((services) => services.billing.setOutcome('success'));
+      await press('Check now');
+      await page.getByText('of 20 uploads left').waitFor();
+      await capture('approved');
     },
   },
   {

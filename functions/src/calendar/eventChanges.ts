@@ -4,13 +4,21 @@ import type { EventLink } from './eventLinks';
 
 export type AttendedEvent = CalendarEvent & { details: EventDetails };
 
-/** Keeps one copy of each event. Moving an event leaves a cancelled copy on its former calendar. */
-export function indexEvents(events: CalendarEvent[]): Map<string, CalendarEvent> {
-  const eventsById = new Map<string, CalendarEvent>();
-  for (const event of events) {
-    if (!eventsById.get(event.id)?.details) eventsById.set(event.id, event);
-  }
-  return eventsById;
+/** An event has one copy on each calendar that it is on, or was moved from. */
+export function groupCopiesById(events: CalendarEvent[]): Map<string, CalendarEvent[]> {
+  const copiesById = new Map<string, CalendarEvent[]>();
+  for (const event of events)
+    copiesById.set(event.id, [...(copiesById.get(event.id) ?? []), event]);
+  return copiesById;
+}
+
+/** Returns the copy that the job follows. A cancelled copy counts only on the link's own calendar. */
+export function findLinkedCopy(
+  copies: CalendarEvent[],
+  link: EventLink,
+): CalendarEvent | undefined {
+  const ownCopy = copies.find(({ calendarId }) => calendarId === link.calendarId);
+  return ownCopy?.details ? ownCopy : (copies.find(({ details }) => details !== null) ?? ownCopy);
 }
 
 /** Returns the events that need a job. Of a recurring series, only the next occurrence can. */
@@ -28,12 +36,13 @@ export function findNewEvents(events: CalendarEvent[], links: EventLink[]): Atte
     if (event.seriesId !== null && skippedSeriesIds.has(event.seriesId)) continue;
     skippedSeriesIds.add(event.seriesId);
     if (!linkedEventIds.has(event.id)) newEvents.push(event);
+    linkedEventIds.add(event.id);
   }
   return newEvents;
 }
 
 export function hasEventChanged(event: CalendarEvent, link: EventLink): boolean {
-  if (event.details === null) return !link.isRemoved && event.calendarId === link.calendarId;
+  if (event.details === null) return !link.isRemoved;
   return (
     link.isRemoved ||
     event.calendarId !== link.calendarId ||

@@ -3,7 +3,7 @@ import type { CalendarEvent } from './calendarEvents';
 import type { CalendarApi, EventListing } from './createCalendarApi';
 import { createEventJobs } from './createEventJobs';
 import { deleteUntouchedJob } from './deleteUntouchedJob';
-import { findNewEvents, hasEventChanged, indexEvents } from './eventChanges';
+import { findLinkedCopy, findNewEvents, groupCopiesById, hasEventChanged } from './eventChanges';
 import { getEventLinks, readLinks, type EventLink } from './eventLinks';
 import { updateEventJob } from './updateEventJob';
 
@@ -43,18 +43,20 @@ export async function reconcileJobs({
   today,
 }: Reconciliation): Promise<number> {
   const links = await readLinks(getEventLinks(uid));
-  const listedEvents = indexEvents(listings.flatMap(({ events }) => events));
-  const upcomingLinks = links.filter((link) => !link.isHidden && link.details.endDate >= today);
-  const unlistedLinks = upcomingLinks.filter((link) => !listedEvents.has(link.eventId));
+  const listedEvents = listings.flatMap(({ events }) => events);
+  const listedCopiesById = groupCopiesById(listedEvents);
+  const unlistedLinks = links
+    .filter((link) => !link.isHidden && link.details.endDate >= today)
+    .filter((link) => !findLinkedCopy(listedCopiesById.get(link.eventId) ?? [], link));
   const unlistedEvents = await fetchUnlistedEvents(api, listings, unlistedLinks);
-  const eventsById = indexEvents([...listedEvents.values(), ...unlistedEvents]);
+  const copiesById = groupCopiesById([...listedEvents, ...unlistedEvents]);
 
-  const newEvents = findNewEvents([...listedEvents.values()], links);
+  const newEvents = findNewEvents(listedEvents, links);
   await createEventJobs(uid, newEvents);
 
   const limit = pLimit(CONCURRENCY);
   const updates = links.flatMap((link) => {
-    const event = eventsById.get(link.eventId);
+    const event = findLinkedCopy(copiesById.get(link.eventId) ?? [], link);
     return event && hasEventChanged(event, link) ? [limit(updateEventJob, uid, link, event)] : [];
   });
   const deletions = unlistedLinks

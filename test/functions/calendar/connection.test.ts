@@ -1,7 +1,7 @@
 import { disconnectCalendarCallable } from '@cuelight/domain';
 import { doc, getDoc } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
-import { buildGoogleEvent, setGoogleEvents } from '../../../dev/seeds/seedCalendar';
+import { buildGoogleEvent, setGoogleEvents } from '../../../dev/seeds/googleEvents';
 import { CALENDAR_SCOPES } from '../../../dev/servers/google/FakeGoogleAccount';
 import {
   readGoogleAccount,

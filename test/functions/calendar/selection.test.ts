@@ -9,7 +9,7 @@ import {
   buildGoogleEvent,
   buildPrimaryCalendar,
   PRIMARY_CALENDAR_ID,
-} from '../../../dev/seeds/seedCalendar';
+} from '../../../dev/seeds/googleEvents';
 import type { FakeCalendar, GoogleEvent } from '../../../dev/servers/google/FakeGoogleAccount';
 import { updateGoogleAccount } from '../../../dev/servers/google/fakeGoogleClient';
 import {

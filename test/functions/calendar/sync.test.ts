@@ -11,7 +11,7 @@ import {
   buildPrimaryCalendar,
   getFutureDate,
   setGoogleEvents,
-} from '../../../dev/seeds/seedCalendar';
+} from '../../../dev/seeds/googleEvents';
 import { updateGoogleAccount } from '../../../dev/servers/google/fakeGoogleClient';
 import {
   getClientDetailsReference,

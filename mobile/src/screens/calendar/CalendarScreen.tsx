@@ -60,9 +60,7 @@ export function CalendarScreen(): ReactElement {
             tone="warning"
             title="Cuelight can’t read your calendar"
             message="Google’s permission was removed, has expired or was only partly given. Your jobs are safe."
-          >
-            <DisconnectButton />
-          </MessageState>
+          />
         )}
         {status === 'paused' && (
           <MessageState
@@ -70,9 +68,7 @@ export function CalendarScreen(): ReactElement {
             tone="warning"
             title="Syncing is paused"
             message="Your plan has ended. Your jobs are safe, and syncing resumes with any plan."
-          >
-            <DisconnectButton />
-          </MessageState>
+          />
         )}
       </ScreenScroll>
       {status !== 'connected' && (
@@ -87,6 +83,7 @@ export function CalendarScreen(): ReactElement {
               onPress={() => void connection.run(connect)}
             />
           )}
+          {status !== 'disconnected' && <DisconnectButton />}
         </ScreenFooter>
       )}
     </Screen>

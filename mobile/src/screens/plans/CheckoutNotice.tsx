@@ -19,10 +19,13 @@ export function CheckoutNotice({ checkout }: { checkout: Checkout }): ReactEleme
   const purchase = useStore(useSession().billing.store, (state) => state.incompletePurchase);
   const now = useNow(HOUR_MS);
 
-  if (!isOnline)
-    return <Notice icon={WifiOff} message="You’re offline. Connect to buy or restore." />;
-  if (checkout.errorMessage !== null) return <ErrorNotice message={checkout.errorMessage} />;
-  if (!purchase || now > purchase.startedAt + INCOMPLETE_NOTICE_DURATION_MS) return null;
+  if (isOnline && checkout.errorMessage !== null)
+    return <ErrorNotice message={checkout.errorMessage} />;
+  if (!purchase || now > purchase.startedAt + INCOMPLETE_NOTICE_DURATION_MS) {
+    return isOnline ? null : (
+      <Notice icon={WifiOff} message="You’re offline. Connect to buy or restore." />
+    );
+  }
 
   const name = getProductName(purchase.productId);
   const messages = {
@@ -35,7 +38,7 @@ export function CheckoutNotice({ checkout }: { checkout: Checkout }): ReactEleme
       tone="warning"
       icon={Hourglass}
       message={messages[purchase.status]}
-      action={{ label, onPress: checkout.completePurchases }}
+      action={isOnline ? { label, onPress: checkout.completePurchases } : undefined}
     />
   );
 }

@@ -56,6 +56,6 @@ export function ConsumableTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingHorizontal: 10 },
+  tile: { flexGrow: 1, padding: spacing.md },
   price: { marginTop: spacing.xs },
 });

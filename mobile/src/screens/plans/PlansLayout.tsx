@@ -37,17 +37,10 @@ export function PlansLayout({
   const user = useAccount((state) => state.user);
   const isOnline = useDevice((state) => state.isOnline);
   const { prices, reloadPrices } = usePrices();
+  const hasPrices = typeof prices === 'object';
 
   function renderCatalog(): ReactNode {
-    if (user && typeof prices === 'object') {
-      return (
-        <>
-          {renderOffers(user, prices)}
-          <ManageSubscriptionRow user={user} />
-          <SubscriptionTerms />
-        </>
-      );
-    }
+    if (user && hasPrices) return renderOffers(user, prices);
     if (!isOnline) {
       return (
         <MessageState
@@ -64,7 +57,7 @@ export function PlansLayout({
           icon={Store}
           tone="warning"
           title="Couldn’t load prices"
-          message="Check that this phone is signed in to its app store."
+          message="Check that you’re signed in to your phone’s app store, then try again."
           action={{ label: 'Try again', onPress: reloadPrices }}
         />
       );
@@ -96,6 +89,8 @@ export function PlansLayout({
       <ScreenScroll>
         {user && renderSummary(user)}
         {renderCatalog()}
+        {user && prices !== 'loading' && <ManageSubscriptionRow user={user} />}
+        {user && hasPrices && <SubscriptionTerms />}
       </ScreenScroll>
     </Screen>
   );
