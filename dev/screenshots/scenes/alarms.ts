@@ -99,6 +99,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'locations-notice',
+    async run({ page, open, press, capture }) {
+      const user = await seedUser({ planTier: 'solo' });
+      await seedJob(user, { title: 'Hazel & Jun', ...VENUE, items: IMPORTED_ITEMS });
+      await open({ user, now: getSampleInstant('09:41', -4) });
+      await press('Today', 'tab');
+      await showText(page, /locations to confirm/);
+      await capture();
+    },
+  },
+  {
     name: 'drive',
     async run({ page, open, press, capture, control }) {
       const user = await seedUser({ planTier: 'solo' });
@@ -160,12 +171,13 @@ export const scenes: Scene[] = [
     async run({ page, open, press, capture }) {
       await open({ user: await seedUser({ planTier: 'solo' }) });
       await press(/^Add job/);
-      await page.getByLabel('Venue', { exact: true }).fill('Richmond');
+      await page.getByLabel('Venue', { exact: true }).fill('Villa Limone');
       await capture('unresolved');
       await press('Find on the map');
+      const searchField = page.getByLabel('Address, town or coordinates');
+      await searchField.fill('Richmond');
       await showText(page, /Not listed/);
       await capture('matches');
-      const searchField = page.getByLabel('Address, town or coordinates');
       await searchField.fill('Castle Combe');
       await showText(page, /No match/);
       await capture('no-match');
@@ -179,6 +191,7 @@ export const scenes: Scene[] = [
       await showText(page, /Couldn’t reach/);
       await capture('failed');
       await page.unroute('**/searchPlaces');
+
       await press('Try again');
       await press(/^Ravello/);
       await showText(page, /centre of town/);

@@ -21,7 +21,7 @@ export const ALARM_PROBLEM_TEXTS: Record<AlarmProblem, ProblemText> = {
     actionLabel: 'Allow',
   },
   exactAlarmsDenied: {
-    title: 'Alarms & reminders is off',
+    title: '“Alarms & reminders” is off',
     consequence: 'Your alarms can ring late.',
     actionLabel: 'Open settings',
   },

@@ -61,13 +61,11 @@ function checkAlarms({ jobData, plan, problem, format }: ReadinessInput): Check 
       subtitle: 'None is left to ring for this job.',
     };
   }
-  const note = isRemovedFromCalendar
-    ? 'They still ring, though the job left your calendar.'
-    : 'Notifications are on.';
+  const note = isRemovedFromCalendar ? 'They ring until you delete this job.' : '';
   return {
     isReady: true,
-    title: `${formatCount(scheduled.length, 'alarm')} set`,
-    subtitle: coverage + note,
+    title: `Notifications on, ${formatCount(scheduled.length, 'alarm')} set`,
+    subtitle: (coverage + note).trim(),
   };
 }
 
@@ -86,11 +84,17 @@ function checkRunSheet({ jobData }: ReadinessInput): Check {
     return { isReady: false, title: 'No run sheet yet', subtitle };
   }
   const untimedCount = items.filter(({ originalStart }) => originalStart === null).length;
-  const untimedNote = `${formatCount(untimedCount, 'item has', 'items have')} no time, so no alarm.`;
+  if (untimedCount > 0) {
+    return {
+      isReady: false,
+      title: `${formatCount(untimedCount, 'item has', 'items have')} no time or alarm`,
+      subtitle: 'The run sheet is saved on this phone.',
+    };
+  }
   return {
-    isReady: untimedCount === 0,
+    isReady: true,
     title: 'Run sheet saved on this phone',
-    subtitle: untimedCount > 0 ? untimedNote : 'It works without signal.',
+    subtitle: 'It works without signal.',
   };
 }
 
@@ -119,11 +123,14 @@ function listLocationChecks({ jobData }: ReadinessInput): Check[] {
   return checks;
 }
 
-function checkDriveTimes({ jobData, legs, locationStatus }: ReadinessInput): Check {
+function checkDriveTimes({ legs, locationStatus }: ReadinessInput): Check {
   const missingLegs = legs.filter(({ drive }) => drive === null);
-  const canLocate = locationStatus === 'granted' || jobData.job.venueLat === null;
+  const wouldLocationHelp = legs.some(
+    ({ origin, destination, drive }) =>
+      origin === 'venue' && destination.coordinates !== null && drive?.computedAt !== null,
+  );
   const [firstMissingLeg] = missingLegs;
-  if (firstMissingLeg && !canLocate) {
+  if (locationStatus !== 'granted' && wouldLocationHelp) {
     return {
       isReady: false,
       title: 'Location is off',
@@ -140,7 +147,7 @@ function checkDriveTimes({ jobData, legs, locationStatus }: ReadinessInput): Che
     };
   }
   if (legs.length === 0) {
-    return { isReady: true, title: 'No drives ahead', subtitle: 'Everything is in one place.' };
+    return { isReady: true, title: 'No drives ahead', subtitle: 'Nothing needs a leave time.' };
   }
   return {
     isReady: true,

@@ -80,7 +80,7 @@ function DriveForm({ jobData, leg, onClose }: DriveSheetProps): ReactElement {
   const typedMinutes = (isOwner ? ownerMinutes : crewMinutes) ?? null;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(driveFormSchema),
-    defaultValues: { minutes: String(typedMinutes ?? '') },
+    defaultValues: { minutes: String(leg.drive?.minutes ?? '') },
   });
 
   function saveMinutes(minutes: number | null): void {
@@ -95,7 +95,7 @@ function DriveForm({ jobData, leg, onClose }: DriveSheetProps): ReactElement {
         control={control}
         name="minutes"
         label="Drive time in minutes"
-        placeholder={leg.drive ? String(leg.drive.minutes) : undefined}
+        selectTextOnFocus
         hint={
           isOwner
             ? 'Replaces the estimate, for your crew too.'

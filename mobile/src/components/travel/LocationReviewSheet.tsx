@@ -1,4 +1,5 @@
 import {
+  EMPTY_LOCATION,
   formatCount,
   getVenueLocation,
   isLikelyAddress,
@@ -7,15 +8,16 @@ import {
   type RunSheetItem,
   type UnresolvedLocation,
 } from '@cuelight/domain';
+import { spacing } from '@cuelight/theme';
 import { useState, type ReactElement } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { resolveItemLocations } from '../../store/travel/travelActions';
 import type { JobData } from '../../sync/AccountState';
 import { Button } from '../../ui/Button';
-import { Divider } from '../../ui/ListGroup';
 import { Sheet } from '../../ui/Sheet';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { createStyles } from '../../ui/theme';
 import { useToast } from '../../ui/ToastProvider';
 import { AT_VENUE_CHOICE, buildPlaceChoice, type LocationChoice } from './locationChoices';
 import { LocationSheet } from './LocationSheet';
@@ -41,8 +43,9 @@ function describeItems([firstItem, ...otherItems]: RunSheetItem[]): string {
 function LocationEntry({ location, near, onChoose, onSearch }: LocationEntryProps): ReactElement {
   const { text, items } = location;
   const search = usePlaceSearch(isLikelyAddress(text) ? text : '', near);
+  const styles = useStyles();
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.entry}>
       <Column>
         <Text variant="headline">{text}</Text>
         <Text variant="caption" color="textSecondary">
@@ -70,7 +73,6 @@ function LocationEntry({ location, near, onChoose, onSearch }: LocationEntryProp
           onPress={onSearch}
         />
       </Row>
-      <Divider />
     </Column>
   );
 }
@@ -93,8 +95,9 @@ export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetPro
     void resolveItemLocations(session, items, choice);
     setSearchedLocation(null);
     if (resolved.length === locations.length) {
+      const undo = (): void => void resolveItemLocations(session, items, EMPTY_LOCATION);
       onClose();
-      showToast({ message: 'All locations are set.' });
+      showToast({ message: 'All locations are set.', actions: [{ label: 'Undo', onPress: undo }] });
     }
   }
 
@@ -110,6 +113,7 @@ export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetPro
     );
   }
 
+  const namedLocations = locations.filter(({ text }) => !isLikelyAddress(text));
   const hiddenCount = locations.length - VISIBLE_LOCATION_COUNT;
   return (
     <Sheet title="Where are these?" onClose={onClose}>
@@ -128,12 +132,21 @@ export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetPro
       {hiddenCount > 0 && (
         <Text color="textSecondary">{`And ${formatCount(hiddenCount, 'more location')}.`}</Text>
       )}
-      {locations.length > 1 && (
+      {namedLocations.length > 1 && (
         <Button
-          label={`All ${locations.length} are at the venue`}
-          onPress={() => resolveLocations(locations, AT_VENUE_CHOICE)}
+          variant="outline"
+          label={
+            namedLocations.length === locations.length
+              ? 'All are at the venue'
+              : 'All but addresses are at the venue'
+          }
+          onPress={() => resolveLocations(namedLocations, AT_VENUE_CHOICE)}
         />
       )}
     </Sheet>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  entry: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+}));

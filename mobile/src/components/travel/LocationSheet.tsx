@@ -3,9 +3,11 @@ import Building from 'lucide-react-native/icons/building-2';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { Column } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { CurrentLocationRow } from './CurrentLocationRow';
 import {
@@ -16,6 +18,9 @@ import {
 } from './locationChoices';
 import { PlaceResults } from './PlaceResults';
 import { usePlaceSearch } from './usePlaceSearch';
+
+/** The sheet fits its content, so without a minimum the field would move as the results change. */
+const MINIMUM_HEIGHT_RATIO = 0.7;
 
 interface LocationSearchProps {
   initialQuery: string;
@@ -31,13 +36,14 @@ function LocationSearch({
   canBeAtVenue,
   onChoose,
 }: LocationSearchProps): ReactElement {
+  const { height } = useWindowDimensions();
   const [query, setQuery] = useState(initialQuery);
   const pastedCoordinates = parseCoordinates(query);
   const searchText = pastedCoordinates ? '' : query.slice(0, LIMITS.addressCharacters);
   const search = usePlaceSearch(searchText, near);
 
   return (
-    <>
+    <Column gap="md" style={{ minHeight: height * MINIMUM_HEIGHT_RATIO }}>
       <TextField
         label="Address, town or coordinates"
         isLabelHidden
@@ -75,7 +81,7 @@ function LocationSearch({
           />
         )}
       </ListGroup>
-    </>
+    </Column>
   );
 }
 

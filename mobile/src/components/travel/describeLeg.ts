@@ -33,7 +33,9 @@ export function formatLeaveTime({ leaveAt, dayLabel }: Drive, format: TimeFormat
 /** "Leave 17:15 · 35 min". */
 export function formatDriveLabel(drive: Drive, format: TimeFormat, now: number): string {
   const time = drive.leaveAt <= now ? 'now' : formatLeaveTime(drive, format);
-  return `Leave ${time} · ${formatDuration(drive.minutes)}`;
+  const duration = formatDuration(drive.minutes);
+  // A label with a day wraps, and must not do so inside the duration.
+  return `Leave ${time} · ${drive.dayLabel ? duration.replaceAll(' ', '\u00a0') : duration}`;
 }
 
 /** What limits the leave time's accuracy, in the user's words. */

@@ -23,8 +23,8 @@ it('keeps a searched address of which only the town was found', () => {
   expect(getTextAfterChoice({}, '12 Oak Road, Bowral')).toBe('12 Oak Road, Bowral');
 });
 
-it('keeps a name that had no position', () => {
-  expect(getTextAfterChoice({ text: 'The barn' }, 'Bowral')).toBe('The barn');
+it('adds the place to a name that had no position', () => {
+  expect(getTextAfterChoice({ text: 'The barn' }, 'Bowral')).toBe('The barn, Bowral');
 });
 
 it('replaces the name of the previous position', () => {

@@ -1,6 +1,7 @@
 import {
   formatCoordinates,
   LIMITS,
+  parseCoordinates,
   type Coordinates,
   type LocationValue,
   type Place,
@@ -30,17 +31,23 @@ export function buildPlaceChoice(place: Place, query: string): LocationChoice {
   const label = [place.name, place.area].filter(Boolean).join(', ');
   const text = place.isApproximate && !includesText(label, query) ? query.trim() : label;
   return {
-    text: text.slice(0, LIMITS.addressCharacters),
+    text,
     coordinates: place.coordinates,
     status: place.isApproximate ? 'approximate' : 'exact',
     timeZone: place.timeZone,
   };
 }
 
-/** A name that had no position, such as "The barn", stays unless the choice completes it. */
+function mergeText(value: LocationValue, choice: LocationChoice): string {
+  if (choice.status === 'atVenue') return value.text;
+  if (value.coordinates !== null || includesText(choice.text, value.text)) return choice.text;
+  const [placeName = ''] = choice.text.split(',');
+  const isNamed = parseCoordinates(choice.text) !== null || includesText(value.text, placeName);
+  return isNamed ? value.text : `${value.text.trim()}, ${placeName}`;
+}
+
+/** A name that had no position is kept: "The barn" and the town Bowral give "The barn, Bowral". */
 export function applyLocationChoice(value: LocationValue, choice: LocationChoice): LocationValue {
-  const { coordinates, status } = choice;
-  const shouldKeepText =
-    status === 'atVenue' || (value.coordinates === null && !includesText(choice.text, value.text));
-  return { text: shouldKeepText ? value.text : choice.text, coordinates, status };
+  const text = mergeText(value, choice).slice(0, LIMITS.addressCharacters);
+  return { text, coordinates: choice.coordinates, status: choice.status };
 }

@@ -10,8 +10,9 @@ export function useDirections({
 }: TravelDestination): (() => void) | null {
   const { links } = useServices();
   const showToast = useToast();
-  // The maps app can find an address of which this app knows only the town.
-  const target = isApproximate && name ? name : (coordinates ?? name);
+  // The maps app can find an address of which this app knows only the town. Without a comma the
+  // name has no town, and "The barn" would match anywhere.
+  const target = isApproximate && name.includes(',') ? name : (coordinates ?? name);
   if (!target) return null;
   return () => {
     links

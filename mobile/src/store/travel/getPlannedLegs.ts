@@ -1,13 +1,16 @@
-import { planLegs, type PlannedLeg, type TimedItem } from '@cuelight/domain';
+import { planLegs, type AlarmOverride, type PlannedLeg, type TimedItem } from '@cuelight/domain';
 import type { JobData } from '../../sync/AccountState';
 import { getJobSchedule } from '../timeline/getJobSchedule';
 
-const legsByTimedItems = new WeakMap<TimedItem[], PlannedLeg[]>();
+const cache = new WeakMap<TimedItem[], { alarmOverrides: AlarmOverride[]; legs: PlannedLeg[] }>();
 
-/** The result keeps its identity until the job or its items change. */
-export function getPlannedLegs(jobData: Pick<JobData, 'job' | 'items'>): PlannedLeg[] {
+/** The result keeps its identity until the job, its items or the user's overrides change. */
+export function getPlannedLegs(jobData: JobData): PlannedLeg[] {
+  const { job, alarmOverrides } = jobData;
   const { timedItems } = getJobSchedule(jobData);
-  const legs = legsByTimedItems.get(timedItems) ?? planLegs(jobData.job, timedItems);
-  legsByTimedItems.set(timedItems, legs);
+  const cached = cache.get(timedItems);
+  if (cached?.alarmOverrides === alarmOverrides) return cached.legs;
+  const legs = planLegs(job, timedItems, alarmOverrides);
+  cache.set(timedItems, { alarmOverrides, legs });
   return legs;
 }

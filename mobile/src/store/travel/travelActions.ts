@@ -1,7 +1,5 @@
 import {
   toItemLocationFields,
-  toVenueFields,
-  type Job,
   type LocationValue,
   type RunSheetItem,
   type TravelLeg,
@@ -40,10 +38,4 @@ export function resolveItemLocations(
     'Your change to a location',
     items.map((item) => buildUpdatePatch('items', item.jobId, item.id, fields)),
   );
-}
-
-export function setVenue(session: SessionContext, job: Job, venue: LocationValue): Promise<void> {
-  return session.write(`The venue of “${job.title}”`, [
-    buildUpdatePatch('jobs', job.id, job.id, toVenueFields(venue)),
-  ]);
 }

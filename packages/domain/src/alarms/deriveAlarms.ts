@@ -48,11 +48,15 @@ function deriveRingingAlarms(source: AlarmSource, settings: AlarmSettings): Deri
 function deriveReminderAlarms(source: AlarmSource, settings: AlarmSettings): DerivedAlarm[] {
   const { job, role, clientDetails } = source;
   if (role !== 'owner') return [];
-  return listReminders(job, clientDetails).map((reminder) => ({
-    ...reminder,
+  return listReminders(job, clientDetails).map(({ id, kind, fireAt, title, body }) => ({
+    id,
+    kind,
     jobId: job.id,
     itemId: null,
     itemStartsAt: null,
+    fireAt,
+    title,
+    body,
     style: settings.alarmStyle,
   }));
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../schemas';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { isSameLocation } from './coordinates';
-import { findLiveEstimate, findPlannedEstimate, isNearOrigin } from './resolveLegs';
+import { findLiveEstimate, findPlannedEstimate, isNearOrigin, listNextLegs } from './resolveLegs';
 import type { PlannedLeg, Route, TravelState } from './types';
 
 export const RECOMPUTE_INTERVAL_MS = 30 * MINUTE_MS;
@@ -50,8 +50,9 @@ export function listRouteLookups(
     }
   }
 
-  const [nextLeg] = upcomingLegs;
-  if (nextLeg) addLookup(nextLeg, 'liveEstimates', findLiveOrigin(nextLeg, travel, now));
+  for (const leg of listNextLegs(upcomingLegs)) {
+    addLookup(leg, 'liveEstimates', findLiveOrigin(leg, travel, now));
+  }
   for (const leg of upcomingLegs) {
     if (!findPlannedEstimate(leg, travel)) addLookup(leg, 'plannedEstimates', leg.plannedOrigin);
   }

@@ -1,4 +1,4 @@
-import type { Job, RunSheetItem } from '../schemas';
+import type { AlarmOverride, Job, RunSheetItem } from '../schemas';
 import { getLocalDate, HOUR_MS } from '../time';
 import type { TimedItem } from '../timeline';
 import { isSameLocation, toCoordinates } from './coordinates';
@@ -8,25 +8,15 @@ const MINIMUM_NIGHT_BREAK_MS = 4 * HOUR_MS;
 /** A night's break includes 03:30, so that a pack down at 01:00 belongs to the evening before. */
 const DAY_ROLLOVER_MS = 3.5 * HOUR_MS;
 
-/** An item that names no location stays where the previous item is. */
-function getDestination(
-  item: RunSheetItem,
-  venue: TravelDestination,
-  previous: TravelDestination,
-): TravelDestination {
-  const coordinates = toCoordinates(item.lat, item.lng);
-  if (coordinates) {
-    return {
-      name: item.location ?? '',
-      coordinates,
-      isApproximate: item.locationStatus === 'approximate',
-    };
-  }
-  return item.location || item.locationStatus === 'atVenue' ? venue : previous;
+interface Stop {
+  timedItem: TimedItem;
+  destination: TravelDestination;
+  isAlarmOff: boolean;
 }
 
-function isAfterNightBreak(previous: TimedItem, next: TimedItem, timeZone: string): boolean {
-  const breakStart = previous.end ?? previous.start;
+function startsNewDay(previous: Stop | undefined, next: TimedItem, timeZone: string): boolean {
+  if (!previous) return true;
+  const breakStart = previous.timedItem.end ?? previous.timedItem.start;
   if (next.start - breakStart < MINIMUM_NIGHT_BREAK_MS) return false;
   return (
     getLocalDate(breakStart - DAY_ROLLOVER_MS, timeZone) !==
@@ -34,20 +24,28 @@ function isAfterNightBreak(previous: TimedItem, next: TimedItem, timeZone: strin
   );
 }
 
-/** Lists, in time order, each day's first item, each change of location and each typed drive. */
-export function planLegs(job: Job, timedItems: readonly TimedItem[]): PlannedLeg[] {
-  const venue: TravelDestination = {
-    name: job.venueAddress,
-    coordinates: toCoordinates(job.venueLat, job.venueLng),
-    isApproximate: job.isVenueApproximate,
-  };
+/** Returns `null` for an item that names no location. */
+function findDestination(item: RunSheetItem, venue: TravelDestination): TravelDestination | null {
+  const coordinates = toCoordinates(item.lat, item.lng);
+  if (coordinates) {
+    const isApproximate = item.locationStatus === 'approximate';
+    return { name: item.location ?? '', coordinates, isApproximate };
+  }
+  return item.location || item.locationStatus === 'atVenue' ? venue : null;
+}
+
+function listLegs(
+  stops: readonly Stop[],
+  venue: TravelDestination,
+  timeZone: string,
+): PlannedLeg[] {
   const legs: PlannedLeg[] = [];
-  let origin = venue;
-  let previous: TimedItem | null = null;
-  for (const timedItem of timedItems) {
+  let previous: Stop | undefined;
+  for (const stop of stops) {
+    const { timedItem, destination, isAlarmOff } = stop;
     const { item, start } = timedItem;
-    const isFirstOfDay = previous === null || isAfterNightBreak(previous, timedItem, job.timeZone);
-    const destination = getDestination(item, venue, isFirstOfDay ? venue : origin);
+    const origin = previous?.destination ?? venue;
+    const isFirstOfDay = startsNewDay(previous, timedItem, timeZone);
     const hasMoved =
       destination !== origin && !isSameLocation(origin.coordinates, destination.coordinates);
     if (isFirstOfDay || hasMoved || item.driveMinutes !== null) {
@@ -57,13 +55,48 @@ export function planLegs(job: Job, timedItems: readonly TimedItem[]): PlannedLeg
         startsAt: start,
         destination,
         plannedOrigin: origin.coordinates,
-        previousStartsAt: previous?.start ?? null,
+        previousStartsAt: previous?.timedItem.start ?? null,
         isFirstOfDay,
+        isAlarmOff,
         typedMinutes: item.driveMinutes,
       });
     }
-    origin = destination;
-    previous = timedItem;
+    previous = stop;
   }
   return legs;
+}
+
+/** Lists, in time order, each day's first item, each change of location and each typed drive. */
+export function planLegs(
+  job: Job,
+  timedItems: readonly TimedItem[],
+  alarmOverrides: readonly AlarmOverride[],
+): PlannedLeg[] {
+  const { timeZone } = job;
+  const venue: TravelDestination = {
+    name: job.venueAddress,
+    coordinates: toCoordinates(job.venueLat, job.venueLng),
+    isApproximate: job.isVenueApproximate,
+  };
+  const offItemIds = new Set(alarmOverrides.filter(({ isOff }) => isOff).map(({ id }) => id));
+  const stops: Stop[] = [];
+  for (const timedItem of timedItems) {
+    const previous = stops.at(-1);
+    const isSameDay = previous && !startsNewDay(previous, timedItem, timeZone);
+    const destination =
+      findDestination(timedItem.item, venue) ?? (isSameDay ? previous.destination : venue);
+    stops.push({ timedItem, destination, isAlarmOff: offItemIds.has(timedItem.item.id) });
+  }
+  const legs = listLegs(stops, venue, timeZone);
+  if (offItemIds.size === 0) return legs;
+
+  // A user who starts late turns the earlier alarms off, and still needs a leave alarm.
+  const stopsWithAlarms = stops.filter(({ isAlarmOff }) => !isAlarmOff);
+  const legsByItemId = new Map(legs.map((leg) => [leg.itemId, leg]));
+  for (const leg of listLegs(stopsWithAlarms, venue, timeZone)) {
+    if (leg.isFirstOfDay && !legsByItemId.get(leg.itemId)?.isFirstOfDay) {
+      legsByItemId.set(leg.itemId, leg);
+    }
+  }
+  return [...legsByItemId.values()].sort((first, second) => first.startsAt - second.startsAt);
 }

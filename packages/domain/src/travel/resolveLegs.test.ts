@@ -42,17 +42,26 @@ interface Scenario extends Partial<TravelState> {
   items?: ItemFixture[];
   clockTime?: string;
   role?: 'owner' | 'crew';
+  offItemIds?: string[];
 }
 
 function prepareScenario({
   items = [CEREMONY, RECEPTION],
   clockTime = '08:00',
   role = 'owner',
+  offItemIds = [],
   ...state
 }: Scenario) {
   const { job, timedItems } = buildAlarmSource(items);
   const now = getJobInstant(clockTime);
-  const legs = listUpcomingLegs(planLegs(job, timedItems), now);
+  const alarmOverrides = offItemIds.map((id) => ({
+    id,
+    jobId: job.id,
+    leadMin: null,
+    isOff: true,
+    updatedAt: 0,
+  }));
+  const legs = listUpcomingLegs(planLegs(job, timedItems, alarmOverrides), now);
   return { job, role, now, legs, travel: { ...EMPTY_TRAVEL_STATE, ...state } };
 }
 
@@ -159,6 +168,22 @@ describe('being at the destination', () => {
       plannedEstimates: FROM_VENUE,
     });
     expect(leg?.drive?.minutes).toBe(35);
+  });
+});
+
+describe('a user who turns off the day’s first alarm', () => {
+  const lateStart = { items: [{ title: 'Prep', start: '11:00' }, CEREMONY], offItemIds: ['Prep'] };
+
+  it('gets a leave time to the first item whose alarm is on', () => {
+    const leg = findLeg('Ceremony', { ...lateStart, liveEstimates: FROM_HOME });
+    expect(leg?.drive?.leaveAt).toBe(getJobInstant('13:20'));
+  });
+
+  it('gets none once they are at the venue', () => {
+    const position = buildPosition(VENUE, '08:00');
+    expect(
+      findLeg('Ceremony', { ...lateStart, liveEstimates: FROM_HOME, position }),
+    ).toBeUndefined();
   });
 });
 

@@ -113,12 +113,19 @@ function resolveLeg(leg: PlannedLeg, isNext: boolean, context: LegContext): Trav
   return { itemId, itemTitle, startsAt, destination, origin, drive };
 }
 
+/** The legs that start from the phone's position: up to the first whose alarm is on. */
+export function listNextLegs(upcomingLegs: readonly PlannedLeg[]): PlannedLeg[] {
+  const index = upcomingLegs.findIndex(({ isAlarmOff }) => !isAlarmOff);
+  return upcomingLegs.slice(0, Math.max(index, 0) + 1);
+}
+
 /**
- * Applies the estimates and typed times. `upcomingLegs` are those whose item has not started; the
- * first starts from the phone's position. A leg that needs no drive is omitted.
+ * Applies the estimates and typed times to `upcomingLegs`, those whose item has not started.
+ * A leg that needs no drive is omitted.
  */
 export function resolveLegs(upcomingLegs: readonly PlannedLeg[], context: LegContext): TravelLeg[] {
-  return upcomingLegs.flatMap((leg, index) => resolveLeg(leg, index === 0, context) ?? []);
+  const nextLegCount = listNextLegs(upcomingLegs).length;
+  return upcomingLegs.flatMap((leg, index) => resolveLeg(leg, index < nextLegCount, context) ?? []);
 }
 
 export function listUpcomingLegs(legs: readonly PlannedLeg[], now: number): PlannedLeg[] {

@@ -20,6 +20,7 @@ export interface PlannedLeg {
   previousStartsAt: number | null;
   /** True for the first item, and for the first after a night's break. */
   isFirstOfDay: boolean;
+  isAlarmOff: boolean;
   typedMinutes: number | null;
 }
 
