@@ -65,12 +65,13 @@ export class TestApp {
   /** Waits until the control exists and is enabled, then presses it. */
   async press(name: string | RegExp, role = 'button'): Promise<void> {
     const control = await this.screen.findByRole(role, { name, disabled: false });
-    await act(async () => fireEvent.press(control));
+    // The handler can stay pending, as when it awaits a confirmation, so its result is discarded.
+    await act(async () => void fireEvent.press(control));
   }
 
   async type(label: string | RegExp, text: string): Promise<void> {
     const input = await this.screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(input, text));
+    await act(async () => void fireEvent.changeText(input, text));
   }
 
   async setOnline(isOnline: boolean): Promise<void> {
