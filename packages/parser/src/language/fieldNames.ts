@@ -1,3 +1,8 @@
+import { getShare } from '../statistics';
+import { findDay } from './days';
+import { findLeadingTime } from './times';
+import { PLACE, TEAM } from './vocabulary';
+
 /** What a column header or a label such as "Location:" says about its value. */
 export type Field =
   | 'start'
@@ -104,4 +109,13 @@ export function isCastListHeader(names: string[]): boolean {
     names.some((name) => CAST_COLUMN.test(name)) &&
     !names.some((name) => TIME_COLUMN.test(name))
   );
+}
+
+/** True for the headers of parallel columns in a timetable: rooms, days or teams. */
+export function areTrackNames(names: string[]): boolean {
+  const trackShare = getShare(
+    names,
+    (name) => PLACE.test(name) || TEAM.test(name) || findDay(name) !== null,
+  );
+  return names.length > 1 && trackShare >= 0.5 && !names.some(findLeadingTime);
 }

@@ -7,6 +7,7 @@ const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Co}]|\ufe0f|\u200d
 const LEADING_PUNCTUATION = /^(?:\(\s*\)|\[\s*\]|[\s\-–—:;,.|·•●○◦▪■□◆◇*>=→›»~_/)\]…\ufffd])+/;
 const TRAILING_PUNCTUATION = /(?<![\s\-–—:;,.|·•●○◦▪■*=→_/([…@])[\s\-–—:;,.|·•●○◦▪■*=→_/([…@]+$/;
 const PREPOSITION_AT_END = / (?:at|by|until|from|to|around|before|after|and|for|than)$/;
+const IN_BRACKETS = /^[([]([^()[\]]*)[)\]]$/;
 const BULLET =
   /^(?:[-–—•●○◦▪■□◆◇‣⁃*+>→↳✓✔☐·]|\p{Co}|o(?=\s)|\d{1,3}[.)](?=\s)|[a-z][.)](?=\s)|\[[ x]?\])/u;
 
@@ -26,6 +27,7 @@ export function collapseWhitespace(text: string): string {
 /** Removes the emoji, and the separators that remain at the ends once other fields are cut out. */
 export function trimDecoration(text: string): string {
   return collapseWhitespace(text.replace(EMOJI, ' '))
+    .replace(IN_BRACKETS, '$1')
     .replace(LEADING_PUNCTUATION, '')
     .replace(TRAILING_PUNCTUATION, '');
 }

@@ -32,7 +32,10 @@ const QUALIFIER_AFTER = new RegExp(
   String.raw`^(?:(?<approximate>[- ]?ish\b|\?| ?\((?:approx\.?|approximately|ish|est\.?|tbc)\)| approx\b\.?)| (?:sharp|prompt|onwards?)\b| ?(?:[-–—]|to|till?|until) ?(?:late|close|end|finish|onwards?)(?=\s*$|\t|\s*[-–—:|]|(?<=late) (?!night|lunch|check|bar|snack|arrival|show|supper))|\+(?!\d))*`,
   'i',
 );
-const ZONE_AFTER = new RegExp(String.raw`^ \(?${TIME_ZONE}\)?`);
+/** Of a time given in several zones, the first is the event's. */
+const ZONE_AFTER = new RegExp(
+  String.raw`^ \(?${TIME_ZONE}\)?(?: ?[/(|] ?[\d:.apmAPM –-]{3,22} ${TIME_ZONE}\)?)*`,
+);
 const UNIT_AFTER =
   /^[ -]?(?:min(?:ute)?s?|hours?|hrs?|sec(?:ond)?s?|guests|pax|people|courses?|piece|km|miles?|x|€)(?![\p{L}])/iu;
 const QUALIFIER_LENGTH = 24;
@@ -100,12 +103,11 @@ export function findTimes(text: string): TimeMention[] {
       !UNIT_AFTER.test(text.slice(endIndex)),
   );
   const mentions: TimeMention[] = [];
-  let rangeEnd: ClockMatch | null = null;
+
   for (const [index, start] of clocks.entries()) {
-    if (start === rangeEnd) continue;
+    if (start.startIndex < (mentions.at(-1)?.endIndex ?? 0)) continue;
     const next = clocks[index + 1];
-    rangeEnd = next && isRange(text, start, next) ? next : null;
-    mentions.push(createMention(text, start, rangeEnd));
+    mentions.push(createMention(text, start, next && isRange(text, start, next) ? next : null));
   }
   const malformed = MALFORMED_TIME.exec(text);
   if (

@@ -43,3 +43,7 @@ export const MORNING = matchAnyWord('(?<!wedding\\s)breakfast brunch sunrise mor
 export const EVENING = matchAnyWord(`
   dinner supper sunset evening cocktails? dance dancing fireworks curfew carriages afternoon
 `);
+
+export const TEAM = matchAnyWord(
+  'bride groom partner photographer shooter camera team group unit stream',
+);

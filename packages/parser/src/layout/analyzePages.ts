@@ -3,6 +3,7 @@ import { findHeaderSpans, joinHeaderLines } from './headers';
 import { groupLines } from './lines';
 import { findPageFurniture } from './pageFurniture';
 import { findPanelSplit } from './panels';
+import { findSidebarSplit } from './sidebars';
 import {
   analyzeContinuedTable,
   analyzeTableUnderHeader,
@@ -27,7 +28,7 @@ function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
   const continued =
     earlierHeader && !lines.some(findHeaderSpans) && analyzeContinuedTable(earlierHeader, lines);
   if (continued) return continued;
-  const split = findPanelSplit(lines);
+  const split = findPanelSplit(lines) ?? findSidebarSplit(lines);
   if (!split) {
     return analyzeSections(
       lines,

@@ -3,7 +3,7 @@ import { hasWord } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { findMaximum, getPairs, getShare, splitWhere } from '../statistics';
 import { findHeaderSpans } from './headers';
-import { getCenter, groupLines } from './lines';
+import { getCenter, getLineGap, groupLines } from './lines';
 import type { Line, TextRun } from './types';
 
 /** The lines of a page around, and on either side of, a gutter between two schedules. */
@@ -15,6 +15,8 @@ export interface PanelSplit {
 }
 
 const FEWEST_CARDS_IN_ROW = 2;
+/** In font sizes. */
+const WIDEST_GAP_TO_TITLE = 2.6;
 const MOST_GUTTER_CANDIDATES = 12;
 
 function isTimeSpan(span: TextRun): boolean {
@@ -35,12 +37,22 @@ function groupTimeColumns(times: TextRun[], fewestTimes: number): TextRun[][] {
 
 /** A column of end times or durations fails this test: it has no titles or starts near 0:00. */
 function isSchedule(lines: Line[], fewestTimes: number): boolean {
-  const spans = lines.flatMap((line) => line.spans);
-  const clocks = spans.flatMap((span) => findLeadingTime(span.text)?.start ?? []);
-  const timedLineCount = lines.filter((line) => line.spans.some(isTimeSpan)).length;
+  const clocks = lines
+    .flatMap((line) => line.spans)
+    .flatMap((span) => findLeadingTime(span.text)?.start ?? []);
+  const timedIndexes = lines.flatMap((line, index) => (line.spans.some(isTimeSpan) ? [index] : []));
+  const titledShare = getShare(timedIndexes, (index) =>
+    lines
+      .slice(Math.max(0, index - 1), index + 2)
+      .some(
+        (line) =>
+          line.spans.some(hasTitle) &&
+          Math.abs(getLineGap(line, lines[index])) < WIDEST_GAP_TO_TITLE,
+      ),
+  );
   return (
-    timedLineCount >= Math.max(fewestTimes, lines.length / 6) &&
-    spans.filter(hasTitle).length >= timedLineCount * 0.8 &&
+    timedIndexes.length >= Math.max(fewestTimes, lines.length / 6) &&
+    titledShare >= 0.8 &&
     getShare(clocks, (clock) => clock.hour === 0) < 0.5
   );
 }
@@ -52,33 +64,28 @@ function hasSingleTableHeader(lines: Line[]): boolean {
   });
 }
 
-function splitAtGutter(
+/** Splits at `x` the run of lines that does not cross it and has the most `isRelevant` lines. */
+export function splitBand(
   lines: Line[],
   x: number,
-  times: Set<TextRun>,
-  fewestTimes: number,
+  isRelevant: (line: Line) => boolean,
 ): PanelSplit | null {
   function isCrossing(line: Line): boolean {
     return line.spans.some((span) => span.left < x && span.right > x);
   }
   const bands = splitWhere(lines, (previous, next) => isCrossing(previous) || isCrossing(next));
-  const band = findMaximum(
-    bands,
-    (bandLines) =>
-      bandLines.filter((line) => line.spans.some((span) => span.left >= x && times.has(span)))
-        .length,
-  );
-  const [firstLine] = band ?? [];
-  if (!band || !firstLine) return null;
-  const startIndex = lines.indexOf(firstLine);
-  if (hasSingleTableHeader(lines.slice(0, startIndex + band.length))) return null;
-
+  const band = findMaximum(bands, (bandLines) => bandLines.filter(isRelevant).length) ?? [];
   const runs = band.flatMap((line) => line.runs);
   const left = groupLines(runs.filter((run) => getCenter(run) < x));
   const right = groupLines(runs.filter((run) => getCenter(run) >= x));
-  if (!isSchedule(left, fewestTimes) || !isSchedule(right, fewestTimes)) return null;
-  const below = lines.slice(startIndex + band.length);
-  return { above: lines.slice(0, startIndex), left, right, below };
+  if (left.length === 0 || right.length === 0) return null;
+  const startIndex = lines.findIndex((line) => line === band[0]);
+  return {
+    above: lines.slice(0, startIndex),
+    left,
+    right,
+    below: lines.slice(startIndex + band.length),
+  };
 }
 
 /** The left edge of the text around a column of times, which may be centred over wider titles. */
@@ -121,8 +128,11 @@ export function findPanelSplit(lines: Line[]): PanelSplit | null {
     ) > 0.7;
   if (titlesComeFirst) gutters.unshift(Math.max(...firstColumn.map((time) => time.right + 1)));
   for (const x of gutters) {
-    const split = splitAtGutter(lines, x, new Set(times), fewestTimes);
-    if (split) return split;
+    const split = splitBand(lines, x, (line) =>
+      line.spans.some((span) => span.left >= x && isTimeSpan(span)),
+    );
+    if (!split || hasSingleTableHeader(lines.slice(0, lines.length - split.below.length))) continue;
+    if (isSchedule(split.left, fewestTimes) && isSchedule(split.right, fewestTimes)) return split;
   }
   return null;
 }

@@ -1,4 +1,5 @@
 import { findDayHeading } from '../language/days';
+import { areTrackNames } from '../language/fieldNames';
 import { endsMidSentence } from '../language/phrases';
 import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
 import { getShare } from '../statistics';
@@ -51,7 +52,12 @@ function findBodyRange(lines: Line[], timedLines: Line[]): [number, number] {
     return getLineGap(lines[index - 1], lines[index]) < WIDEST_PITCH_IN_ROW;
   }
   let startIndex = lines.findIndex((line) => timed.has(line));
-  while (isCloseAbove(startIndex) && startsInLaterColumn(lines[startIndex - 1])) startIndex -= 1;
+  while (
+    getLineGap(lines[startIndex - 1], lines[startIndex]) < 1 ||
+    (isCloseAbove(startIndex) && startsInLaterColumn(lines[startIndex - 1]))
+  ) {
+    startIndex -= 1;
+  }
   let endIndex = lines.findLastIndex((line) => timed.has(line)) + 1;
   while (isCloseAbove(endIndex)) endIndex += 1;
   return [startIndex, endIndex];
@@ -69,7 +75,7 @@ export function analyzeTableUnderHeader(header: TextRun[], lines: Line[]): Block
   const [, endIndex] = findBodyRange(lines, timedLines);
   const body = lines.slice(0, endIndex);
   const rest: Block = { kind: 'list', lines: lines.slice(endIndex) };
-  const boundaries = findBoundariesUnderHeader(header, timedLines);
+  const boundaries = findBoundariesUnderHeader(header, body);
   if (fitsColumns(timedLines, boundaries)) return [createTable(header, body, boundaries), rest];
 
   // Pasting a table can keep the gaps between its cells and lose their alignment.
@@ -109,8 +115,29 @@ function findTimeFirstBoundaries(body: Line[], timedLines: Line[]): number[] | n
     getShare(
       timedLines,
       ({ spans: [span] }) => isTimeCell(span) && (span?.right ?? 0) <= boundary,
-    ) > 0.7 && getShare(firstColumn, isTimeCell) > 0.45;
+    ) > 0.7 &&
+    getShare(firstColumn, isTimeCell) > 0.45 &&
+    getShare(body, ({ spans }) => isTimeCell(spans[1]) && !isTimeCell(spans[0])) < 0.25;
   return isTable ? boundaries : null;
+}
+
+/** A timetable's header may name only its rooms or days, with nothing above the times. */
+function analyzeTimetable(lines: Line[], [firstRow]: Line[]): Block[] | null {
+  const time = firstRow?.spans[0];
+  const headerIndex = lines.findLastIndex(
+    (line) =>
+      time &&
+      line.middle < time.middle &&
+      line.left > time.right &&
+      getLineGap(line, time) < 6 &&
+      areTrackNames(line.spans.map((span) => span.text)),
+  );
+  const names = lines[headerIndex]?.spans;
+  const table =
+    time &&
+    names &&
+    analyzeTableUnderHeader([{ ...time, text: 'Time' }, ...names], lines.slice(headerIndex + 1));
+  return table ? [{ kind: 'list', lines: lines.slice(0, headerIndex) }, ...table] : null;
 }
 
 /** Finds a table by its column of times, which is the first or the last. */
@@ -126,6 +153,8 @@ export function analyzeTableWithoutHeader(lines: Line[]): Block[] | null {
   if (!isTimeLast && timeFirst.length < FEWEST_ROWS_WITH_TIME_FIRST) return null;
 
   const [startIndex, endIndex] = findBodyRange(lines, isTimeLast ? timeLast : timeFirst);
+  const timetable = analyzeTimetable(lines, timeFirst);
+  if (timetable) return timetable;
   const body = lines.slice(startIndex, endIndex);
   const boundaries = isTimeLast
     ? findBoundaries(timeLast)

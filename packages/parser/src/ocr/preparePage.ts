@@ -3,6 +3,7 @@ import { type Blob, getHeight } from './blobs';
 import { evenLighting } from './evenLighting';
 import { findGlyphs, findNeighborPairs, measureGlyphHeight } from './glyphs';
 import type { GrayImage, Page } from './GrayImage';
+import { invertDarkAreas } from './invertDarkAreas';
 import {
   isSideways,
   isUpsideDown,
@@ -10,7 +11,7 @@ import {
   rotateClockwise,
   rotateHalfTurn,
 } from './orientation';
-import { removeGraphics } from './removeGraphics';
+import { removeRules } from './removeRules';
 import { straightenText } from './straighten';
 
 const FEWEST_GLYPHS = 8;
@@ -33,8 +34,8 @@ export function preparePage(photo: GrayImage): Page | null {
   }
   const medianHeight = getMedian(pairs.map(([blob]) => getHeight(blob)));
   const letters = pairs.map(([blob]) => blob).filter((blob) => getHeight(blob) < medianHeight * 5);
-  const page = removeGraphics(
-    straightenText(image, letters, measureGlyphHeight(letters), strokeLevel),
-  );
+  const straightened = straightenText(image, letters, measureGlyphHeight(letters), strokeLevel);
+  invertDarkAreas(straightened);
+  const page = removeRules(straightened);
   return isUpsideDown(pairs) ? rotateHalfTurn(page) : page;
 }

@@ -143,6 +143,15 @@ function groupAdjacentBlobs(blobs: Blob[], page: Page): Blob[][] {
   return [...new Set(groupsByBlob.values())];
 }
 
+function isInside(inner: Segment, outer: Segment): boolean {
+  return (
+    inner.left > outer.left &&
+    inner.right < outer.right &&
+    inner.top >= outer.top - GLYPH_HEIGHT / 2 &&
+    inner.bottom <= outer.bottom
+  );
+}
+
 /**
  * Finds the pieces of text on a straightened page. Tesseract's own page analysis skips lines and
  * mixes up table cells without a trace, so it is given one segment at a time.
@@ -152,7 +161,7 @@ export function findSegments(page: Page): Segment[] {
   visitBlobs(page, INK_LEVEL, (blob) => {
     if (!isGraphic(blob) && !isRuleRemnant(blob, page)) blobs.push(blob);
   });
-  return groupAdjacentBlobs(blobs, page)
+  const segments = groupAdjacentBlobs(blobs, page)
     .filter((group) => group.some(isLetter))
     .map((group) => createSegment(group, page))
     .filter(
@@ -161,4 +170,7 @@ export function findSegments(page: Page): Segment[] {
         segment.right - segment.left > (segment.bottom - segment.top) * 0.45 &&
         hasPlainMargins(page, segment),
     );
+  // The dots and apostrophes of large type are as big as the letters of body text.
+  const large = segments.filter((segment) => segment.glyphHeight > GLYPH_HEIGHT * 1.5);
+  return segments.filter((segment) => !large.some((other) => isInside(segment, other)));
 }

@@ -1,6 +1,6 @@
 import { findDay } from '../language/days';
 import { parseDuration } from '../language/durations';
-import { classifyFieldName, type Field } from '../language/fieldNames';
+import { areTrackNames, classifyFieldName, type Field } from '../language/fieldNames';
 import { countWords, hasWord } from '../language/phrases';
 import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
 import { PLACE } from '../language/vocabulary';
@@ -17,7 +17,6 @@ export interface Column {
 
 const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
 const NUMBER = /^\d{1,3}\.?$/;
-const TEAM = /\b(?:bride|groom|partner|photographer|shooter|camera|team|group|unit|stream)s?\b/i;
 const LONGEST_PLACE_WORDS = 5;
 
 function isTime(value: string): boolean {
@@ -85,12 +84,12 @@ function assignTracks(columns: Column[], rowCount: number): boolean {
   const candidates = columns.filter(
     (column) => column.role === null && column.name !== '' && isText(column),
   );
-  const namedShare = getShare(
-    candidates,
-    ({ name }) => PLACE.test(name) || TEAM.test(name) || findDay(name) !== null,
-  );
   const hasFullColumn = candidates.some(({ values }) => values.length >= rowCount * 0.9);
-  if (candidates.length < 2 || (namedShare < 0.5 && hasFullColumn)) return false;
+  if (
+    candidates.length < 2 ||
+    (hasFullColumn && !areTrackNames(candidates.map(({ name }) => name)))
+  )
+    return false;
   for (const column of candidates) column.role = 'track';
   return true;
 }

@@ -11,6 +11,7 @@ const END_IN_TITLE = /[(,]? ?\b(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)
 const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
 const REMARK_SEPARATOR =
   /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft))[.!]\s|\s(?=(?:notes?|nb):)/iu;
+const BEFORE_NEXT_LABEL = /(?:\s[·•|–—-]\s|\t)(?=\s*\p{L}+:)/u;
 const FEWEST_REMARK_WORDS = 4;
 
 export function createDraft(values: Partial<Draft>): Draft {
@@ -41,6 +42,11 @@ export function setEndTime(draft: Draft, text: string): boolean {
 
 /** Adds text from under or beside the title: a labelled field, a duration or else a note. */
 export function addDetail(draft: Draft, text: string): void {
+  for (const part of parseLabelledValue(text) ? text.split(BEFORE_NEXT_LABEL) : [text])
+    addField(draft, part);
+}
+
+function addField(draft: Draft, text: string): void {
   const { field, value = text } = parseLabelledValue(text) ?? {};
   const minutes = parseDuration(value);
   if (field === 'location' && draft.location === null) draft.location = trimDecoration(value);

@@ -23,11 +23,15 @@ export function detectListStyle(lines: ListLine[], tableRowCount: number): ListS
   function count(...counted: string[]): number {
     return positions.filter((position) => counted.includes(position)).length;
   }
+  const timeCellCount = lines.filter(
+    ({ timed, spans }) =>
+      timed?.position === 'trailing' && spans.length === 2 && spans[1]?.text === timed.time.text,
+  ).length;
   const weights = {
     leading: count('leading') + tableRowCount * 2,
     alone: count('alone'),
-    // Notes and headers mention times too, but seldom start with one.
-    trailing: count('trailing', 'inline') / 2,
+    // Notes and headers mention times too, but seldom start with one or set it apart.
+    trailing: count('trailing', 'inline') / 2 + timeCellCount * 0.8,
   };
   return (
     findMaximum<ListStyle>(['leading', 'alone', 'trailing'], (style) => weights[style]) ?? 'leading'
@@ -84,7 +88,7 @@ function selectTrailingLines(timedLines: ListLine[]): ListLine[] {
   );
   const usualLeft = getMedian(lines.map((line) => line.left));
   const isLeftAligned =
-    getShare(lines, (line) => Math.abs(line.left - usualLeft) < line.size) > 0.6;
+    getShare(lines, (line) => Math.abs(line.left - usualLeft) < line.size / 4) > 0.6;
   return lines.filter((line, index) => {
     const isIndented = isLeftAligned && line.left - usualLeft >= line.size * 0.9;
     const isRemark =

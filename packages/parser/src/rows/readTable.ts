@@ -1,9 +1,12 @@
-import { findDayHeading } from '../language/days';
 import { detectDurationUnit } from '../language/durations';
-import { classifyFieldName, isCastListHeader, isHeaderRow } from '../language/fieldNames';
+import {
+  areTrackNames,
+  classifyFieldName,
+  isCastListHeader,
+  isHeaderRow,
+} from '../language/fieldNames';
 import { hasWord } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
-import { PLACE } from '../language/vocabulary';
 import type { TableRow } from '../layout/types';
 import { getShare, splitWhere } from '../statistics';
 import { assignColumnRoles } from './columnRoles';
@@ -49,12 +52,7 @@ function findSecondSchedule(header: string[], rows: TableRow[]): number {
 
 /** The header of a timetable may name only rooms or days, and leave its first cell empty. */
 function isTimetableHeader({ cells: [corner, ...names] }: TableRow): boolean {
-  return (
-    corner === '' &&
-    names.filter(Boolean).length > 1 &&
-    !names.some(findLeadingTime) &&
-    getShare(names, (name) => PLACE.test(name) || findDayHeading(name) !== null) > 0.5
-  );
+  return corner === '' && areTrackNames(names.filter(Boolean));
 }
 
 function readSection(section: TableRow[]): Entry[] {

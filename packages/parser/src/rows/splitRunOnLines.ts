@@ -43,7 +43,7 @@ function splitClauses(text: string): string[] {
  */
 export function splitRunOnLines(lines: Line[]): Line[] {
   const clausesByLine = lines.map(({ text }) =>
-    CLAUSE_BOUNDARY.test(text) ? splitClauses(text) : [text],
+    CLAUSE_BOUNDARY.test(text) && findTimes(text).length > 1 ? splitClauses(text) : [text],
   );
   const runOnCount = clausesByLine.filter((clauses) => clauses.length > 1).flat().length;
   if (runOnCount < FEWEST_CLAUSES) return lines;

@@ -1,50 +1,10 @@
-import { splitWhere } from '../statistics';
 import { type GrayImage, type Page, WHITE } from './GrayImage';
 import { GLYPH_HEIGHT } from './straighten';
 
-const INK_LEVEL = 150;
 const RULE_LEVEL = 205;
 const SHORTEST_HORIZONTAL_RULE = GLYPH_HEIGHT * 3.5;
 const SHORTEST_VERTICAL_RULE = GLYPH_HEIGHT * 3;
 const THICKEST_RULE = GLYPH_HEIGHT * 0.4;
-const SHORTEST_BAND = GLYPH_HEIGHT * 12;
-
-interface DarkRow {
-  y: number;
-  left: number;
-  right: number;
-}
-
-/** Returns the extent of the long dark runs of a pixel row, if the row is mostly dark there. */
-function findDarkRow({ pixels, width }: GrayImage, y: number): DarkRow | null {
-  let [left, right, runLength, darkCount] = [width, 0, 0, 0];
-  for (let x = 0; x < width; x += 1) {
-    runLength = (pixels[y * width + x] ?? 0) < INK_LEVEL ? runLength + 1 : 0;
-    if (runLength > 0) darkCount += 1;
-    if (runLength > GLYPH_HEIGHT * 2) [left, right] = [Math.min(left, x + 1 - runLength), x + 1];
-  }
-  return right - left > GLYPH_HEIGHT * 2 && darkCount > SHORTEST_BAND ? { y, left, right } : null;
-}
-
-/** Turns the light text of dark header bands into dark text on white. */
-function invertDarkBands(image: GrayImage): void {
-  const { pixels, width, height } = image;
-  const darkRows = Array.from({ length: height }, (_, y) => findDarkRow(image, y) ?? []).flat();
-  for (const band of splitWhere(darkRows, (previous, next) => next.y - previous.y > 2)) {
-    if (band.length < GLYPH_HEIGHT * 1.2) continue;
-    const left = Math.min(...band.map((row) => row.left));
-    const right = Math.max(...band.map((row) => row.right));
-    const middle = band[band.length >> 1]?.y ?? 0;
-    const levels = pixels.slice(middle * width + left, middle * width + right).sort();
-    const bandLevel = Math.min(INK_LEVEL, levels[levels.length >> 2] ?? 0);
-    for (let y = band[0]?.y ?? 0; y <= (band.at(-1)?.y ?? 0); y += 1) {
-      for (let index = y * width + left; index < y * width + right; index += 1) {
-        const lightness = Math.max(0, (pixels[index] ?? 0) - bandLevel) / (WHITE - bandLevel);
-        pixels[index] = WHITE * (1 - lightness);
-      }
-    }
-  }
-}
 
 function countDarkPixels(pixels: Uint8Array, index: number, step: number): number {
   let count = 0;
@@ -97,9 +57,8 @@ function findVerticalRules({ pixels, width, height }: GrayImage): Uint8Array {
   return mask;
 }
 
-/** Removes the rules and dark bands of a straightened page, in place. */
-export function removeGraphics(image: GrayImage): Page {
-  invertDarkBands(image);
+/** Removes the rules of a straightened page, in place. */
+export function removeRules(image: GrayImage): Page {
   const verticalRules = findVerticalRules(image);
   eraseHorizontalRules(image);
   for (let index = 0; index < verticalRules.length; index += 1) {
