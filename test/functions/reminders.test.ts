@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { addDays, getInstant, HOUR_MS, MINUTE_MS, type Job } from '@cuelight/domain';
+import { addDays, DAY_MS, getInstant, HOUR_MS, MINUTE_MS, type Job } from '@cuelight/domain';
 import { expect, it } from 'vitest';
 import type { JobSeed } from '../../dev/seeds/seedJob';
 import type { Mail } from '../../functions/src/mail/MailService';
@@ -86,6 +86,19 @@ it.each([{ hasAppliedUpload: true }, { deleted: true }, { isRemovedFromCalendar:
 it('mails nothing to an owner who turned the mail off', async () => {
   const { owner, job } = await seedOwnerAndJob({}, { isReminderMailEnabled: false });
   expect(await collectMail(owner, getMorning(job, 7))).toEqual([]);
+});
+
+it('mails no client reminder at its chosen time for a deleted job', async () => {
+  const clientReminderAt = Date.parse('2099-01-01') + randomInt(300) * DAY_MS;
+  const { owner } = await seedOwnerAndJob({ deleted: true, clientDetails: { clientReminderAt } });
+  expect(await collectMail(owner, clientReminderAt)).toEqual([]);
+});
+
+it('mails the other reminders when one job has an unknown zone', async () => {
+  const { owner, job } = await seedOwnerAndJob();
+  const now = getMorning(job, 7);
+  await seedJob(owner, { timeZone: 'Unknown/Zone', clientDetails: { clientReminderAt: now } });
+  expect(await collectMail(owner, now)).toHaveLength(1);
 });
 
 it('delivers a client reminder at its chosen time from the scheduled function', async () => {

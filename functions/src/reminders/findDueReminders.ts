@@ -1,6 +1,5 @@
 import {
   addDays,
-  CLIENT_DETAILS_ID,
   CLIENT_REMINDER_DAYS,
   clientDetailsSchema,
   COLLECTION_PATHS,
@@ -12,14 +11,15 @@ import {
   MINUTE_MS,
   REMINDER_MINUTE_OF_DAY,
   RUN_SHEET_REMINDER_DAYS,
-  type Job,
   type Reminder,
 } from '@cuelight/domain';
-import { getClientDetailsReference, readJob } from '../common/documents';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/v2';
+import { getClientDetailsReference } from '../common/documents';
 import { getDatabase } from '../common/firebaseAdmin';
 
 /** A reminder stays due for this long, so that later runs retry after a failure. */
-export const DUE_WINDOW_MS = 3 * HOUR_MS;
+const DUE_WINDOW_MS = 3 * HOUR_MS;
 
 const LEAD_DAY_COUNTS = [...new Set([...RUN_SHEET_REMINDER_DAYS, CLIENT_REMINDER_DAYS])];
 
@@ -43,7 +43,7 @@ function groupDueZonesByDate(now: number): Map<string, string[]> {
   return zonesByDate;
 }
 
-async function queryJobsAtDefaultTime(now: number): Promise<Job[]> {
+async function queryJobsAtDefaultTime(now: number): Promise<DocumentSnapshot[]> {
   const jobs = getDatabase().collection(COLLECTION_PATHS.jobs());
   const queries = [];
   for (const [date, zones] of groupDueZonesByDate(now)) {
@@ -58,28 +58,35 @@ async function queryJobsAtDefaultTime(now: number): Promise<Job[]> {
     }
   }
   const snapshots = await Promise.all(queries.map((query) => query.get()));
-  return snapshots.flatMap(({ docs }) => docs.map((job) => jobSchema.parse(job.data())));
+  return snapshots.flatMap(({ docs }) => docs);
 }
 
-async function queryJobsAtChosenTime(now: number): Promise<Job[]> {
+async function queryJobsAtChosenTime(now: number): Promise<DocumentSnapshot[]> {
   const { docs } = await getDatabase()
     .collectionGroup('private')
     .where('clientReminderAt', '>', now - DUE_WINDOW_MS)
     .where('clientReminderAt', '<=', now)
     .get();
-  const jobIds = docs
-    .filter(({ id }) => id === CLIENT_DETAILS_ID)
-    .flatMap(({ ref }) => ref.parent.parent?.id ?? []);
-  const jobs = await Promise.all(jobIds.map((jobId) => readJob(jobId)));
-  return jobs.filter((job) => job !== null);
+  const jobs = await Promise.all(docs.flatMap(({ ref }) => ref.parent.parent?.get() ?? []));
+  return jobs.filter(({ exists }) => exists);
 }
 
-async function listDueRemindersOfJob(job: Job, now: number): Promise<DueReminder[]> {
-  const snapshot = await getClientDetailsReference(job.id).get();
-  const clientDetails = snapshot.exists ? clientDetailsSchema.parse(snapshot.data()) : null;
-  return listReminders(job, clientDetails)
-    .filter(({ fireAt }) => fireAt <= now && now - fireAt < DUE_WINDOW_MS)
-    .map((reminder) => ({ ...reminder, ownerId: job.ownerId }));
+/** One job that cannot be read, such as one with an unknown zone, must not stop everyone's mail. */
+async function listDueRemindersOfJob(
+  jobSnapshot: DocumentSnapshot,
+  now: number,
+): Promise<DueReminder[]> {
+  try {
+    const job = jobSchema.parse(jobSnapshot.data());
+    const snapshot = await getClientDetailsReference(job.id).get();
+    const clientDetails = snapshot.exists ? clientDetailsSchema.parse(snapshot.data()) : null;
+    return listReminders(job, clientDetails)
+      .filter(({ fireAt }) => fireAt <= now && now - fireAt < DUE_WINDOW_MS)
+      .map((reminder) => ({ ...reminder, ownerId: job.ownerId }));
+  } catch (error) {
+    logger.error(`Failed to list the reminders of job ${jobSnapshot.id}`, error);
+    return [];
+  }
 }
 
 /** Reads only the jobs that can have a due reminder, so a job costs nothing until its last week. */

@@ -2,7 +2,7 @@ import { MINUTE_MS, type TravelLeg } from '@cuelight/domain';
 import Car from 'lucide-react-native/icons/car';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -16,6 +16,9 @@ import { formatDriveLabel, listLegCaveats } from './describeLeg';
 import { DriveSheet } from './DriveSheet';
 import { useDirections } from './useDirections';
 
+/** Below this window width, divided by the font scale, the chip needs the whole row. */
+const SIDE_BY_SIDE_WIDTH = 240;
+
 interface DriveChipProps {
   jobData: JobData;
   leg: TravelLeg;
@@ -25,6 +28,7 @@ interface DriveChipProps {
 export function DriveChip({ jobData, leg }: DriveChipProps): ReactElement {
   const { drive, itemId, itemTitle } = leg;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
   const now = useNow(MINUTE_MS);
   const format = useTimeFormat(jobData.job.timeZone);
   const isOnline = useDevice((state) => state.isOnline);
@@ -38,7 +42,7 @@ export function DriveChip({ jobData, leg }: DriveChipProps): ReactElement {
 
   return (
     <Column>
-      <Row style={styles.controls}>
+      <Row wraps={width / fontScale < SIDE_BY_SIDE_WIDTH} style={styles.controls}>
         <Touchable
           aria-label={`${label}, ${drive && openDirections ? 'directions ' : ''}to ${itemTitle}`}
           onPress={(drive && openDirections) ?? openSheet}
@@ -57,7 +61,12 @@ export function DriveChip({ jobData, leg }: DriveChipProps): ReactElement {
         )}
       </Row>
       {caveats.length > 0 && (
-        <Text variant="caption" color="textSecondary" style={styles.caveats}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.5}
+          style={styles.caveats}
+        >
           {caveats.join(' · ')}
         </Text>
       )}

@@ -43,7 +43,10 @@ export function listLegCaveats(
   { drive, origin, destination }: TravelLeg,
   { now, isOnline, isLocationAllowed, isAlarmOff }: LegConditions,
 ): string[] {
-  if (drive === null) return [];
+  if (drive === null) {
+    const needsPosition = origin === 'venue' && destination.coordinates !== null;
+    return needsPosition && !isLocationAllowed ? ['Or allow location for an estimate'] : [];
+  }
   const caveats = isAlarmOff ? ['Alarm off'] : [];
   if (drive.computedAt === null) return caveats;
 

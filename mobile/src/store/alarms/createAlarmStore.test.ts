@@ -160,6 +160,13 @@ describe('a scheduling failure', () => {
   });
 });
 
+it('reports a job from which no alarms can be derived', async () => {
+  const { alarms, setJobs } = await startWithJob();
+  setJobs(buildJobData([], { timeZone: 'Unknown/Zone' }));
+  await advanceTime();
+  expect(alarms.status.getState().hasSchedulingFailed).toBe(true);
+});
+
 it('retries a failed registration', async () => {
   const { services, setJobs, listItemIds } = startAlarmStore();
   vi.spyOn(services.push, 'register').mockRejectedValueOnce(new Error('Registration failed'));

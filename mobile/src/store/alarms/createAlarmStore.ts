@@ -121,10 +121,12 @@ export function createAlarmStore(
   async function update(): Promise<void> {
     // Before the jobs have loaded, an empty list would cancel alarms that are still right.
     if (isStopped || !account.getState().hasLoadedJobs) return;
-    pendingLimit ??= (await push.register().catch(() => undefined))?.pendingLimit;
-    if (isStopped) return;
-    if (pendingLimit === undefined) status.setState({ hasSchedulingFailed: true });
-    else await publishAlarmsAndCountdown(pendingLimit);
+    try {
+      pendingLimit ??= (await push.register()).pendingLimit;
+      if (!isStopped) await publishAlarmsAndCountdown(pendingLimit);
+    } catch {
+      status.setState({ hasSchedulingFailed: true });
+    }
 
     const { hasSchedulingFailed, hasCountdownFailed } = status.getState();
     if (!isStopped && (hasSchedulingFailed || hasCountdownFailed)) retryTimer.schedule();

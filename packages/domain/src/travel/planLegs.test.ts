@@ -14,7 +14,7 @@ const RECEPTION = { title: 'Reception', start: '18:00', ...AT_BOATHOUSE };
 
 function listLegs(items: ItemFixture[]): PlannedLeg[] {
   const { job, timedItems } = buildAlarmSource(items);
-  return planLegs(job, timedItems, []);
+  return planLegs(job, timedItems);
 }
 
 function listLegItemIds(items: ItemFixture[]): string[] {

@@ -70,7 +70,7 @@ function listLegs(
 export function planLegs(
   job: Job,
   timedItems: readonly TimedItem[],
-  alarmOverrides: readonly AlarmOverride[],
+  alarmOverrides: readonly AlarmOverride[] = [],
 ): PlannedLeg[] {
   const { timeZone } = job;
   const venue: TravelDestination = {
