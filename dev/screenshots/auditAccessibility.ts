@@ -20,12 +20,14 @@ const CONTROL_SELECTOR = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch'
   .join(',');
 
 async function findAxeViolations(page: Page): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in window)))
-    await page.addScriptTag({ content: axe.source });
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(
     async (options) => {
       // An open sheet dims and disables everything behind it.
-      const scope = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? '#root';
+      const scope =
+        [...document.querySelectorAll('[aria-modal=true]')].at(-1) ??
+        document.getElementById('root') ??
+        document;
       const { violations } = await (window as unknown as { axe: typeof axe }).axe.run(
         scope,
         options,

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, type RenderResult } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { BACKENDS } from '../../dev/backend/addresses';
 import {
   connectToEmulators,
@@ -10,6 +10,7 @@ import { App } from '../../mobile/src/App';
 import { startRuntime } from '../../mobile/src/store/startRuntime';
 import { addCleanup } from './cleanups';
 import { createStalledPersistence } from './createStalledPersistence';
+import { renderSideBySide, type Queries } from './renderSideBySide';
 
 export interface LaunchOptions {
   /** Omit it to launch signed out. */
@@ -23,7 +24,8 @@ export interface LaunchOptions {
 export class TestApp {
   runtime: ReturnType<typeof startRuntime>;
   /** The queries of this app only. */
-  screen: RenderResult;
+  screen: Queries;
+  private unmount: () => void;
   private resumeAuth?: () => void;
 
   constructor(readonly services: FakeServices) {
@@ -32,11 +34,13 @@ export class TestApp {
 
   private start(): void {
     this.runtime = startRuntime({ ...this.services });
-    this.screen = render(<App runtime={this.runtime} />);
+    const { queries, unmount } = renderSideBySide(<App runtime={this.runtime} />);
+    this.screen = queries;
+    this.unmount = unmount;
   }
 
   async stop(): Promise<void> {
-    this.screen.unmount();
+    this.unmount();
     const runtimeStopped = this.runtime.stop();
     // Firestore cannot shut down while it waits for Auth.
     this.resumeAuth?.();
