@@ -1,8 +1,21 @@
-import { COLLECTION_PATHS, type Job } from '@cuelight/domain';
+import {
+  buildSchedule,
+  COLLECTION_PATHS,
+  getScheduledItems,
+  hashSchedule,
+  type Job,
+} from '@cuelight/domain';
 import { revokeShareLink } from '../../../functions/src/sharing/revokeShareLink';
 import { getFunctionUrl } from '../../../test/support/functions';
 import { getDatabase } from '../../backend/admin';
-import { getSampleInstant, seedJob, seedNote, seedUser, seedWedding } from '../../seeds';
+import {
+  getSampleInstant,
+  SAMPLE_NOW,
+  seedJob,
+  seedNote,
+  seedUser,
+  seedWedding,
+} from '../../seeds';
 import type { Scene } from '../Scene';
 
 function getJoinLink({ shareToken }: Job): string {
@@ -31,7 +44,13 @@ export const scenes: Scene[] = [
   {
     name: 'share',
     async run({ page, open, press, capture }) {
-      const { owner, job } = await seedWedding();
+      const { owner, crewMember, job, items } = await seedWedding();
+      const scheduleHash = hashSchedule(buildSchedule(getScheduledItems(job, items)));
+      const { id } = crewMember;
+      await getDatabase()
+        .collection(COLLECTION_PATHS.crewSyncStates(job.id))
+        .doc(id)
+        .set({ id, scheduleHash, tickedEntryIds: [], syncedAt: SAMPLE_NOW, updatedAt: 0 });
       await open({ user: owner, link: getJoinLink(job) });
       await page.getByText('This is your own job').waitFor();
       await capture('own-link');

@@ -1,41 +1,60 @@
 import {
   formatTimeFromDate,
-  getLocalDate,
   type ScheduleChange,
   type ScheduleEntry,
   type TimeFormat,
 } from '@cuelight/domain';
 import type { ReactElement } from 'react';
-import { Chip } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 
-function formatTimes({ start, end }: ScheduleEntry, format: TimeFormat): string {
-  if (start === null) return 'no time';
-  const startText = formatTimeFromDate(start, null, format);
-  if (end === null) return startText;
-  return `${startText}–${formatTimeFromDate(end, getLocalDate(start, format.timeZone), format)}`;
+function formatInstant(instant: number | null, format: TimeFormat): string {
+  return instant === null ? 'No time' : formatTimeFromDate(instant, null, format);
 }
 
-function describeChange(change: ScheduleChange, format: TimeFormat): string {
-  const times = formatTimes(change.entry, format);
-  if (change.kind !== 'edited') return times;
-  const { entry, previous } = change;
-  const previousTimes = formatTimes(previous, format);
+/** Describes everything but the start, which has its own column. */
+function describeEdit(entry: ScheduleEntry, previous: ScheduleEntry, format: TimeFormat): string {
+  const endText = entry.end === null ? 'No end time' : `Ends ${formatInstant(entry.end, format)}`;
   const locationText = entry.location ? `Now at ${entry.location}` : 'Location removed';
   return [
-    times !== previousTimes && `Now ${times}, was ${previousTimes}`,
     entry.title !== previous.title && `Renamed from “${previous.title}”`,
     entry.location !== previous.location && locationText,
+    entry.end !== previous.end && endText,
   ]
     .filter(Boolean)
     .join('\n');
 }
 
-const CHIPS = {
-  added: <Chip label="Added" tone="primary" />,
-  removed: <Chip label="Removed" tone="error" />,
-  edited: null,
-};
+function StartTimes({
+  time,
+  oldTime,
+}: {
+  time: string | null;
+  oldTime: string | null;
+}): ReactElement {
+  const label = [time, oldTime && `was ${oldTime}`].filter(Boolean).join(', ');
+  return (
+    <Column accessible role="group" aria-label={label} align="flex-end">
+      {time && (
+        <Text weight="bold" color="primary" isTabular maxFontSizeMultiplier={1.3}>
+          {time}
+        </Text>
+      )}
+      {oldTime && (
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isTabular
+          isStruck
+          maxFontSizeMultiplier={1.3}
+        >
+          {oldTime}
+        </Text>
+      )}
+    </Column>
+  );
+}
 
 interface ScheduleChangeRowProps {
   change: ScheduleChange;
@@ -43,11 +62,36 @@ interface ScheduleChangeRowProps {
 }
 
 export function ScheduleChangeRow({ change, timeFormat }: ScheduleChangeRowProps): ReactElement {
-  return (
-    <ListRow
-      title={change.entry.title}
-      subtitle={describeChange(change, timeFormat)}
-      trailing={CHIPS[change.kind]}
-    />
-  );
+  const { title, start } = change.entry;
+  const time = formatInstant(start, timeFormat);
+  switch (change.kind) {
+    case 'added':
+      return (
+        <ListRow
+          title={title}
+          subtitle="Added"
+          trailing={<StartTimes time={time} oldTime={null} />}
+        />
+      );
+    case 'removed':
+      return (
+        <ListRow
+          title={title}
+          subtitle="Removed"
+          tone="error"
+          trailing={<StartTimes time={null} oldTime={time} />}
+        />
+      );
+    case 'edited': {
+      const { entry, previous } = change;
+      const oldTime = previous.start === start ? null : formatInstant(previous.start, timeFormat);
+      return (
+        <ListRow
+          title={title}
+          subtitle={describeEdit(entry, previous, timeFormat)}
+          trailing={<StartTimes time={time} oldTime={oldTime} />}
+        />
+      );
+    }
+  }
 }

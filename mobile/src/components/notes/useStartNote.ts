@@ -17,7 +17,7 @@ export function useStartNote(): () => void {
     const isConfirmed = await confirm({
       title: 'Notes start with a job',
       message:
-        'On the day, tap this button and speak. Each note is stamped to the second and exports as a marker for your edit.',
+        'On the day, tap the note button and speak. Each note is stamped to the second and exports as a marker for your edit.',
       confirmLabel: 'Add a job',
       cancelLabel: 'Not now',
     });

@@ -48,7 +48,7 @@ export function useExportOptions({ job, timedItems }: NoteJob, notes: FieldNote[
       isDropFrame: prefersDropFrame && supportsDropFrame(frameRate),
       startTimecode: startTimecodes[editor],
       clipStart:
-        lastClip?.jobId === job.id ? lastClip.start : getDefaultClipStart(markerNotes, timedItems),
+        lastClip?.jobId === job.id ? lastClip.start : getDefaultClipStart(notes, timedItems),
       title: job.title,
       notes: markerNotes,
     };

@@ -1,6 +1,7 @@
 import { formatDateRange, getMemberName, LIMITS, type SharedJobPreview } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { HeroCard } from '../../ui/HeroCard';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { ErrorNotice } from '../../ui/Notice';
+import { ErrorNotice, Notice } from '../../ui/Notice';
 import { ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -95,9 +96,11 @@ export function Invitation({ token, preview, onOpenJob }: InvitationProps): Reac
           />
         )}
         {preview.role === 'owner' ? (
-          <Text color="textSecondary" align="center">
-            The link works. Send it to your crew and they can join from here.
-          </Text>
+          <Notice
+            tone="primary"
+            icon={CircleCheck}
+            message="The link works. Send it to your crew and they can join from here."
+          />
         ) : (
           CREW_FEATURES
         )}

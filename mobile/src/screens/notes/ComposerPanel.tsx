@@ -1,6 +1,7 @@
-import type { JobSummary } from '@cuelight/domain';
+import type { FieldNote } from '@cuelight/domain';
 import { radii, spacing } from '@cuelight/theme';
-import type { ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,9 +10,9 @@ import { useStampFormatter } from '../../components/notes/useStampFormatter';
 import { useSession } from '../../hooks/useSession';
 import type { NoteDraft } from '../../store/notes/createNoteComposer';
 import { saveNote } from '../../store/notes/noteActions';
+import { Notice } from '../../ui/Notice';
 import { SCREEN_MARGIN } from '../../ui/Screen';
 import { createStyles } from '../../ui/theme';
-import { useToast } from '../../ui/ToastProvider';
 import { IdleComposer } from './IdleComposer';
 import { TextComposer } from './TextComposer';
 import { VoiceComposer } from './VoiceComposer';
@@ -25,45 +26,68 @@ const COMPOSERS = {
   editing: TextComposer,
 };
 
-function DraftComposer({ draft, job }: { draft: NoteDraft; job: JobSummary }): ReactElement {
-  const session = useSession();
-  const showToast = useToast();
-  const formatStamp = useStampFormatter(job);
-  const Composer = COMPOSERS[draft.mode];
-
-  function discardNote(): void {
-    session.notes.composer.discard();
-    showToast({
-      message: 'Note deleted',
-      actions: [{ label: 'Undo', onPress: () => void saveNote(session, draft.note) }],
-    });
-  }
-
-  return (
-    <Composer draft={draft} stamp={formatStamp(draft.note.capturedAt)} onDiscard={discardNote} />
-  );
-}
-
-/** A former job takes no new notes, so its panel shows only while one is edited. */
-export function ComposerPanel({ job, isFormer }: NoteJob): ReactElement | null {
+/** Undo is inline, because a toast would cover the record button. */
+export function ComposerPanel({ job, isFormer }: NoteJob): ReactElement {
   const styles = useStyles();
+  const session = useSession();
   const { bottom } = useSafeAreaInsets();
-  const draft = useStore(useSession().notes.composer.store, (state) =>
+  const formatStamp = useStampFormatter(job);
+  const [deletedNote, setDeletedNote] = useState<FieldNote | null>(null);
+  const draft = useStore(session.notes.composer.store, (state) =>
     state.draft?.note.jobId === job.id ? state.draft : null,
   );
-  if (isFormer && !draft) return null;
+  const draftId = draft?.note.id;
+  useEffect(() => {
+    if (draftId !== undefined) setDeletedNote(null);
+  }, [draftId]);
+
+  function renderDraft(openDraft: NoteDraft): ReactElement {
+    const { note, mode } = openDraft;
+    const Composer = COMPOSERS[mode];
+    function discardNote(): void {
+      session.notes.composer.discard();
+      setDeletedNote(note);
+    }
+    return (
+      <Composer
+        key={note.id}
+        draft={openDraft}
+        stamp={formatStamp(note.capturedAt)}
+        onDiscard={discardNote}
+      />
+    );
+  }
+
+  function restoreNote(note: FieldNote): void {
+    void saveNote(session, note);
+    setDeletedNote(null);
+  }
+
+  // A former job takes no new notes, so its panel shows only while one is edited.
+  const hasPanel = draft !== null || !isFormer;
   return (
-    <View style={[styles.panel, { paddingBottom: bottom + spacing.md }]}>
-      {draft ? (
-        <DraftComposer key={draft.note.id} draft={draft} job={job} />
-      ) : (
-        <IdleComposer job={job} />
+    <View style={!hasPanel && { paddingBottom: bottom }}>
+      {deletedNote && (
+        <View style={styles.undo}>
+          <Notice
+            tone="primary"
+            icon={Trash}
+            message="Note deleted"
+            action={{ label: 'Undo', onPress: () => restoreNote(deletedNote) }}
+          />
+        </View>
+      )}
+      {hasPanel && (
+        <View style={[styles.panel, { paddingBottom: bottom + spacing.md }]}>
+          {draft ? renderDraft(draft) : <IdleComposer job={job} />}
+        </View>
       )}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  undo: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
   panel: {
     gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,

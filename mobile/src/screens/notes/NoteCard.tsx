@@ -30,12 +30,12 @@ export function NoteCard({
   const time = formatStamp(getNoteTime(note));
   const originalTime = note.shiftMinutes === 0 ? null : formatStamp(note.capturedAt);
   const text = note.text || 'Marked moment. Tap to add words.';
-  const labels = [time, originalTime && `moved from ${originalTime}`, contextLabel, text];
+  const labels = [time, originalTime, contextLabel, text];
 
   return (
     <Card
       aria-label={labels.filter(Boolean).join(', ')}
-      accessibilityHint="Edits the note"
+      accessibilityHint={originalTime ? 'Moved with a shift. Edits the note' : 'Edits the note'}
       isFlush
       isSelected={isSelected}
       onPress={onPress}

@@ -3,7 +3,7 @@ import { spacing } from '@cuelight/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { NoteJob } from '../../components/notes/NoteJobLoader';
@@ -47,12 +47,10 @@ function EmptyNotes({ isFormer }: Pick<NoteJob, 'isFormer'>): ReactElement {
   );
 }
 
-export function NoteList({
-  job,
-  timedItems,
-  isFormer,
-  notes,
-}: NoteJob & { notes: FieldNote[] }): ReactElement {
+type NoteListProps = NoteJob & { notes: FieldNote[] };
+
+/** Opens at the latest note, and follows each new one. */
+function NoteCards({ job, timedItems, notes }: NoteListProps): ReactElement {
   const { composer } = useSession().notes;
   const draftId = useStore(composer.store, ({ draft }) => draft?.note.id);
   const list = useRef<FlashListRef<FieldNote>>(null);
@@ -61,10 +59,13 @@ export function NoteList({
     [notes],
   );
 
-  const newestId = notes.at(-1)?.id;
+  const lastIndex = notes.length - 1;
+  const [initialIndex] = useState(lastIndex);
+  const previousLastIndex = useRef(lastIndex);
   useEffect(() => {
-    list.current?.scrollToEnd({ animated: false });
-  }, [newestId]);
+    if (lastIndex > previousLastIndex.current) list.current?.scrollToEnd();
+    previousLastIndex.current = lastIndex;
+  }, [lastIndex]);
 
   function renderNote({ item: note }: { item: FieldNote }): ReactElement {
     const context = findNoteContext(timedItems, getNoteTime(note));
@@ -79,23 +80,26 @@ export function NoteList({
     );
   }
 
-  if (notes.length === 0) {
-    return (
-      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
-        {draftId === undefined && <EmptyNotes isFormer={isFormer} />}
-      </ScrollView>
-    );
-  }
   return (
     <FlashList
       ref={list}
       data={sortedNotes}
       keyExtractor={({ id }) => id}
       renderItem={renderNote}
-      onLoad={() => list.current?.scrollToEnd({ animated: false })}
+      initialScrollIndex={initialIndex}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+export function NoteList(props: NoteListProps): ReactElement {
+  const hasDraft = useStore(useSession().notes.composer.store, ({ draft }) => draft !== null);
+  if (props.notes.length > 0) return <NoteCards {...props} />;
+  return (
+    <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+      {!hasDraft && <EmptyNotes isFormer={props.isFormer} />}
+    </ScrollView>
   );
 }
 
