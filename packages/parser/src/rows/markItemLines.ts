@@ -72,7 +72,7 @@ function keepTrustedNotations(lines: ListLine[]): ListLine[] {
     if (!timed?.time.start) return timed?.position !== 'inline';
     if (isCertainTime(timed.time)) return true;
     if (timed.time.start.notation === 'digits')
-      return digitsShare >= 0.4 && timed.position !== 'inline';
+      return digitsShare >= 0.6 && timed.position !== 'inline';
     return timed.position === 'leading' || dotShare >= 0.2;
   });
 }

@@ -3,7 +3,7 @@ import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, getBullet, isUpperCase } from '../language/phrases';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
-import { getMedian, getPairs, splitWhere } from '../statistics';
+import { getPairs, getQuantile, splitWhere } from '../statistics';
 import { createLooseEntry } from './drafts';
 import { distributeFields } from './listFields';
 import type { ListLine } from './listLines';
@@ -47,7 +47,10 @@ export function readList(listLines: ListLine[], style: ListStyle): Entry[] {
   const lines =
     style === 'alone' && areTitlesAboveTimes(marked) ? moveTimesAboveTitles(marked) : marked;
   const groups = splitWhere(lines, (_, next) => next.startsItem);
-  const usualGap = getMedian(getPairs(lines).map(([previous, line]) => getLineGap(previous, line)));
+  const usualGap = getQuantile(
+    getPairs(lines).map(([previous, line]) => getLineGap(previous, line)),
+    0.35,
+  );
   const widestGap = style === 'alone' ? PARAGRAPH_GAP : Math.max(PARAGRAPH_GAP, usualGap * 1.3);
   const bodyLines = groups.filter(([first]) => first?.startsItem).flat();
   const wrapRight = bodyLines.reduce((right, line) => Math.max(right, line.right), 0);

@@ -1,6 +1,7 @@
 import { hasWord } from '../language/phrases';
 import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
 import type { Line } from '../layout/types';
+import { splitWhere } from '../statistics';
 
 const CLAUSE_BOUNDARY =
   /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
@@ -17,24 +18,19 @@ function hasTimedTitle(text: string): boolean {
 
 /** Splits `text` into clauses with a time each. A clause without one stays with the one before. */
 function splitClauses(text: string): string[] {
-  const clauses: string[] = [];
-  for (const clause of text.split(CLAUSE_BOUNDARY)) {
-    const previous = clauses.at(-1);
-    if (
-      previous === undefined ||
-      (hasTimedTitle(clause) && (hasTimedTitle(previous) || !INTRODUCTION.test(clause)))
-    ) {
-      clauses.push(clause.replace(CLAUSE_OPENER, ''));
-    } else {
-      clauses[clauses.length - 1] = `${previous}${hasTimedTitle(previous) ? '\t' : ', '}${clause}`;
-    }
-  }
+  const parts = text
+    .split(CLAUSE_BOUNDARY)
+    .map((part) => ({ text: part.replace(CLAUSE_OPENER, ''), isTimed: hasTimedTitle(part) }));
+  const clauses = splitWhere(parts, (_, next) => next.isTimed).map((group) =>
+    group.map((part) => part.text).join('\t'),
+  );
+  if (clauses.length === 1) return [text];
   // An introduction such as "Plan for Saturday: 2pm vows" is a line of its own.
-  return clauses.flatMap((clause, index) => {
-    const [introduction = '', first = ''] =
-      index === 0 && clauses.length > 1 ? clause.split(INTRODUCTION) : [];
-    return hasTimedTitle(first) && !hasTimedTitle(introduction) ? [introduction, first] : [clause];
-  });
+  const firstIndex = parts[0]?.isTimed ? 0 : 1;
+  const [introduction = '', first = ''] = clauses[firstIndex]?.split(INTRODUCTION) ?? [];
+  if (hasTimedTitle(first) && !hasTimedTitle(introduction))
+    clauses.splice(firstIndex, 1, introduction, first);
+  return clauses;
 }
 
 /**
@@ -45,7 +41,10 @@ export function splitRunOnLines(lines: Line[]): Line[] {
   const clausesByLine = lines.map(({ text }) =>
     CLAUSE_BOUNDARY.test(text) && findTimes(text).length > 1 ? splitClauses(text) : [text],
   );
-  const runOnCount = clausesByLine.filter((clauses) => clauses.length > 1).flat().length;
+  const runOnCount = clausesByLine
+    .filter((clauses) => clauses.length > 1)
+    .flat()
+    .filter(hasTimedTitle).length;
   if (runOnCount < FEWEST_CLAUSES) return lines;
   const singleCount = clausesByLine.filter(
     (clauses) => clauses.length === 1 && clauses.some(hasTimedTitle),

@@ -14,7 +14,9 @@ interface Path {
 // Costs are in hours of waiting between rows: a reading that packs the day tighter is likelier.
 const OUT_OF_ORDER_COST = 4;
 const TRACK_RESTART_COST = 2;
-const CONTRADICTED_NOTATION_COST = 14;
+const MIXED_NOTATION_COST = 5;
+const PADDED_AFTERNOON_COST = 0.5;
+const IMPLAUSIBLE_COST = 40;
 const CONTRADICTED_TITLE_COST = 3;
 const LONGEST_USUAL_RANGE = 9 * 60;
 
@@ -30,14 +32,16 @@ function getReadingCost(draft: Draft, minutes: number, is24Hour: boolean): numbe
   if (!start) return 0;
   let cost = 0;
   const isLiteral = minutes === start.hour * 60 + start.minute;
-  if (!isLiteral && is24Hour) {
-    cost += CONTRADICTED_NOTATION_COST / (start.hasLeadingZero || start.hour >= 10 ? 1 : 3);
-  } else if (!isLiteral && start.hasLeadingZero) cost += 0.5;
+  // A 24-hour sheet may slip into the 12-hour clock for "2:30", but not for "02:30".
+  if (!isLiteral && is24Hour && start.hasLeadingZero) return IMPLAUSIBLE_COST;
+  if (!isLiteral && is24Hour)
+    cost += start.hour >= 10 ? 3 * MIXED_NOTATION_COST : MIXED_NOTATION_COST;
+  if (!isLiteral && start.hasLeadingZero) cost += PADDED_AFTERNOON_COST;
   if (
-    end &&
+    end?.meridiem &&
     listReadings(end).every((to) => getForwardMinutes(minutes, to) > LONGEST_USUAL_RANGE)
   ) {
-    cost += 2 * CONTRADICTED_NOTATION_COST;
+    cost += IMPLAUSIBLE_COST;
   }
   if ((minutes < NOON ? EVENING : MORNING).test(draft.title) && minutes >= 3 * 60) {
     cost += CONTRADICTED_TITLE_COST;

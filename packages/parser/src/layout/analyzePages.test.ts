@@ -1,0 +1,117 @@
+import { expect, it } from 'vitest';
+import {
+  createPdfFile,
+  formatItems,
+  layOutTable,
+  parseFiles,
+  type PdfText,
+} from '../../fixtures/builders';
+
+const COLUMNS = [50, 120, 260];
+const HEADER = ['Time', 'Item', 'Location'];
+
+function parsePages(...pages: PdfText[][]): Promise<string[]> {
+  return formatItems(parseFiles(createPdfFile(pages)));
+}
+
+it.each([
+  ['top', 140],
+  ['middle', 146],
+  ['bottom', 152],
+])('joins a wrapped cell whose time is aligned to the %s', async (_, timeY) => {
+  const items = await parsePages([
+    ...layOutTable(COLUMNS, [HEADER, ['2pm', 'Vows', 'Chapel']]),
+    [120, 140, 'Photos with both sets of'],
+    [120, 152, 'grandparents'],
+    [50, timeY, '3pm'],
+    ...layOutTable(COLUMNS, [['6pm', 'Dinner', 'Barn']], 172),
+  ]);
+  expect(items).toEqual([
+    '14:00 Vows @ Chapel',
+    '15:00 Photos with both sets of grandparents',
+    '18:00 Dinner @ Barn',
+  ]);
+});
+
+it('continues a table on a page that does not repeat its header', async () => {
+  const first = layOutTable(COLUMNS, [HEADER, ['2pm', 'Vows', 'Elms']]);
+  const second = layOutTable(COLUMNS, [['6pm', 'Dinner', 'Oaks']]);
+  expect(await parsePages(first, second)).toEqual(['14:00 Vows @ Elms', '18:00 Dinner @ Oaks']);
+});
+
+it('joins the lines of a wrapped header', async () => {
+  const items = await parsePages([
+    ...layOutTable(
+      COLUMNS,
+      [
+        ['Start', 'Agenda', 'Run'],
+        ['Time', 'Item', 'Time'],
+      ],
+      100,
+      12,
+    ),
+    ...layOutTable(COLUMNS, [['2pm', 'Vows', '0:30']], 135),
+  ]);
+  expect(items).toEqual(['14:00-14:30 Vows']);
+});
+
+it('reads two columns down and then across', async () => {
+  const rows = [
+    ['2pm', 'Vows', '6pm', 'Dinner'],
+    ['3pm', 'Drinks', '8pm', 'Band'],
+  ];
+  expect(await parsePages(layOutTable([50, 100, 300, 350], rows))).toEqual([
+    '14:00 Vows',
+    '15:00 Drinks',
+    '18:00 Dinner',
+    '20:00 Band',
+  ]);
+});
+
+it('reads cards across when their times run that way', async () => {
+  const items = await parsePages([
+    ...layOutTable(
+      [50, 300],
+      [
+        ['2pm', '3pm'],
+        ['Vows', 'Drinks'],
+      ],
+      100,
+      13,
+    ),
+    ...layOutTable(
+      [50, 300],
+      [
+        ['6pm', '8pm'],
+        ['Dinner', 'Band'],
+      ],
+      180,
+      13,
+    ),
+  ]);
+  expect(items).toEqual(['14:00 Vows', '15:00 Drinks', '18:00 Dinner', '20:00 Band']);
+});
+
+it('reads a timetable with a column for each day', async () => {
+  const rows = [
+    ['', 'Friday', 'Saturday'],
+    ['10:00', '', 'Hike'],
+    ['15:00', 'Arrival', ''],
+    ['19:00', 'Dinner', 'Quiz'],
+  ];
+  expect(await parsePages(layOutTable(COLUMNS, rows))).toEqual([
+    '15:00 Arrival',
+    '19:00 Dinner',
+    '+1 10:00 Hike',
+    '+1 19:00 Quiz',
+  ]);
+});
+
+it('ignores the time at which a page was printed', async () => {
+  const items = await parsePages([
+    [50, 20, '3/1/27, 8:29 PM'],
+    [250, 20, 'Timeline'],
+    ...layOutTable(COLUMNS, [['2pm', 'Vows']]),
+  ]);
+  expect(items).toEqual(['14:00 Vows']);
+});

@@ -1,0 +1,78 @@
+import { describe, expect, it } from 'vitest';
+import { formatItems, parseLines } from '../../fixtures/builders';
+
+const EXPECTED = ['14:00 Ceremony', '15:00 Drinks', '18:00 Dinner'];
+
+describe('layouts', () => {
+  it.each([
+    ['a numbered list', '1. 2pm - Ceremony\n2. 3pm - Drinks\n3. 6pm - Dinner'],
+    ['times after titles', 'Ceremony ..... 2pm\nDrinks ..... 3pm\nDinner ..... 6pm'],
+    ['times above titles', '2pm\nCeremony\n\n3pm\nDrinks\n\n6pm\nDinner'],
+    ['times below titles', 'Ceremony\n2pm\n\nDrinks\n3pm\n\nDinner\n6pm'],
+    [
+      'labelled fields',
+      'Event: Ceremony\nTime: 2pm\n\nEvent: Drinks\nTime: 3pm\n\nEvent: Dinner\nTime: 6pm',
+    ],
+    ['one paragraph', 'The plan: 2pm Ceremony, 3pm Drinks, 6pm Dinner'],
+    ['sentences', 'Ceremony at 2pm. Drinks at 3pm. Dinner at 6pm.'],
+    ['a quoted e-mail', 'Sent: 1 March 2027 9:14 AM\n> 2pm Ceremony\n> 3pm Drinks\n> 6pm Dinner'],
+    ['a chat message', '[01/03/2027, 09:14] Ada: 💍 *2pm* Ceremony\n🥂 3pm Drinks\n🍽️ 6 Dinner'],
+    ['a row with its time last', '2pm Ceremony\nDrinks at 3pm\n6pm Dinner'],
+  ])('reads %s', async (_, text) => {
+    expect(await formatItems(parseLines(text))).toEqual(EXPECTED);
+  });
+});
+
+describe('fields', () => {
+  it('reads a location after @', async () => {
+    expect(await formatItems(parseLines('2pm Vows @ Elm Lawn'))).toEqual(['14:00 Vows @ Elm Lawn']);
+  });
+
+  it('reads an end from a duration', async () => {
+    expect(await formatItems(parseLines('2pm Vows (1h 15m)'))).toEqual(['14:00-15:15 Vows']);
+  });
+
+  it('reads the field of each row that names a place as its location', async () => {
+    const sheet = parseLines(
+      '2pm | Vows | Chapel',
+      '3pm | Drinks | Terrace',
+      '6pm | Dinner | Barn',
+    );
+    expect((await sheet).items.map((item) => item.location)).toEqual(['Chapel', 'Terrace', 'Barn']);
+  });
+
+  it('joins a wrapped title', async () => {
+    const { items } = await parseLines('2pm  Photos with the', '     grandparents', '3pm  Drinks');
+    expect(items[0]?.title).toBe('Photos with the grandparents');
+  });
+
+  it('keeps a time word that starts a title', async () => {
+    const sheet = parseLines('Toasts 8pm', 'Midnight snacks 10pm', 'Last song 11pm');
+    expect(await formatItems(sheet)).toContain('22:00 Midnight snacks');
+  });
+});
+
+describe('text that is not an item', () => {
+  it('makes a sub-bullet with a time a note', async () => {
+    const { items } = await parseLines('• 2pm Vows', '    ◦ Seated by 1:45pm', '• 3pm Drinks');
+    expect(items.map((item) => item.notes)).toEqual(['Seated by 1:45pm', '']);
+  });
+
+  it('returns the header and the footer as unassigned lines', async () => {
+    const sheet = await parseLines(
+      '10-12 Mill Road',
+      '',
+      '2pm Vows',
+      '3pm Drinks',
+      '6pm Dinner',
+      '',
+      'Parking is $4.50',
+    );
+    expect(sheet.unassignedLines).toEqual(['10-12 Mill Road', 'Parking is $4.50']);
+  });
+
+  it('keeps a title over the length limit whole in the notes', async () => {
+    const title = 'Toast'.repeat(50);
+    expect((await parseLines(`2pm ${title}`)).items[0]?.notes).toBe(title);
+  });
+});

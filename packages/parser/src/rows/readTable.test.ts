@@ -1,0 +1,64 @@
+import { expect, it } from 'vitest';
+import { formatItems, parseLines } from '../../fixtures/builders';
+
+it.each([',', ';', '\t', ' | '])('reads columns that %j separates', async (delimiter) => {
+  const rows = [
+    ['Where', 'What', 'Start', 'Finish'],
+    ['Chapel', 'Vows', '2pm', '2:30pm'],
+  ];
+  const sheet = parseLines(...rows.map((cells) => cells.join(delimiter)));
+  expect(await formatItems(sheet)).toEqual(['14:00-14:30 Vows @ Chapel']);
+});
+
+it('reads a Markdown table', async () => {
+  const sheet = parseLines('| Time | Item |', '|--|--|', '| **2pm** | Vows |');
+  expect(await formatItems(sheet)).toEqual(['14:00 Vows']);
+});
+
+it('infers the columns of a table with no header', async () => {
+  const sheet = parseLines(
+    '1,14:00,30,Vows,Chapel',
+    '2,15:00,60,Drinks,Terrace',
+    '3,18:00,90,Dinner,Barn',
+  );
+  expect((await formatItems(sheet))[0]).toBe('14:00-14:30 Vows @ Chapel');
+});
+
+it('reads durations as minutes and seconds when hours would be implausible', async () => {
+  const sheet = parseLines('Time,Length,Item', '9:00am,5:00,Welcome', '9:05am,35:00,Talk');
+  expect(await formatItems(sheet)).toEqual(['09:00-09:05 Welcome', '09:05-09:40 Talk']);
+});
+
+it('keeps other columns as labelled notes', async () => {
+  const { items } = await parseLines('Time,Item,Audio', '2pm,Vows,Lapel mic');
+  expect(items[0]?.notes).toBe('Audio: Lapel mic');
+});
+
+it('gives a row with an empty time cell the time above', async () => {
+  const sheet = parseLines('Time,Item,Room', '2pm,Talk,Hall A', ',Lab,Hall B');
+  expect(await formatItems(sheet)).toEqual(['14:00 Talk @ Hall A', '14:00 Lab @ Hall B']);
+});
+
+it('makes each cell of a timetable an item in its room', async () => {
+  const sheet = parseLines('Time,Main Stage,Tent', '2pm,Brass band,', '3pm,Choir,Poetry');
+  expect(await formatItems(sheet)).toEqual([
+    '14:00 Brass band @ Main Stage',
+    '15:00 Choir @ Main Stage',
+    '15:00 Poetry @ Tent',
+  ]);
+});
+
+it('takes the day from a date column', async () => {
+  const sheet = parseLines('Date,Time,Item', '13/03/2027,2pm,Vows', '15/03/2027,10am,Flight');
+  expect(await formatItems(sheet)).toEqual(['14:00 Vows', '+2 10:00 Flight']);
+});
+
+it('does not read the cast list of a call sheet as items', async () => {
+  const sheet = parseLines(
+    'Time,Item',
+    '08:00,Scene 4',
+    'Artist,Character,Pickup,On set',
+    'Ada,Nora,06:00,08:00',
+  );
+  expect(await formatItems(sheet)).toEqual(['08:00 Scene 4']);
+});

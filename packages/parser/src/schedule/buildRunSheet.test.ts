@@ -1,0 +1,134 @@
+import { describe, expect, it } from 'vitest';
+import { createTextFile, formatItems, parseLines } from '../../fixtures/builders';
+import { parseRunSheet } from '../parseRunSheet';
+
+async function listDays(...lines: string[]): Promise<number[]> {
+  return (await parseLines(...lines)).items.map((item) => item.dayOffset);
+}
+
+describe('days', () => {
+  it('moves times after midnight to the next day', async () => {
+    const sheet = parseLines(
+      'Saturday',
+      '11:30am Prep',
+      '12:15pm Vows',
+      '11:45pm Exit',
+      '12:30am Bus',
+    );
+    expect(await formatItems(sheet)).toEqual([
+      '11:30 Prep',
+      '12:15 Vows',
+      '23:45 Exit',
+      '+1 00:30 Bus',
+    ]);
+  });
+
+  it('keeps an out-of-order row on the same day', async () => {
+    expect(await listDays('10:00 Bride prep', '9:30 Groom prep')).toEqual([0, 0]);
+  });
+
+  it('keeps a parallel track on the same day after one that passes midnight', async () => {
+    expect(await listDays('8pm Band', '1am Pack down', '', 'CATERING', '3pm Set up')).toEqual([
+      0, 1, 0,
+    ]);
+  });
+
+  it.each([
+    ['Friday', 'Sunday'],
+    ['Day 1', 'Day 3'],
+    ['12 March', 'March 14th'],
+    ['Rehearsal (Fri 3/12)', 'Brunch (Sun 3/14)'],
+    ['vendredi 12 mars', 'dimanche 14 mars'],
+  ])('counts two days from "%s" to "%s"', async (first, second) => {
+    expect(await listDays(first, '6pm Drinks', second, '10am Brunch')).toEqual([0, 2]);
+  });
+
+  it('counts from the first day of the sheet when the job has another date', async () => {
+    const sheet = await parseLines('Saturday 20 March 2027', '2pm Vows');
+    expect([sheet.startDate, sheet.items[0]?.dayOffset]).toEqual(['2027-03-20', 0]);
+  });
+
+  it.each(['2027-03-06', '2027-06-03'])(
+    'reads 03.06.27 as %s for a job on that day',
+    async (startDate) => {
+      const sheet = await parseRunSheet({
+        files: [createTextFile('03.06.27\n2pm Vows')],
+        startDate,
+      });
+      expect(sheet.startDate).toBe(startDate);
+    },
+  );
+
+  it('does not take the date of a revision for the date of the event', async () => {
+    expect((await parseLines('Updated 1 March 2027', '2pm Vows')).startDate).toBeNull();
+  });
+});
+
+describe('morning or afternoon', () => {
+  it('infers it from the order of the rows', async () => {
+    const sheet = parseLines('9:00 Prep', '12:30 Photos', '4:00 Vows', '9:00 Band', '12:30 Bus');
+    expect(await formatItems(sheet)).toEqual([
+      '09:00 Prep',
+      '12:30 Photos',
+      '16:00 Vows',
+      '21:00 Band',
+      '+1 00:30 Bus',
+    ]);
+  });
+
+  it('reads the hours of a 24-hour sheet literally', async () => {
+    expect(await formatItems(parseLines('04:30 Rig', '17:00 Doors'))).toEqual([
+      '04:30 Rig',
+      '17:00 Doors',
+    ]);
+  });
+});
+
+describe('warnings', () => {
+  it.each([
+    ['3.45 Photos', 'Read from “3.45”. Afternoon?'],
+    ['TBC Photos', 'Sheet says “TBC”'],
+    ['~4pm Photos', 'Sheet says “~4pm”'],
+    ['3:75pm Photos', 'Sheet says “3:75pm”'],
+    ['1pm Photos', 'Earlier than the row above'],
+  ])('marks the row "%s"', async (line, message) => {
+    const { items } = await parseLines('2pm Vows', line, '6pm Dinner');
+    expect(items.map((item) => item.warnings.map((warning) => warning.message))).toEqual([
+      [],
+      [message],
+      [],
+    ]);
+  });
+
+  it('marks a morning that follows the night with no heading', async () => {
+    const { items } = await parseLines('11pm Last dance', '10am Brunch');
+    expect(items[1]).toMatchObject({ dayOffset: 1, warnings: [{ code: 'ambiguousDay' }] });
+  });
+});
+
+describe('the event', () => {
+  it('reads the title, date and venue from the header', async () => {
+    const sheet = await parseLines(
+      'Ada & Sam Wedding Run Sheet',
+      'Saturday 13th March',
+      'Rosewood House, 14 Mill Road',
+      '',
+      '2pm Vows',
+    );
+    expect(sheet).toMatchObject({
+      title: 'Ada & Sam Wedding',
+      startDate: '2027-03-13',
+      venue: 'Rosewood House, 14 Mill Road',
+      isWedding: true,
+    });
+  });
+
+  it('leaves out what the sheet does not state', async () => {
+    expect(await parseLines('9am Keynote')).toMatchObject({
+      title: null,
+      startDate: null,
+      venue: null,
+      isWedding: false,
+    });
+  });
+});
