@@ -42,7 +42,8 @@ export const scenes: Scene[] = [
   {
     name: 'no-plan',
     async run({ page, open, press, capture, control }) {
-      await open({ user: await seedUser() });
+      // The fake store dates a subscription by the real clock.
+      await open({ user: await seedUser(), now: Date.now() });
       await control((services) => services.billing.setReachable(false));
       await press('Plans', 'tab');
       await page.getByText('Couldn’t load prices').waitFor();

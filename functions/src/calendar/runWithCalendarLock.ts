@@ -6,11 +6,15 @@ import { buildRefusal } from '../common/refusal';
 
 const POLL_INTERVAL_MS = 250;
 const WAIT_TIMEOUT_MS = 45_000;
+const CONFLICT_CODES = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+];
 
 /** Resolves to `null` when a precondition shows that another caller acted first. */
-function ignoreConflict(error: { code?: number }): null {
-  if (error.code === GrpcStatus.ALREADY_EXISTS || error.code === GrpcStatus.FAILED_PRECONDITION)
-    return null;
+function ignoreConflict(error: { code: number }): null {
+  if (CONFLICT_CODES.includes(error.code)) return null;
   throw error;
 }
 

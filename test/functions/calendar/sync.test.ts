@@ -78,6 +78,15 @@ describe('a new event', () => {
   });
 });
 
+describe('a sync', () => {
+  it('takes over the expired lock of a crashed one', async () => {
+    const user = await createConnectedUser([]);
+    await getDatabase().collection('calendarLocks').doc(user.id).set({ expiresAt: 0 });
+    await syncEvents(user, [GALA]);
+    expect(await listJobTitles(user)).toEqual(['Gala']);
+  });
+});
+
 describe('an unchanged event', () => {
   it('causes no write when another event changes', async () => {
     const user = await createConnectedUser([GALA]);

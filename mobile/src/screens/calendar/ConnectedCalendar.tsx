@@ -52,7 +52,7 @@ export function ConnectedCalendar({
 
   return (
     <>
-      <ErrorNotice message={request.errorMessage} />
+      {isOnline && <ErrorNotice message={request.errorMessage} />}
       <SyncCard
         isSyncing={isSyncing}
         onSync={() => startOperation(null, () => syncCalendar(session))}

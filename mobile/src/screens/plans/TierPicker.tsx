@@ -61,7 +61,7 @@ function TierCard({
       style={styles.tierCard}
     >
       <CheckMark shape="radio" isChecked={isSelected} />
-      <Row fills wraps justify="space-between" gap="xs">
+      <Row fills wraps gap="xs">
         <Column style={styles.tierText}>
           <Text variant="headline" weight="bold">
             {TIER_NAMES[tier]}
@@ -70,7 +70,7 @@ function TierCard({
             {contents}
           </Text>
         </Column>
-        <Column align="flex-end">
+        <Column align="flex-end" style={styles.price}>
           <Text weight="bold" isTabular>
             {price ?? '–'}
           </Text>
@@ -147,4 +147,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   tierText: { flexShrink: 1 },
+  price: { flexGrow: 1 },
 });
