@@ -10,9 +10,9 @@ import {
   where,
 } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
-import { DOCUMENTS, isAllowed, ROLES, UPDATED_AT, useRulesFixture } from './rulesFixture';
+import { DOCUMENTS, isAllowed, ROLES, UPDATED_AT, setUpRulesFixture } from './rulesFixture';
 
-const { getDatabase, resetDocuments } = useRulesFixture();
+const { getDatabase, resetDocuments } = setUpRulesFixture();
 
 const OWNER = ['owner'];
 const CREW = ['crew'];
@@ -25,7 +25,7 @@ const ALLOWED_ROLES = {
   'users/crew/alarmOverrides/item': { get: CREW, list: CREW, create: CREW, update: CREW },
   'users/owner/purchases/purchase': { get: OWNER, list: OWNER },
   'users/owner/uploads/upload': { get: OWNER, list: OWNER },
-  'users/owner/serverOnly/document': {},
+  'users/owner/calendarEvents/document': {},
   'users/revokedCrew/formerJobs/job': { get: ['revokedCrew'], list: ['revokedCrew'] },
   'jobs/job': { get: MEMBERS, update: OWNER },
   'jobs/job/private/clientDetails': { get: OWNER, update: OWNER },
@@ -35,7 +35,11 @@ const ALLOWED_ROLES = {
   'jobs/job/crewSyncStates/crew': { get: MEMBERS, list: MEMBERS, create: CREW, update: CREW },
   'jobs/job/crewSyncStates/revokedCrew': { get: MEMBERS, list: MEMBERS },
   'signInCodes/code': {},
-  'shareTokens/token': {},
+  'calendarConnections/owner': {},
+  'calendarLocks/owner': {},
+  'storeTransactions/transaction': {},
+  'revokedShareLinks/link': {},
+  'sentReminders/reminder': {},
   'rateLimits/limit': {},
 };
 

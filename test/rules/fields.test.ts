@@ -1,9 +1,9 @@
 import { addDays, HOUR_MS, LIMITS } from '@cuelight/domain';
 import { deleteField, doc, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DOCUMENTS, isAllowed, UPDATED_AT, useRulesFixture } from './rulesFixture';
+import { DOCUMENTS, isAllowed, UPDATED_AT, setUpRulesFixture } from './rulesFixture';
 
-const { getDatabase, resetDocuments } = useRulesFixture();
+const { getDatabase, resetDocuments } = setUpRulesFixture();
 beforeEach(() => resetDocuments());
 
 const ITEM_PATH = 'jobs/job/items/item';

@@ -53,7 +53,7 @@ export const DOCUMENTS = {
   },
   'users/owner/purchases/purchase': { id: 'purchase' },
   'users/owner/uploads/upload': { id: 'upload' },
-  'users/owner/serverOnly/document': { id: 'document' },
+  'users/owner/calendarEvents/document': { id: 'document' },
   'users/revokedCrew/formerJobs/job': { id: 'job' },
   'jobs/job': buildJob({
     id: 'job',
@@ -87,12 +87,16 @@ export const DOCUMENTS = {
   'jobs/job/crewSyncStates/crew': buildSyncState('crew'),
   'jobs/job/crewSyncStates/revokedCrew': buildSyncState('revokedCrew'),
   'signInCodes/code': { id: 'code' },
-  'shareTokens/token': { id: 'token' },
+  'calendarConnections/owner': {},
+  'calendarLocks/owner': {},
+  'storeTransactions/transaction': {},
+  'revokedShareLinks/link': {},
+  'sentReminders/reminder': {},
   'rateLimits/limit': { id: 'limit' },
 };
 
 /** Loads the rules into a project of this test file's own. */
-export function useRulesFixture() {
+export function setUpRulesFixture() {
   let environment;
   const databasesByRole = new Map();
 

@@ -7,7 +7,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,9 +44,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
  * their parent, so a text field's state belongs in a component inside the sheet.
  */
 export function Sheet(props: SheetProps): ReactElement {
+  // The portal host renders its children without keys, so one sheet would inherit another's state.
+  const sheetId = useId();
   return (
     <Portal>
-      <SheetView {...props} />
+      <SheetView key={sheetId} {...props} />
     </Portal>
   );
 }
