@@ -11,8 +11,8 @@ import type { SessionContext } from '../SessionContext';
 
 export type EstimateResult = Pick<RouteLookup, 'itemId' | 'kind'> & { estimate: RouteEstimate };
 
-/** Looks up as many routes as one request holds. A failed request gives no results. */
-export type EstimateRoutes = (lookups: readonly RouteLookup[]) => Promise<EstimateResult[]>;
+/** Looks up as many routes as one request holds. Resolves to `null` if the request fails. */
+export type EstimateRoutes = (lookups: readonly RouteLookup[]) => Promise<EstimateResult[] | null>;
 
 export function createRouteEstimator({
   callFunction,
@@ -38,7 +38,7 @@ export function createRouteEstimator({
 
     const routes = batch.map(({ origin, destination }) => ({ origin, destination }));
     const response = await callFunction(estimateRoutesCallable, { routes }).catch(() => null);
-    if (response === null) return [];
+    if (response === null) return null;
 
     const results: EstimateResult[] = [];
     for (const [index, lookup] of batch.entries()) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Job, type Route } from '@cuelight/domain';
+import { MINUTE_MS, SECOND_MS, type Job, type Route } from '@cuelight/domain';
 import { expect, it, vi } from 'vitest';
 import {
   AT_BOATHOUSE,
@@ -66,6 +66,16 @@ it('keeps the last estimate when a lookup fails', async () => {
   callFunction.mockRejectedValue(new Error('Request failed'));
   await advanceTime(45 * MINUTE_MS);
   expect(getLiveEstimate()).toBe(estimate);
+});
+
+it('retries a failed lookup within seconds', async () => {
+  const { travel, callFunction, getLiveEstimate } = await startTravelStore({
+    startDate: '2027-06-01',
+  });
+  callFunction.mockRejectedValueOnce(new Error('Request failed'));
+  travel.watchJob('job');
+  await advanceTime(2 * SECOND_MS);
+  expect(getLiveEstimate()?.minutes).toBe(90);
 });
 
 it('recomputes on reconnecting', async () => {

@@ -12,6 +12,7 @@ import {
 } from '@cuelight/domain';
 import type { StoreApi } from 'zustand';
 import type { Unsubscribe } from '../../services/Unsubscribe';
+import { createRetryTimer } from '../../sync/retryTimer';
 import { createCoalescedTask } from '../createCoalescedTask';
 import type { SessionContext } from '../SessionContext';
 import { createPositionTracker } from './createPositionTracker';
@@ -36,6 +37,7 @@ export function createTravelStore(context: SessionContext): TravelStore {
   const requestUpdate = createCoalescedTask(update);
   const tracker = createPositionTracker(services, store, () => void requestUpdate());
   const estimateRoutes = createRouteEstimator(context);
+  const retryTimer = createRetryTimer(() => void requestUpdate());
   const watchedJobs = new Set<{ jobId: string }>();
   let updateTimeout: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
@@ -89,7 +91,10 @@ export function createTravelStore(context: SessionContext): TravelStore {
     const results = await estimateRoutes(
       legsByJob.flatMap((legs) => listRouteLookups(legs, store.getState(), clock.now())),
     );
-    if (isStopped || results.length === 0) return;
+    if (isStopped) return;
+    if (results === null) return retryTimer.schedule();
+    retryTimer.reset();
+    if (results.length === 0) return;
     storeEstimates(results);
     // One request may not have held every lookup.
     void requestUpdate();
@@ -112,6 +117,7 @@ export function createTravelStore(context: SessionContext): TravelStore {
     isStopped = true;
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearTimeout(updateTimeout);
+    retryTimer.reset();
     tracker.stop();
   });
   void requestUpdate();
