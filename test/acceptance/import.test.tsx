@@ -155,6 +155,24 @@ describe('Review', () => {
     expect(await app.screen.findByText('1 row still to check')).toBeOnTheScreen();
   });
 
+  it('stores the title, time and day edited in a row', async () => {
+    const { app, jobId } = await openReview({ rows: [CEREMONY] });
+    await app.press(/^Edit Ceremony/);
+    await app.type('Title', 'Vows');
+    await app.press(/^Starts/);
+    await app.type('Time (HH:mm)', '15:30');
+    await app.press('Done');
+    await app.press('Next day');
+    await app.press('Save row');
+
+    await app.press('Add to timeline');
+
+    await waitForTimeline(app);
+    expect(await readStoredItems(jobId)).toMatchObject([
+      { title: 'Vows', originalStart: getSampleInstant('15:30', 1) },
+    ]);
+  });
+
   it('restores a deleted row with Undo', async () => {
     const { app } = await openReview({ rows: [CEREMONY, { title: 'Dinner', startTime: '18:00' }] });
     await app.press(/^Edit Dinner/);

@@ -40,6 +40,10 @@ export const scenes: Scene[] = [
       await control((services) => services.connectivity.setOnline(false));
       await page.getByText('Removed from calendar').waitFor();
       await capture('search-offline');
+      await press('Close search');
+      await press(/^Northwind/);
+      await page.getByText('Not a job').waitFor();
+      await capture('calendar-job');
     },
   },
   {
@@ -47,6 +51,14 @@ export const scenes: Scene[] = [
     async run({ page, open, capture }) {
       await open({ user: await seedUser() });
       await page.getByText('Your first job starts here').waitFor();
+      await capture();
+    },
+  },
+  {
+    name: 'first-sync-offline',
+    async run({ page, open, capture }) {
+      await open({ user: await seedUser(), isOffline: true });
+      await page.getByText('Your jobs aren’t on this phone yet').waitFor();
       await capture();
     },
   },

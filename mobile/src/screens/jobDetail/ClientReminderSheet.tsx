@@ -62,72 +62,72 @@ export function ClientReminderSheet({
     saveFields({ clientReminderAt: getInstant({ ...localTime, ...change }, job.timeZone) });
   }
 
+  if (pickerMode) {
+    return (
+      <DateTimeSheet
+        title={pickerMode === 'date' ? 'Reminder day' : 'Reminder time'}
+        mode={pickerMode}
+        initialValue={
+          pickerMode === 'date' ? localTime.date : formatMinuteOfDay(localTime.minuteOfDay, true)
+        }
+        onPick={savePickedValue}
+        onClose={() => setPickerMode(null)}
+      />
+    );
+  }
   return (
-    <>
-      <Sheet title={title} onClose={onClose}>
-        {clientContactNote !== '' && (
-          <Field label="Contact note">
-            <Text selectable dataDetectorType="all">
-              {clientContactNote}
-            </Text>
-          </Field>
-        )}
-        <ListGroup>
-          <SwitchRow
-            icon={Bell}
-            title="Remind me"
-            subtitle="To confirm times and details"
-            value={isClientReminderEnabled}
-            onChange={(value) => saveFields({ isClientReminderEnabled: value })}
-          />
-        </ListGroup>
-        {isClientReminderEnabled && (
-          <>
-            <Row align="flex-start" wraps>
-              <View style={styles.field}>
-                <FieldButton
-                  label="Day"
-                  value={formatDate(localTime.date, 'short')}
-                  onPress={() => setPickerMode('date')}
-                />
-              </View>
-              <View style={styles.field}>
-                <FieldButton
-                  label="Time"
-                  value={formatTime(reminderAt, format)}
-                  onPress={() => setPickerMode('time')}
-                />
-              </View>
-            </Row>
-            {reminderAt <= now && (
-              <Notice
-                tone="warning"
-                message="This time has passed. Choose a later one to be reminded."
-              />
-            )}
-            {clientReminderAt !== null && (
-              <Button
-                label="Use 3 days before"
-                variant="text"
-                isCompact
-                onPress={() => saveFields({ clientReminderAt: null })}
-              />
-            )}
-          </>
-        )}
-      </Sheet>
-      {pickerMode && (
-        <DateTimeSheet
-          title={pickerMode === 'date' ? 'Reminder day' : 'Reminder time'}
-          mode={pickerMode}
-          initialValue={
-            pickerMode === 'date' ? localTime.date : formatMinuteOfDay(localTime.minuteOfDay, true)
-          }
-          onPick={savePickedValue}
-          onClose={() => setPickerMode(null)}
-        />
+    <Sheet title={title} onClose={onClose}>
+      {clientContactNote !== '' && (
+        <Field label="Contact note">
+          <Text selectable dataDetectorType="all">
+            {clientContactNote}
+          </Text>
+        </Field>
       )}
-    </>
+      <ListGroup>
+        <SwitchRow
+          icon={Bell}
+          title="Remind me"
+          subtitle="To confirm times and details"
+          value={isClientReminderEnabled}
+          onChange={(value) => saveFields({ isClientReminderEnabled: value })}
+        />
+      </ListGroup>
+      {isClientReminderEnabled && (
+        <>
+          <Row align="flex-start" wraps>
+            <View style={styles.field}>
+              <FieldButton
+                label="Day"
+                value={formatDate(localTime.date, 'short')}
+                onPress={() => setPickerMode('date')}
+              />
+            </View>
+            <View style={styles.field}>
+              <FieldButton
+                label="Time"
+                value={formatTime(reminderAt, format)}
+                onPress={() => setPickerMode('time')}
+              />
+            </View>
+          </Row>
+          {reminderAt <= now && (
+            <Notice
+              tone="warning"
+              message="This time has passed. Choose a later one to be reminded."
+            />
+          )}
+          {clientReminderAt !== null && (
+            <Button
+              label="Use 3 days before"
+              variant="text"
+              isCompact
+              onPress={() => saveFields({ clientReminderAt: null })}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
   );
 }
 

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   action: {
     flex: 1,
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.button,

@@ -96,7 +96,7 @@ export function CurrentJobCard({ jobData }: { jobData: JobData }): ReactElement 
           />
         </Column>
       )}
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <Text weight="semibold" numberOfLines={2} style={styles.nextTitle}>
           {progress.title}
         </Text>
@@ -108,4 +108,4 @@ export function CurrentJobCard({ jobData }: { jobData: JobData }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ progress: { marginTop: 6 }, nextTitle: { flex: 1 } });
+const styles = StyleSheet.create({ progress: { marginTop: 6 }, nextTitle: { flexShrink: 1 } });

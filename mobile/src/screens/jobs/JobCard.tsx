@@ -3,6 +3,7 @@ import { radii, spacing } from '@cuelight/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useNow } from '../../hooks/useNow';
 import { useAccount, useSession } from '../../hooks/useSession';
 import { Card } from '../../ui/Card';
@@ -15,6 +16,7 @@ import { listJobChips } from './jobChips';
 export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const upcomingJobData = useAccount((state) => (isPast ? undefined : state.jobs[job.id]));
   const { uid } = useSession();
   const chips = listJobChips(job, upcomingJobData, uid, useNow(HOUR_MS));
@@ -32,23 +34,30 @@ export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactEl
       style={styles.card}
     >
       <Row gap="md" align={chips.length > 0 ? 'flex-start' : 'center'}>
-        <View style={styles.dateTile}>
-          <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
-            {formatDate(job.startDate, 'weekday')}
-          </Text>
-          <Text variant="heading" isTabular maxFontSizeMultiplier={1.3}>
-            {formatDate(job.startDate, 'dayOfMonth')}
-          </Text>
-        </View>
+        {!isNarrow && (
+          <View style={styles.dateTile}>
+            <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
+              {formatDate(job.startDate, 'weekday')}
+            </Text>
+            <Text variant="heading" isTabular maxFontSizeMultiplier={1.3}>
+              {formatDate(job.startDate, 'dayOfMonth')}
+            </Text>
+          </View>
+        )}
         <Column fills>
-          <Row align="baseline">
-            <Text variant="headline" weight="bold" numberOfLines={2} style={styles.title}>
+          <View style={!isNarrow && styles.titleRow}>
+            <Text
+              variant="headline"
+              weight="bold"
+              numberOfLines={isNarrow ? 3 : 2}
+              style={styles.title}
+            >
               {job.title}
             </Text>
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            <Text variant="caption" color="textSecondary">
               {role}
             </Text>
-          </Row>
+          </View>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
@@ -76,6 +85,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceMuted,
   },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   chips: { marginTop: spacing.sm },
 }));

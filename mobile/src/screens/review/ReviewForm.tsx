@@ -25,7 +25,7 @@ import { ReviewFooter } from './ReviewFooter';
 import { ReviewList } from './ReviewList';
 import { ReviewSummary } from './ReviewSummary';
 import { RowEditorSheet } from './RowEditorSheet';
-import { DEFAULT_START_TIME } from './RowTimeFields';
+import { DEFAULT_START_TIME } from './RowTimePicker';
 import { SheetDateControls } from './SheetDateControls';
 import { SourceOverlay } from './SourceOverlay';
 import { useRowEditing } from './useRowEditing';

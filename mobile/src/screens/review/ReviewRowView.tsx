@@ -2,6 +2,7 @@ import type { ReviewRow, TimeFormat } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -26,6 +27,7 @@ export function ReviewRowView({
   format,
   actions,
 }: ReviewRowViewProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const { row, warnings } = reviewRow;
   const { time, details, previousTime, chip } = describeRow(
     reviewRow,
@@ -36,7 +38,7 @@ export function ReviewRowView({
   const spokenDetails = [...details, previousTime && `was ${previousTime}`, chip?.label];
   return (
     <>
-      <Row gap="md">
+      <Row gap={isNarrow ? 'xs' : 'md'} wraps={isNarrow}>
         <Touchable
           aria-label={
             time === null ? `Add time, ${row.title}` : `${time}, change time of ${row.title}`
@@ -48,9 +50,9 @@ export function ReviewRowView({
         <Touchable
           aria-label={[`Edit ${row.title}`, ...spokenDetails].filter(Boolean).join(', ')}
           onPress={() => actions.editRow(row)}
-          style={styles.body}
+          style={[styles.body, isNarrow && styles.fullWidth]}
         >
-          <Column style={styles.text}>
+          <Column style={[styles.text, isNarrow && styles.fullWidth]}>
             <Text weight="semibold">{row.title}</Text>
             {(details.length > 0 || previousTime !== null) && (
               <Text variant="caption" color="textSecondary">
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     columnGap: spacing.sm,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 90, paddingVertical: 2 },
 });

@@ -1,4 +1,5 @@
 import { formatCount, type Review, type RowChange } from '@cuelight/domain';
+import { spacing } from '@cuelight/theme';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
@@ -65,7 +66,7 @@ export function ReviewSummary({
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingTop: 9 },
-  // The 44-point target overlaps the gaps, so that the chip aligns with the others.
-  filter: { marginVertical: -9 },
+  chips: { paddingTop: spacing.xs },
+  // The 44-point target overlaps the gaps.
+  filter: { marginVertical: -spacing.xs },
 });

@@ -9,7 +9,7 @@ import {
 } from '@cuelight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
@@ -19,6 +19,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { RowTimeFields } from './RowTimeFields';
+import { RowTimePicker, type TimeFieldName } from './RowTimePicker';
 import type { RowActions } from './useRowEditing';
 
 interface RowEditorSheetProps {
@@ -37,7 +38,8 @@ export function RowEditorSheet({
   onClose,
 }: RowEditorSheetProps): ReactElement {
   const format = useTimeFormat(job.timeZone);
-  const { control, handleSubmit, getValues, formState } = useForm<RowForm>({
+  const [pickerName, setPickerName] = useState<TimeFieldName | null>(null);
+  const form = useForm<RowForm>({
     resolver: zodResolver(rowFormSchema),
     defaultValues: {
       title: row.title,
@@ -48,7 +50,8 @@ export function RowEditorSheet({
       notes: row.notes,
     },
   });
-  const { isDirty } = formState;
+  const { control, handleSubmit, getValues } = form;
+  const { isDirty } = form.formState;
 
   function saveRow({ date, location, ...fields }: RowForm): void {
     const dayOffset = countDaysBetween(job.startDate, date);
@@ -68,6 +71,9 @@ export function RowEditorSheet({
     onClose();
   }
 
+  // The picker replaces the sheet, because a screen reader can be confined to one modal view only.
+  if (pickerName)
+    return <RowTimePicker form={form} name={pickerName} onClose={() => setPickerName(null)} />;
   return (
     <Sheet
       title={isNew ? 'Add a row' : 'Edit row'}
@@ -95,7 +101,7 @@ export function RowEditorSheet({
         label="Title"
         maxLength={LIMITS.titleCharacters}
       />
-      <RowTimeFields control={control} format={format} />
+      <RowTimeFields control={control} format={format} onPickTime={setPickerName} />
       <FormTextField
         control={control}
         name="location"

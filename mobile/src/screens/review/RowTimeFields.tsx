@@ -3,7 +3,6 @@ import {
   describeDaylightSaving,
   formatDate,
   formatMinuteOfDay,
-  moveEndTime,
   parseClockTime,
   type RowForm,
   type TimeFormat,
@@ -11,40 +10,33 @@ import {
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { DateTimeSheet } from '../../components/DateTimeSheet';
 import { Field, useFieldStyles } from '../../ui/Field';
 import { FieldButton } from '../../ui/FieldButton';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-
-export const DEFAULT_START_TIME = '12:00';
+import type { TimeFieldName } from './RowTimePicker';
 
 interface RowTimeFieldsProps {
   control: Control<RowForm>;
   format: TimeFormat;
+  onPickTime(name: TimeFieldName): void;
 }
 
-export function RowTimeFields({ control, format }: RowTimeFieldsProps): ReactElement {
+export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const date = useController({ control, name: 'date' }).field;
   const start = useController({ control, name: 'startTime' }).field;
   const end = useController({ control, name: 'endTime' }).field;
-  const [openPicker, setOpenPicker] = useState<'start' | 'end' | null>(null);
   const times = { date: date.value, startTime: start.value, endTime: end.value };
   const isOvernight = start.value !== null && end.value !== null && end.value < start.value;
 
   function formatClockTime(clockTime: string | null): string | null {
     return clockTime && formatMinuteOfDay(parseClockTime(clockTime), format.uses24HourClock);
-  }
-
-  function changeStart(startTime: string): void {
-    end.onChange(moveEndTime(times, startTime));
-    start.onChange(startTime);
   }
 
   return (
@@ -55,7 +47,7 @@ export function RowTimeFields({ control, format }: RowTimeFieldsProps): ReactEle
             label="Starts"
             value={formatClockTime(start.value)}
             placeholder="Add time"
-            onPress={() => setOpenPicker('start')}
+            onPress={() => onPickTime('startTime')}
           />
         </View>
         {start.value !== null && (
@@ -65,7 +57,7 @@ export function RowTimeFields({ control, format }: RowTimeFieldsProps): ReactEle
                 label={isOvernight ? 'Ends next day' : 'Ends'}
                 value={formatClockTime(end.value)}
                 placeholder="Add time"
-                onPress={() => setOpenPicker('end')}
+                onPress={() => onPickTime('endTime')}
               />
             </View>
             <IconButton
@@ -108,17 +100,6 @@ export function RowTimeFields({ control, format }: RowTimeFieldsProps): ReactEle
       {describeDaylightSaving(times, format).map((message) => (
         <Notice key={message} tone="warning" message={message} />
       ))}
-      {openPicker && (
-        <DateTimeSheet
-          title={openPicker === 'start' ? 'Start time' : 'End time'}
-          mode="time"
-          initialValue={
-            (openPicker === 'end' ? end.value : null) ?? start.value ?? DEFAULT_START_TIME
-          }
-          onPick={openPicker === 'start' ? changeStart : end.onChange}
-          onClose={() => setOpenPicker(null)}
-        />
-      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   type TimeFormat,
 } from '@cuelight/domain';
 import type { ReactElement } from 'react';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -25,6 +26,8 @@ export function UnlistedItemView({
   format,
   onChange,
 }: UnlistedItemViewProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const Stack = isNarrow ? Column : Row;
   const start = item.originalStart;
   const details = [
     isRemoved ? 'Will be removed' : 'Stays',
@@ -33,9 +36,9 @@ export function UnlistedItemView({
   ];
   const action = isRemoved ? 'Keep' : 'Remove';
   return (
-    <Row gap="md">
+    <Stack gap={isNarrow ? 'xs' : 'md'} align={isNarrow ? 'flex-start' : 'center'}>
       <TimeBox time={start === null ? 'No time' : formatTime(start, format)} isStruck={isRemoved} />
-      <Column fills>
+      <Column fills={!isNarrow}>
         <Text weight="semibold" isStruck={isRemoved}>
           {item.title}
         </Text>
@@ -50,6 +53,6 @@ export function UnlistedItemView({
         isCompact
         onPress={() => onChange(item.id, !isRemoved)}
       />
-    </Row>
+    </Stack>
   );
 }

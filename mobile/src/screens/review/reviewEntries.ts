@@ -62,7 +62,7 @@ export function listReviewEntries(
     ...buildSection(
       'Other text on the sheet',
       unassignedLines.map((text, index) => ({ kind: 'line', key: `line/${index}`, text })),
-      'Tap to add as a row',
+      'Tap to add',
     ),
   ];
 }

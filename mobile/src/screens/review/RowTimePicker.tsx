@@ -1,0 +1,34 @@
+import { moveEndTime, type RowForm } from '@cuelight/domain';
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { DateTimeSheet } from '../../components/DateTimeSheet';
+
+export const DEFAULT_START_TIME = '12:00';
+
+export type TimeFieldName = 'startTime' | 'endTime';
+
+interface RowTimePickerProps {
+  form: UseFormReturn<RowForm>;
+  name: TimeFieldName;
+  onClose(): void;
+}
+
+export function RowTimePicker({ form, name, onClose }: RowTimePickerProps): ReactElement {
+  const values = form.getValues();
+
+  function setTime(time: string): void {
+    const options = { shouldDirty: true };
+    if (name === 'startTime') form.setValue('endTime', moveEndTime(values, time), options);
+    form.setValue(name, time, options);
+  }
+
+  return (
+    <DateTimeSheet
+      title={name === 'startTime' ? 'Start time' : 'End time'}
+      mode="time"
+      initialValue={values[name] ?? values.startTime ?? DEFAULT_START_TIME}
+      onPick={setTime}
+      onClose={onClose}
+    />
+  );
+}
