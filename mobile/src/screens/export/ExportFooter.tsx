@@ -65,11 +65,11 @@ export function ExportFooter({ options, markerCount }: ExportFooterProps): React
           </Text>
           {failure}
           <ListGroup>
-            {splitFiles.map((file) => (
+            {splitFiles.map((file, index) => (
               <ListRow
                 key={file.fileName}
                 icon={Share}
-                title={file.fileName}
+                title={`Share file ${index + 1} of ${splitFiles.length}`}
                 onPress={() => request.run(() => shareFile(file))}
               />
             ))}

@@ -43,7 +43,7 @@ export function IdleComposer({ job }: { job: JobSummary }): ReactElement {
         <Button label="Type a note" icon={Keyboard} onPress={() => startNote('typed')} />
         <Notice
           icon={MicOff}
-          message="Allow the microphone to speak your notes."
+          message="Microphone access is off."
           action={{
             label: 'Settings',
             onPress: () => void services.permissions.openSettings('microphone'),

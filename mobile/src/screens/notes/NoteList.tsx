@@ -1,10 +1,9 @@
 import { findNoteContext, formatNoteContext, getNoteTime, type FieldNote } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { NoteJob } from '../../components/notes/NoteJobLoader';
 import { useDevice } from '../../hooks/useRuntime';
@@ -49,23 +48,14 @@ function EmptyNotes({ isFormer }: Pick<NoteJob, 'isFormer'>): ReactElement {
 
 type NoteListProps = NoteJob & { notes: FieldNote[] };
 
-/** Opens at the latest note, and follows each new one. */
+/** Inverted, so that the latest note stays in view above the panel and the keyboard. */
 function NoteCards({ job, timedItems, notes }: NoteListProps): ReactElement {
   const { composer } = useSession().notes;
   const draftId = useStore(composer.store, ({ draft }) => draft?.note.id);
-  const list = useRef<FlashListRef<FieldNote>>(null);
-  const sortedNotes = useMemo(
-    () => [...notes].sort((first, second) => getNoteTime(first) - getNoteTime(second)),
+  const newestFirst = useMemo(
+    () => [...notes].sort((first, second) => getNoteTime(second) - getNoteTime(first)),
     [notes],
   );
-
-  const lastIndex = notes.length - 1;
-  const [initialIndex] = useState(lastIndex);
-  const previousLastIndex = useRef(lastIndex);
-  useEffect(() => {
-    if (lastIndex > previousLastIndex.current) list.current?.scrollToEnd();
-    previousLastIndex.current = lastIndex;
-  }, [lastIndex]);
 
   function renderNote({ item: note }: { item: FieldNote }): ReactElement {
     const context = findNoteContext(timedItems, getNoteTime(note));
@@ -81,12 +71,11 @@ function NoteCards({ job, timedItems, notes }: NoteListProps): ReactElement {
   }
 
   return (
-    <FlashList
-      ref={list}
-      data={sortedNotes}
+    <FlatList
+      inverted
+      data={newestFirst}
       keyExtractor={({ id }) => id}
       renderItem={renderNote}
-      initialScrollIndex={initialIndex}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
@@ -97,13 +86,18 @@ export function NoteList(props: NoteListProps): ReactElement {
   const hasDraft = useStore(useSession().notes.composer.store, ({ draft }) => draft !== null);
   if (props.notes.length > 0) return <NoteCards {...props} />;
   return (
-    <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+    <ScrollView contentContainerStyle={styles.content}>
       {!hasDraft && <EmptyNotes isFormer={props.isFormer} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  empty: { flexGrow: 1 },
+  // In an inverted list, `flex-end` is the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.sm,
+  },
 });

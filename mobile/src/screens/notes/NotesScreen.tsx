@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoteJobLoader, type NoteJob } from '../../components/notes/NoteJobLoader';
 import { useNotes } from '../../components/notes/useNotes';
@@ -21,11 +21,29 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ComposerPanel } from './ComposerPanel';
 import { NoteList } from './NoteList';
 
+/** Hidden while the keyboard is open, to leave a small phone room for the text field. */
+function Notices({ isFormer }: Pick<NoteJob, 'isFormer'>): ReactElement | null {
+  const isOnline = useDevice((state) => state.isOnline);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) return null;
+  return (
+    <View style={styles.notices}>
+      {isOnline ? (
+        <SyncStatus />
+      ) : (
+        <Notice icon={CloudOff} message="Offline. Notes are saved on this phone." />
+      )}
+      {isFormer && (
+        <Notice icon={Unlink} message="You’re no longer on this job. Your notes are still yours." />
+      )}
+    </View>
+  );
+}
+
 function Notes(noteJob: NoteJob): ReactElement {
   const { job, isFormer } = noteJob;
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const isOnline = useDevice((state) => state.isOnline);
   const notes = useNotes(job.id);
   const subtitle =
     notes.length > 0 ? `${job.title} · ${formatCount(notes.length, 'note')}` : job.title;
@@ -45,19 +63,7 @@ function Notes(noteJob: NoteJob): ReactElement {
             />
           )}
         </ScreenHeader>
-        <View style={styles.notices}>
-          {isOnline ? (
-            <SyncStatus />
-          ) : (
-            <Notice icon={CloudOff} message="Offline. Notes are saved on this phone." />
-          )}
-          {isFormer && (
-            <Notice
-              icon={Unlink}
-              message="You’re no longer on this job. Your notes are still yours."
-            />
-          )}
-        </View>
+        <Notices isFormer={isFormer} />
         <NoteList {...noteJob} notes={notes} />
         <ComposerPanel {...noteJob} />
       </Screen>

@@ -1,7 +1,8 @@
 import { LIMITS } from '@cuelight/domain';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement } from 'react';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { Button } from '../../ui/Button';
@@ -44,7 +45,7 @@ export function TextComposer({ draft, stamp, onDiscard }: DraftComposerProps): R
       />
       <Row>
         <IconButton icon={Trash} label="Delete note" color="error" onPress={onDiscard} />
-        {isEditing && <Button label="Cancel" variant="outline" onPress={composer.cancel} />}
+        {isEditing && <IconButton icon={X} label="Cancel" onPress={composer.cancel} />}
         <Button
           label="Save"
           accessibilityLabel="Save note"
