@@ -141,13 +141,17 @@ it('restores a deleted item with its shots on Undo', async () => {
 
 it('opens the item of a tapped alarm', async () => {
   const { app, job, items } = await openToday({ items: [CEREMONY] }, getSampleInstant('13:50'));
-  await act(async () => app.services.push.tapAlarm({ jobId: job.id, itemId: items[0].id }));
+  await act(async () =>
+    app.services.push.tapAlarm({ kind: 'item', jobId: job.id, itemId: items[0].id }),
+  );
   await app.screen.findByText('Starts in 10 min');
 });
 
 it('explains a tapped alarm whose item was removed', async () => {
   const { app, job } = await openToday({ items: [CEREMONY] });
-  await act(async () => app.services.push.tapAlarm({ jobId: job.id, itemId: 'removed' }));
+  await act(async () =>
+    app.services.push.tapAlarm({ kind: 'item', jobId: job.id, itemId: 'removed' }),
+  );
   await app.screen.findByText('This item was removed');
 });
 

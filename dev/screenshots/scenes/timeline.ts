@@ -96,6 +96,11 @@ export const scenes: Scene[] = [
       await press('Shift 25 min later');
       await waitForText(page, 'Undo');
       await capture('applied');
+      await press(/^Shift the day/);
+      await page.getByRole('slider').hover();
+      await page.mouse.wheel(0, 100_000);
+      await waitForText(page, 'Shift 24 h later');
+      await capture('limit');
     },
   },
   {
@@ -113,6 +118,9 @@ export const scenes: Scene[] = [
       await press(/^Day, /);
       await capture('day');
       await press('Close sheet');
+      await press('Close');
+      await capture('closed');
+      await press(/^Ceremony, /);
       await press('Delete item');
       await capture('deleted');
       await press('Undo');
@@ -200,6 +208,25 @@ export const scenes: Scene[] = [
       await press(/^Hazel & Jun/);
       await press('Checklists', 'tab');
       await capture('no-shots');
+    },
+  },
+  {
+    name: 'unavailable',
+    async run({ page, open, press, capture, control }) {
+      const { owner, job } = await seedWedding();
+      await open({ user: owner, isOffline: true, permissions: { notifications: 'denied' } });
+      await press('Today', 'tab');
+      await waitForText(page, 'Not saved on this phone yet');
+      await capture('never-synced');
+      await control((services) => services.connectivity.setOnline(true));
+      await waitForText(page, 'Now · Ceremony');
+      await capture('notifications');
+      await control(
+        (services, jobId) => services.push.tapAlarm({ kind: 'item', jobId, itemId: 'removed' }),
+        job.id,
+      );
+      await waitForText(page, 'This item was removed');
+      await capture('item');
     },
   },
   {

@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useRuntime';
 import { getJobSchedule } from '../../store/timeline/getJobSchedule';
 import type { JobData } from '../../sync/AccountState';
 import { Button } from '../../ui/Button';
@@ -45,9 +46,25 @@ function NoChecklists({ jobData }: { jobData: JobData }): ReactElement {
   );
 }
 
+/** The first section whose item is not over. `undefined` leaves the list at its top. */
+function findCurrentSectionIndex(
+  jobData: JobData,
+  sections: readonly ChecklistSection[],
+  now: number,
+): number | undefined {
+  const activeItemIds = new Set(
+    getJobSchedule(jobData)
+      .timedItems.filter(({ currentUntil }) => currentUntil > now)
+      .map(({ item }) => item.id),
+  );
+  const index = sections.findIndex(({ scheduledItem }) => activeItemIds.has(scheduledItem.item.id));
+  return index > 0 ? index : undefined;
+}
+
 /** Every item's shots in timeline order, with the job's progress. It fills its parent. */
 export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
   const checklists = useChecklists(jobData);
+  const { clock } = useServices();
   const paddingBottom = useBottomInset();
   // A shot that is ticked while the filter is on stays visible, so a wrong tick can be reverted.
   const [hiddenEntryIds, setHiddenEntryIds] = useState<ReadonlySet<string> | null>(null);
@@ -62,6 +79,7 @@ export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
       return [{ scheduledItem, checklist, visibleShots }];
     },
   );
+  const [initialIndex] = useState(() => findCurrentSectionIndex(jobData, sections, clock.now()));
   if (sections.length === 0) return <NoChecklists jobData={jobData} />;
 
   const shots = sections.flatMap(({ checklist }) => checklist.shots);
@@ -85,6 +103,7 @@ export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
       </Column>
       <FlashList
         data={sections}
+        initialScrollIndex={initialIndex}
         keyExtractor={({ scheduledItem }) => scheduledItem.item.id}
         renderItem={({ item: section }) => (
           <View style={styles.section}>

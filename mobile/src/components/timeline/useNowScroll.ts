@@ -1,4 +1,5 @@
 import { findNowRowIndex, MINUTE_MS, type JobSpan, type TimelineRow } from '@cuelight/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +7,8 @@ import { useClockSelector } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useRuntime';
 import { DAY_ROW_HEIGHT } from './rows/TimelineDayRow';
 
+/** This row is in view at the top of the list, where the header's notices are too. */
+const FIRST_ITEM_INDEX = 1;
 const SCROLL_PARAMS = { viewOffset: -DAY_ROW_HEIGHT };
 const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 60 };
 
@@ -23,9 +26,13 @@ interface NowScroll<Row> {
   scrollToNow(): void;
 }
 
-/** Opens the list at the current time, and returns there when the app comes to the foreground. */
+/**
+ * Opens the list at the current time. It scrolls there again when the app comes to the foreground,
+ * and when the user returns to a screen that they left at the current time.
+ */
 export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): NowScroll<Row> {
   const { lifecycle } = useServices();
+  const navigation = useNavigation();
   const isReducedMotion = useReducedMotion();
   const ref = useRef<FlashListRef<Row>>(null);
   const [visibleRange, setVisibleRange] = useState<{ first: number; last: number } | null>(null);
@@ -36,11 +43,9 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
 
   const scrollToNow = useCallback(() => {
     if (nowIndex === null) return;
-    void ref.current?.scrollToIndex({
-      index: nowIndex,
-      animated: !isReducedMotion,
-      ...SCROLL_PARAMS,
-    });
+    const animated = !isReducedMotion;
+    if (nowIndex <= FIRST_ITEM_INDEX) ref.current?.scrollToTop({ animated });
+    else void ref.current?.scrollToIndex({ index: nowIndex, animated, ...SCROLL_PARAMS });
   }, [nowIndex, isReducedMotion]);
 
   // The scroll follows a render, because the foreground event also changes `nowIndex`.
@@ -51,6 +56,18 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
     scrollToNow();
     setIsScrollPending(false);
   }, [isScrollPending, scrollToNow]);
+
+  const isAtNow =
+    nowIndex !== null && visibleRange !== null && Math.abs(nowIndex - visibleRange.first) <= 1;
+  const wasLeftAtNow = useRef(false);
+  useEffect(
+    () => navigation.addListener('blur', () => (wasLeftAtNow.current = isAtNow)),
+    [navigation, isAtNow],
+  );
+  useEffect(
+    () => navigation.addListener('focus', () => setIsScrollPending(wasLeftAtNow.current)),
+    [navigation],
+  );
 
   const onViewableItemsChanged = useCallback<NonNullable<ListProps<Row>['onViewableItemsChanged']>>(
     ({ viewableItems }) => {
@@ -71,8 +88,8 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
   return {
     listProps: {
       ref,
-      // Index 1 is the first item, which is in view without scrolling past the list's header.
-      initialScrollIndex: initialIndex !== null && initialIndex > 1 ? initialIndex : undefined,
+      initialScrollIndex:
+        initialIndex !== null && initialIndex > FIRST_ITEM_INDEX ? initialIndex : undefined,
       initialScrollIndexParams: SCROLL_PARAMS,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged,

@@ -92,7 +92,7 @@ export function ShotChecklistEditor(props: ShotChecklistEditorProps): ReactEleme
         placeholder="Add a shot, or paste a list"
         icon={Plus}
         multiline
-        rows={input.text === '' ? 1 : undefined}
+        numberOfLines={input.text === '' ? 1 : undefined}
         value={input.text}
         errorMessage={input.errorMessage}
         onChangeText={changeText}

@@ -183,6 +183,11 @@ describe('warnings', () => {
     ]);
   });
 
+  it('has no sunset warning for an afternoon that moves to the next afternoon', () => {
+    const schedule = buildTestSchedule([{ title: 'Vows', start: '15:00' }], { isWedding: true });
+    expect(listWarnings(schedule, WHOLE_JOB, 1440)).toEqual([]);
+  });
+
   it('has none for an item that already follows sunset', () => {
     const schedule = buildTestSchedule([{ title: 'Dance', start: '21:00' }], { isWedding: true });
     expect(listWarnings(schedule, WHOLE_JOB, 45)).toEqual([]);

@@ -1,5 +1,5 @@
 import { getEveningSunEvents, type SunSettings } from '../sun/sunEvents';
-import { formatDuration, formatTime, MINUTE_MS, type TimeFormat } from '../time';
+import { formatDuration, formatTime, getLocalDate, MINUTE_MS, type TimeFormat } from '../time';
 import type { TimedItem } from '../timeline/types';
 
 /** An item as it is before a shift, and how far the shift moves it. */
@@ -104,11 +104,13 @@ export function findSunsetWarnings(job: SunSettings, moves: readonly ItemMove[])
 
   return moves.flatMap((move): SunsetWarning[] => {
     const { timedItem } = move;
-    const sunset = move.minutes > 0 ? getSunset(timedItem.date) : null;
-    if (sunset === null || timedItem.start > sunset) return [];
+    const ownSunset = move.minutes === 0 ? null : getSunset(timedItem.date);
+    if (ownSunset === null || timedItem.start > ownSunset) return [];
     const { start, end } = getMovedInterval(move);
+    const sunset = getSunset(getLocalDate(start, job.timeZone));
+    if (sunset === null) return [];
     if (start > sunset) return [{ kind: 'startsAfterSunset', timedItem, sunset }];
-    const endsAfterSunset = (timedItem.end ?? Infinity) <= sunset && (end ?? start) > sunset;
+    const endsAfterSunset = (timedItem.end ?? Infinity) <= ownSunset && (end ?? start) > sunset;
     return endsAfterSunset ? [{ kind: 'endsAfterSunset', timedItem, sunset }] : [];
   });
 }

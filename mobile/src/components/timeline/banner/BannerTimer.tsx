@@ -1,13 +1,12 @@
 import { formatTimeRemaining, SECOND_MS } from '@cuelight/domain';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useClockSelector } from '../../../hooks/useNow';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 
 /** The length of "59:59". Longer text takes a smaller size, to leave room for the title. */
 const SHORT_TIMER_LENGTH = 5;
-const NARROW_SCREEN_WIDTH = 360;
 
 interface BannerTimerProps {
   target: number;
@@ -26,7 +25,7 @@ export function BannerTimer({
   const remaining = useClockSelector(SECOND_MS, (now) =>
     formatTimeRemaining(now, target, timeZone),
   );
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   return (
     <Column align="flex-end">
       <Text

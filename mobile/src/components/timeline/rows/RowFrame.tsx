@@ -7,8 +7,8 @@ import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 
 /** Times scale less than titles, so that a title keeps most of a narrow screen. */
-const MAXIMUM_TIME_SCALE = 1.3;
-const TIME_COLUMN_WIDTH = { twentyFourHour: 52, twelveHour: 68 };
+const MAXIMUM_TIME_SCALE = 1.5;
+const TIME_COLUMN_WIDTH = { twentyFourHour: 52, twelveHour: 72 };
 const RAIL_WIDTH = 30;
 const MARKER_SIZE = 12;
 const MARKER_TOP = 19;

@@ -6,7 +6,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useClockSelector } from '../../../hooks/useNow';
 import { Chip } from '../../../ui/Chip';
 import { Row } from '../../../ui/Stack';
@@ -16,9 +17,6 @@ import { Touchable } from '../../../ui/Touchable';
 import { ChecklistChip } from '../../checklists/ChecklistChip';
 import { describeItemRow, type ItemRowContent, type ItemStatus } from './describeItemRow';
 import { RowFrame, RowTime } from './RowFrame';
-
-/** Below this window width, in points at the default text size, the chips go under the title. */
-const SIDE_BY_SIDE_WIDTH = 310;
 
 const TIME_COLORS: Record<ItemStatus, ColorName> = {
   past: 'textSecondary',
@@ -54,10 +52,9 @@ function ItemRowView(props: ItemRowContent): ReactElement {
   const { item } = row.scheduledItem;
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowLayout();
   const status = useClockSelector(MINUTE_MS, (now) => getItemStatus(row.timedItem, now));
-  const detail = [item.location, row.endLabel && `until ${row.endLabel}`]
+  const detail = [row.endLabel && `Until ${row.endLabel}`, item.location]
     .filter(Boolean)
     .join(' · ');
   const time =

@@ -12,6 +12,7 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { Icon } from '../../../ui/Icon';
 import { Divider } from '../../../ui/ListGroup';
 import { Column, Row } from '../../../ui/Stack';
@@ -30,6 +31,7 @@ interface MoveRowProps {
 
 function MoveRow({ label, move, format }: MoveRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { item, start } = move.timedItem;
   const movedStart = getMovedInterval(move).start;
   const newTime = formatTimeFromDate(movedStart, null, format);
@@ -47,7 +49,7 @@ function MoveRow({ label, move, format }: MoveRowProps): ReactElement {
       <Text {...COMPACT_TEXT} weight="semibold" numberOfLines={1} style={styles.fill}>
         {item.title}
       </Text>
-      {movedStart !== originalStart && (
+      {movedStart !== originalStart && !isNarrow && (
         <Text {...COMPACT_TEXT} variant="caption" color="textSecondary" isTabular isStruck>
           {formatTime(originalStart, format)}
         </Text>
