@@ -75,6 +75,11 @@ const DAY_NUMBER = new RegExp(
 );
 const NEXT_DAY =
   /\b(?:the )?(?:(?:next|following) (?:day|morning)|(?:day|morning) after|lendemain)\b/i;
+/** One search rules out most lines, which spares them the eight searches for the parts. */
+const MAY_MENTION_DAY = new RegExp(
+  String.raw`\d ?[./-] ?\d|day|jour|tag|día|morning|lendemain|${[...MONTHS.keys(), ...WEEKDAYS.keys()].join('|')}`,
+  'i',
+);
 const JOINER = /^[\s,.:|/()–—-]*(?:the |le |den )?$/i;
 const STARTS_WITH_SEPARATOR = /^\s*(?:[-–—:|·•/(,]|\t|$)|^ (?:morning|afternoon|evening|night)$/i;
 const ENDS_WITH_SEPARATOR = /(?:[-–—:|·•/(,]\s*|\t)$/;
@@ -106,6 +111,7 @@ function findDate(text: string): RegExpExecArray | undefined {
 
 /** Finds the first mention of a day: adjacent parts such as "Day 2 - Friday 19 March" are one. */
 export function findDay(text: string): DayMention | null {
+  if (!MAY_MENTION_DAY.test(text)) return null;
   const date = findDate(text);
   const weekday = WEEKDAY_PATTERN.exec(text);
   const dayNumber = DAY_NUMBER.exec(text);

@@ -1,5 +1,6 @@
 import { getShare } from '../statistics';
 import { findDay } from './days';
+import { IN_BRACKETS } from './phrases';
 import { findLeadingTime } from './times';
 import { PLACE, TEAM } from './vocabulary';
 
@@ -79,7 +80,8 @@ export interface LabelledValue {
 export function parseLabelledValue(text: string): LabelledValue | null {
   const place = LOCATION_MARKER.exec(text)?.groups?.value;
   if (place) return { field: 'location', value: place };
-  const { label, value } = LABELLED_VALUE.exec(text.replace(/^[^\p{L}\d]+/u, ''))?.groups ?? {};
+  const { label, value } =
+    LABELLED_VALUE.exec(text.replace(IN_BRACKETS, '$1').replace(/^[^\p{L}\d]+/u, ''))?.groups ?? {};
   const field = label ? classifyFieldName(label) : null;
   return field && value ? { field, value } : null;
 }

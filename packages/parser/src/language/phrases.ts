@@ -7,7 +7,7 @@ const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Co}]|\ufe0f|\u200d
 const LEADING_PUNCTUATION = /^(?:\(\s*\)|\[\s*\]|[\s\-–—:;,.|·•●○◦▪■□◆◇*>=→›»~_/)\]…\ufffd])+/;
 const TRAILING_PUNCTUATION = /(?<![\s\-–—:;,.|·•●○◦▪■*=→_/([…@])[\s\-–—:;,.|·•●○◦▪■*=→_/([…@]+$/;
 const PREPOSITION_AT_END = / (?:at|by|until|from|to|around|before|after|and|for|than)$/;
-const IN_BRACKETS = /^[([]([^()[\]]*)[)\]]$/;
+export const IN_BRACKETS = /^[([]([^()[\]]*)[)\]]$/;
 const BULLET =
   /^(?:[-–—•●○◦▪■□◆◇‣⁃*+>→↳✓✔☐·]|\p{Co}|o(?=\s)|\d{1,3}[.)](?=\s)|[a-z][.)](?=\s)|\[[ x]?\])/u;
 
@@ -21,7 +21,7 @@ export function removeEmphasis(text: string): string {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Removes the emoji, and the separators that remain at the ends once other fields are cut out. */

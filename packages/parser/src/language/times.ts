@@ -18,7 +18,7 @@ const MALFORMED_TIME =
   /^(?:\d\d?[:;]\w{1,3}(?: ?[ap]m)?|(?:\S{0,5}\d\S{0,4}|[^\s\p{L}]{0,3})[ap]m)(?=\s+[-–—|]\s|\t|:? \p{Lu}|$)/u;
 const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|A[ECW][SD]T|NZ[SD]T|GMT|BST|UTC|CES?T|IST)\b`;
 const RANGE_CONNECTOR = new RegExp(
-  String.raw`^(?:ish)?\s*(?:[-–—~→>]{1,2}|to|until|till?|'til|thru|through|bis|à|a)\s*(?:~|approx\.? )?$`,
+  String.raw`^(?:ish)?\s*(?:[-–—~→>]{1,2}|to|until|till?|'til|thru|through|bis|à|a|[|,]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
   'i',
 );
 const ONLY_WHITESPACE = /^\s+$/;

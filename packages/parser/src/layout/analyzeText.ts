@@ -33,9 +33,15 @@ function createTextLine(text: string, lineIndex: number): Line {
   return createLine(runs);
 }
 
+function isUnderline(text: string, above: string): boolean {
+  return text.length > 2 && text.length === above.length && RULE.test(text);
+}
+
 /** Positions lines of plain text. A blank line or a rule leaves a gap. */
 export function createTextLines(texts: string[]): Line[] {
-  return texts.flatMap((text, index) => (RULE.test(text) ? [] : createTextLine(text, index)));
+  return texts
+    .filter((text, index) => !isUnderline(text, texts[index - 1] ?? ''))
+    .flatMap((text, index) => (RULE.test(text) ? [] : createTextLine(text, index)));
 }
 
 function analyzeTextLines(lines: Line[]): Block[] {

@@ -7,6 +7,7 @@ import type { Block } from './types';
 
 const DELIMITERS = ['\t', '|', ';', ','];
 const HEADER_SEARCH_LINE_COUNT = 60;
+const SAMPLE_LINE_COUNT = 100;
 const RULE_CELL = /^[\s:=+-]*$/;
 
 function cleanCell(cell: string): string {
@@ -39,7 +40,7 @@ function hasHeader(lines: string[], delimiter: string): boolean {
 
 /** Without a header, a delimiter must set the time apart on most lines. */
 function hasTimeCells(lines: string[], delimiter: string): boolean {
-  const timedLines = lines.filter((line) => /\d/.test(line));
+  const timedLines = lines.filter((line) => /\d/.test(line)).slice(0, SAMPLE_LINE_COUNT);
   const share = getShare(timedLines, (line) => {
     const cells = line.split(delimiter).map((cell) => cell.replaceAll('"', '').trim());
     return cells.length > 1 && cells.some((cell) => findLeadingTime(cell)?.text === cell);

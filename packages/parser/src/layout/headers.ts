@@ -7,11 +7,12 @@ import type { Line, TextRun } from './types';
 /** In font sizes. Header cells have little padding when their names are long. */
 export const NARROWEST_CELL_GAP = 0.5;
 const WIDEST_PITCH_IN_HEADER = 1.35;
+const MOST_HEADER_WORDS = 80;
 const MOST_HEADER_LINES = 4;
 
 /** Returns the column names of `line`, or null when it is not a table header. */
 export function findHeaderSpans(line: Line): TextRun[] | null {
-  if (line.runs.length < 2) return null;
+  if (line.runs.length < 2 || line.runs.length > MOST_HEADER_WORDS) return null;
   const spans = groupSpans(line.runs, NARROWEST_CELL_GAP).flatMap((span) => {
     const runs = line.runs.filter((run) => run.left >= span.left && run.right <= span.right);
     const hasSeveralNames =

@@ -10,7 +10,9 @@ export interface EvenImage {
 /** The paper's brightness is estimated on a grid of cells of this many pixels a side. */
 const CELL = 8;
 /** Dark features narrower than twice this many cells are ink, and wider ones are shadow. */
-const CLOSING_RADIUS = 4;
+const PHOTO_RADIUS = 4;
+/** Once the text has its standard size, anything this wide is the shading of a row. */
+const PAGE_RADIUS = 2;
 const SAMPLE_STEP = 5;
 const DARKEST_PAPER = 24;
 
@@ -48,13 +50,17 @@ function measureCells({ pixels, width, height }: GrayImage): GrayImage {
 }
 
 /** Applies `select` along each row and transposes, so that two calls filter a square window. */
-function filterRows({ pixels, width, height }: GrayImage, select: typeof Math.max): GrayImage {
+function filterRows(
+  { pixels, width, height }: GrayImage,
+  select: typeof Math.max,
+  radius: number,
+): GrayImage {
   const result = createImage(height, width);
   for (let y = 0; y < height; y += 1) {
     for (let x = 0; x < width; x += 1) {
       let value = pixels[y * width + x] ?? 0;
-      const last = Math.min(width - 1, x + CLOSING_RADIUS);
-      for (let other = Math.max(0, x - CLOSING_RADIUS); other <= last; other += 1) {
+      const last = Math.min(width - 1, x + radius);
+      for (let other = Math.max(0, x - radius); other <= last; other += 1) {
         value = select(value, pixels[y * width + other] ?? 0);
       }
       result.pixels[x * height + y] = value;
@@ -64,9 +70,9 @@ function filterRows({ pixels, width, height }: GrayImage, select: typeof Math.ma
 }
 
 /** A morphological closing, which removes text and keeps the edges of shadows in place. */
-function estimatePaper(image: GrayImage): GrayImage {
-  const dilated = filterRows(filterRows(measureCells(image), Math.max), Math.max);
-  return filterRows(filterRows(dilated, Math.min), Math.min);
+function estimatePaper(image: GrayImage, radius: number): GrayImage {
+  const passes = [Math.max, Math.max, Math.min, Math.min];
+  return passes.reduce((cells, select) => filterRows(cells, select, radius), measureCells(image));
 }
 
 function divideByPaper(image: GrayImage, paper: GrayImage): GrayImage {
@@ -99,7 +105,7 @@ export function evenLighting(photo: GrayImage): EvenImage {
   const positive = hasLightText(photo)
     ? { ...photo, pixels: photo.pixels.map((value) => WHITE - value) }
     : photo;
-  const paper = estimatePaper(positive);
+  const paper = estimatePaper(positive, PHOTO_RADIUS);
   return {
     image: divideByPaper(positive, paper),
     getPaperLevel(x, y) {
@@ -108,4 +114,9 @@ export function evenLighting(photo: GrayImage): EvenImage {
       return paper.pixels[row * paper.width + column] ?? 0;
     },
   };
+}
+
+/** Whitens the shaded rows of a straightened page. */
+export function removeShading(page: GrayImage): GrayImage {
+  return divideByPaper(page, estimatePaper(page, PAGE_RADIUS));
 }

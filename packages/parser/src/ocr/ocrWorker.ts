@@ -1,10 +1,14 @@
-import type { Worker } from 'tesseract.js';
+import { availableParallelism } from 'node:os';
+import type { Scheduler, Worker } from 'tesseract.js';
 import { resolvePackagePath } from '../resolvePackagePath';
 
-/** Starting a worker costs about as much as reading a page, so one is kept for the process. */
-let sharedWorker: Promise<Worker> | null = null;
+/** Each thread holds about 100 MB. */
+const MOST_THREADS = 2;
 
-async function startWorker(): Promise<Worker> {
+/** Starting a thread costs about as much as reading a page, so they are kept for the process. */
+let sharedScheduler: Promise<Scheduler> | null = null;
+
+async function startThread(): Promise<Worker> {
   const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     langPath: resolvePackagePath('@tesseract.js-data/eng', '4.0.0_best_int'),
@@ -22,17 +26,26 @@ async function startWorker(): Promise<Worker> {
   return worker;
 }
 
-export function getOcrWorker(): Promise<Worker> {
-  sharedWorker ??= startWorker().catch((error: unknown) => {
-    sharedWorker = null;
-    throw error;
-  });
-  return sharedWorker;
+async function startScheduler(): Promise<Scheduler> {
+  const scheduler = (await import('tesseract.js')).default.createScheduler();
+  const threadCount = Math.min(MOST_THREADS, availableParallelism());
+  for (const worker of await Promise.all(Array.from({ length: threadCount }, startThread))) {
+    scheduler.addWorker(worker);
+  }
+  return scheduler;
 }
 
-/** Stops the OCR thread, which otherwise keeps a script from exiting. */
+export function getOcrScheduler(): Promise<Scheduler> {
+  sharedScheduler ??= startScheduler().catch((error: unknown) => {
+    sharedScheduler = null;
+    throw error;
+  });
+  return sharedScheduler;
+}
+
+/** Stops the OCR threads, which otherwise keep a script from exiting. */
 export async function stopOcrWorker(): Promise<void> {
-  const worker = sharedWorker;
-  sharedWorker = null;
-  await (await worker)?.terminate();
+  const scheduler = sharedScheduler;
+  sharedScheduler = null;
+  await (await scheduler)?.terminate();
 }

@@ -1,6 +1,6 @@
 import { getMedian } from '../statistics';
 import { type Blob, getHeight } from './blobs';
-import { evenLighting } from './evenLighting';
+import { evenLighting, removeShading } from './evenLighting';
 import { findGlyphs, findNeighborPairs, measureGlyphHeight } from './glyphs';
 import type { GrayImage, Page } from './GrayImage';
 import { invertDarkAreas } from './invertDarkAreas';
@@ -36,6 +36,6 @@ export function preparePage(photo: GrayImage): Page | null {
   const letters = pairs.map(([blob]) => blob).filter((blob) => getHeight(blob) < medianHeight * 5);
   const straightened = straightenText(image, letters, measureGlyphHeight(letters), strokeLevel);
   invertDarkAreas(straightened);
-  const page = removeRules(straightened);
+  const page = removeRules(removeShading(straightened));
   return isUpsideDown(pairs) ? rotateHalfTurn(page) : page;
 }

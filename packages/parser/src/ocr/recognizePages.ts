@@ -2,6 +2,7 @@ import { groupLines } from '../layout/lines';
 import type { TextRun } from '../layout/types';
 import { RunSheetError } from '../RunSheetError';
 import type { GrayImage, Page } from './GrayImage';
+import { markIllegibleTimes } from './markIllegibleTimes';
 import { rotateHalfTurn } from './orientation';
 import { preparePage } from './preparePage';
 import { getMeanConfidence, improveReading, readSegmentOnce } from './recognizeSegment';
@@ -14,7 +15,7 @@ const LOWEST_LEGIBLE_CONFIDENCE = 0.45;
 const LOWEST_TEXT_CONFIDENCE = 0.55;
 /** In glyph heights. */
 const NARROWEST_WORD = 1.5;
-const ICON = /^(?:[oO@&]|\p{Ll})$/u;
+const SHORT_TEXT = /^(?:.{0,2}\d.{0,2}|(?!O$)\p{Lu}\p{L}{0,2}|[ap]m|to|of|in|on|up|at)$/u;
 const SUBSTANTIAL_TEXT = /\d\S?\d|\d ?[ap]m|\p{L}{4}/iu;
 /** Several times what a dense page has. It bounds the time that a photo of a texture can take. */
 const MOST_SEGMENTS = 1200;
@@ -38,10 +39,12 @@ async function samplePage(page: Page): Promise<Sample> {
   const segments = findSegments(page);
   const widest = segments.toSorted((a, b) => getAspect(b) - getAspect(a));
   const stride = Math.ceil(widest.length / 2 / SAMPLE_SIZE);
-  const readings = new Map<Segment, TextRun[]>();
-  for (const segment of widest.filter((_, index) => index % stride === 0).slice(0, SAMPLE_SIZE)) {
-    readings.set(segment, await readSegmentOnce(page, segment));
-  }
+  const sampled = widest.filter((_, index) => index % stride === 0).slice(0, SAMPLE_SIZE);
+  const readings = new Map(
+    await Promise.all(
+      sampled.map(async (segment) => [segment, await readSegmentOnce(page, segment)] as const),
+    ),
+  );
   return { page, segments, readings, confidence: getMeanConfidence([...readings.values()].flat()) };
 }
 
@@ -64,8 +67,9 @@ function removeStatusBar(words: TextRun[]): TextRun[] {
 function isText(segment: Segment, words: TextRun[]): boolean {
   const text = words.map((word) => word.text).join(' ');
   const confidence = getMeanConfidence(words);
-  if (getAspect(segment) <= NARROWEST_WORD)
-    return confidence > UPRIGHT_CONFIDENCE && !ICON.test(text);
+  if (text.length <= 2 || getAspect(segment) <= NARROWEST_WORD) {
+    return confidence > LOWEST_TEXT_CONFIDENCE && SHORT_TEXT.test(text);
+  }
   return confidence > LOWEST_TEXT_CONFIDENCE || SUBSTANTIAL_TEXT.test(text);
 }
 
@@ -75,13 +79,15 @@ async function recognizePage(photo: GrayImage): Promise<TextRun[]> {
   const { page, segments, readings, confidence } = await sampleUprightPage(prepared);
   if (confidence < LOWEST_LEGIBLE_CONFIDENCE || segments.length > MOST_SEGMENTS) return [];
 
-  const words: TextRun[] = [];
-  for (const segment of segments) {
-    const first = readings.get(segment) ?? (await readSegmentOnce(page, segment));
-    const best =
-      getAspect(segment) > NARROWEST_WORD ? await improveReading(page, segment, first) : first;
-    if (isText(segment, best)) words.push(...best);
-  }
+  const allReadings = await Promise.all(
+    segments.map(async (segment) => {
+      const first = readings.get(segment) ?? (await readSegmentOnce(page, segment));
+      const best =
+        getAspect(segment) > NARROWEST_WORD ? await improveReading(page, segment, first) : first;
+      return { segment, words: isText(segment, best) ? best : [] };
+    }),
+  );
+  const words = markIllegibleTimes(allReadings);
   const isScreenshot = photo.height > photo.width * TALLEST_PAGE_ASPECT;
   return straightenColumns(isScreenshot ? removeStatusBar(words) : words);
 }

@@ -2,7 +2,7 @@ import { findLeadingTime } from '../language/times';
 import type { TextRun } from '../layout/types';
 import { findMaximum } from '../statistics';
 import { createImage, encodePgm, type GrayImage, sampleLevel, WHITE } from './GrayImage';
-import { getOcrWorker } from './ocrWorker';
+import { getOcrScheduler } from './ocrWorker';
 import { repairTime } from './repairTime';
 import type { Segment } from './segments';
 import { GLYPH_HEIGHT } from './straighten';
@@ -17,7 +17,7 @@ interface Rendering {
 
 const FIRST_RENDERING: Rendering = { scaleX: 1, scaleY: 1, gamma: 1 };
 const OTHER_RENDERINGS: Rendering[] = [
-  { scaleX: 1.6, scaleY: 1.3, gamma: 0.7 },
+  { scaleX: 1.7, scaleY: 1.1, gamma: 0.7 },
   { scaleX: 1.25, scaleY: 1.25, gamma: 1.4 },
 ];
 const FONT_SIZE_PER_GLYPH_HEIGHT = 1.4;
@@ -68,9 +68,9 @@ async function readWords(
   segment: Segment,
   rendering: Rendering,
 ): Promise<TextRun[]> {
-  const worker = await getOcrWorker();
+  const scheduler = await getOcrScheduler();
   const image = encodePgm(drawSegment(page, segment, rendering));
-  const { data } = await worker.recognize(image, {}, { blocks: true, text: false });
+  const { data } = await scheduler.addJob('recognize', image, {}, { blocks: true, text: false });
   const words = (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
@@ -158,7 +158,11 @@ export async function improveReading(
   const times = readings.map(getTimeDigits).filter((digits) => digits !== null);
   const best =
     findMaximum(readings, (words) => {
-      const voteCount = times.filter((digits) => digits === getTimeDigits(words)).length;
+      // A reading that lacks only a leading 1 supports the longer one.
+      const own = getTimeDigits(words);
+      const voteCount = times.filter(
+        (digits) => digits === own || (digits.startsWith('1') && `1${digits}` === own),
+      ).length;
       return getMeanConfidence(words) + voteCount * VOTE_WEIGHT;
     }) ?? first;
   // Agreement between renderings says more about a time than Tesseract's confidence does.

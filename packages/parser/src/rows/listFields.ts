@@ -8,7 +8,14 @@ import type { Draft } from './types';
 
 const FIELD_SEPARATOR = /\t|\s?\|\s?|\s[·•]\s|\.{4,}/;
 /** These separate fields only in a sheet that has one on most rows. */
-const OCCASIONAL_SEPARATORS = [/\s[-–—]{1,2}\s/, /\s\/{1,2}\s/, /;\s/, /:\s/, /,\s(?=\p{Lu})/u];
+const OCCASIONAL_SEPARATORS = [
+  /\s[-–—]{1,2}\s/,
+  /\s\/{1,2}\s/,
+  /\s[>→]\s/,
+  /;\s/,
+  /(?<!\([^)]{0,20}):\s/,
+  /,\s(?=\p{Lu})/u,
+];
 const TITLE_LABEL = /^\W*(?:event|activity|item|what|title|task|session|segment): ?/i;
 const USUAL_SHARE = 0.6;
 

@@ -1,4 +1,4 @@
-import { type DayMention, findDay } from '../language/days';
+import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, endsMidSentence, getBullet, hasWord } from '../language/phrases';
@@ -7,7 +7,8 @@ import { CONTACT_DETAILS, METADATA, STREET_ADDRESS } from '../language/vocabular
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import type { Line } from '../layout/types';
 import { joinSplitRanges } from './joinSplitRanges';
-import { splitRunOnLines } from './splitRunOnLines';
+import { extractDayField, extractLeadingDay } from './lineDays';
+import { splitRepeatedItems, splitRunOnLines } from './splitRunOnLines';
 
 /** Where a line has its time: before the title, after it, inside it or with no title. */
 type TimePosition = 'leading' | 'trailing' | 'inline' | 'alone';
@@ -15,7 +16,7 @@ type TimePosition = 'leading' | 'trailing' | 'inline' | 'alone';
 interface TimedText {
   time: TimeMention;
   position: TimePosition;
-  /** A day that precedes the time, as in "Sat 2pm Ceremony". */
+  /** A day that the line names, as in "Sat 2pm Ceremony". */
   day: DayMention | null;
   /** The line without its marker, day and time. */
   rest: string;
@@ -84,10 +85,8 @@ function removeMarker(text: string): string {
 
 function findTimedText(lineText: string): TimedText | null {
   if (DETAIL_LABEL.test(lineText)) return null;
-  const unmarked = removeMarker(lineText);
-  const mention = findDay(unmarked);
-  const day = mention && countWords(unmarked.slice(0, mention.startIndex)) === 0 ? mention : null;
-  const text = unmarked.slice(day?.endIndex).trim();
+  const dated = extractLeadingDay(removeMarker(lineText));
+  const text = dated.text.trim();
   const time = chooseTime(text.slice(0, LONGEST_SEARCHED_TEXT));
   if (!time) return null;
 
@@ -95,7 +94,7 @@ function findTimedText(lineText: string): TimedText | null {
     .slice(0, time.startIndex)
     .replace(BRACKET_BEFORE, '')
     .replace(TIME_LABEL_BEFORE, '');
-  const before = ROW_NUMBER.test(prefix) || countWords(prefix) === 0 ? '' : prefix;
+  const before = ROW_NUMBER.test(prefix) || !hasWord(prefix) ? '' : prefix;
   const after = text.slice(time.endIndex).replace(BRACKET_AFTER, '');
   const position = getPosition(before, after);
   const isRejected =
@@ -106,12 +105,13 @@ function findTimedText(lineText: string): TimedText | null {
         (isBareNumber(time) && position === 'alone');
   if (isRejected) return null;
   const rest = [before, after].join(position === 'trailing' ? '\t' : ' ').trim();
-  return { time, position, day, rest };
+  const field = dated.day ? { day: dated.day, text: rest } : extractDayField(rest);
+  return { time, position, day: field.day, rest: field.text };
 }
 
 /** Finds the time that each line would have as an item. */
 export function classifyLines(sourceLines: Line[]): ListLine[] {
-  const lines = splitRunOnLines(joinSplitRanges(sourceLines));
+  const lines = splitRepeatedItems(splitRunOnLines(joinSplitRanges(sourceLines)));
   return lines.map((line, index) => {
     const previous = lines[index - 1];
     const isWrapped =

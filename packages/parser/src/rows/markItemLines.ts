@@ -99,9 +99,18 @@ function selectTrailingLines(timedLines: ListLine[]): ListLine[] {
   });
 }
 
+/** "10 Hair, 12 Photos, 2 Vows" is a schedule. Consecutive numbers are a numbered list. */
+function selectBareHours(lines: ListLine[]): ListLine[] {
+  const numbered = lines.filter(({ timed }) => timed?.position === 'leading');
+  const hours = numbered.map(({ timed }) => timed?.time.start?.hour ?? 0);
+  const isNumberedList = getShare(getPairs(hours), ([hour, next]) => next === hour + 1) > 0.7;
+  return numbered.length >= Math.max(4, lines.length * 0.7) && !isNumberedList ? numbered : [];
+}
+
 /** The lines whose time is in the sheet's usual position. */
 function selectRegularLines(lines: ListLine[], style: ListStyle): ListLine[] {
   const timedLines = lines.filter(({ timed }) => timed && !isBareNumber(timed.time));
+  if (timedLines.length === 0) return selectBareHours(lines);
   if (style === 'trailing') return selectTrailingLines(timedLines);
   const leadingLines = timedLines.filter(({ timed }) => timed?.position === 'leading');
   const usualLeft = getMedian(leadingLines.map((line) => line.left));
@@ -147,6 +156,7 @@ function isStrayItem(
   if (timed.time.start?.notation === 'digits' && timed.position !== 'leading') return false;
   if (startsInLowerCase(line.text) && !startsInLowerCase(item.timed?.rest ?? '')) return false;
   if (isSectionHeading(line, below)) return false;
+  if (timed.day && above && isCertainTime(timed.time)) return true;
   const gap = above ? getLineGap(previous, line) : getLineGap(line, below);
   const isInBody = Boolean(above && below) || (gap < PARAGRAPH_GAP && !isAlmanacLine(line));
   return isInBody && fitsBetween(line, above, below);

@@ -17,6 +17,7 @@ describe('layouts', () => {
     ['sentences', 'Ceremony at 2pm. Drinks at 3pm. Dinner at 6pm.'],
     ['a quoted e-mail', 'Sent: 1 March 2027 9:14 AM\n> 2pm Ceremony\n> 3pm Drinks\n> 6pm Dinner'],
     ['a chat message', '[01/03/2027, 09:14] Ada: 💍 *2pm* Ceremony\n🥂 3pm Drinks\n🍽️ 6 Dinner'],
+    ['a numbered list with times last', '1. Ceremony 2pm\n2. Drinks 3pm\n3. Dinner 6pm'],
     ['a row with its time last', '2pm Ceremony\nDrinks at 3pm\n6pm Dinner'],
   ])('reads %s', async (_, text) => {
     expect(await formatItems(parseLines(text))).toEqual(EXPECTED);
@@ -39,6 +40,27 @@ describe('fields', () => {
       '6pm | Dinner | Barn',
     );
     expect((await sheet).items.map((item) => item.location)).toEqual(['Chapel', 'Terrace', 'Barn']);
+  });
+
+  it('reads a day from a field of the row', async () => {
+    const sheet = parseLines(
+      'Haldi | 12 March | 10am',
+      'Sangeet | 12 March | 7pm',
+      'Vows | 13 March | 11am',
+    );
+    expect(await formatItems(sheet)).toEqual(['10:00 Haldi', '19:00 Sangeet', '+1 11:00 Vows']);
+  });
+
+  it('makes an item of each bullet under a time with no title', async () => {
+    const sheet = parseLines('10am', '• Talk', '• Workshop');
+    expect(await formatItems(sheet)).toEqual(['10:00 Talk', '10:00 Workshop']);
+  });
+
+  it('makes an item of each of two times that share a title', async () => {
+    expect(await formatItems(parseLines('10pm & 11pm Shuttle'))).toEqual([
+      '22:00 Shuttle',
+      '23:00 Shuttle',
+    ]);
   });
 
   it('joins a wrapped title', async () => {

@@ -41,6 +41,20 @@ function countDetailLines(
   return endIndex === -1 ? following.length : endIndex;
 }
 
+/** Bullets directly under a time that has no title are separate items at that time. */
+function groupDetails(itemLine: ListLine, details: ListLine[]): ListLine[][] {
+  const [first] = details;
+  if (itemLine.timed?.position !== 'alone' || !first || !getBullet(first.text)) return [details];
+  if (parseLabelledValue(first.text)) return [details];
+  return splitWhere(
+    details,
+    (_, next) =>
+      getBullet(next.text) !== '' &&
+      next.left < first.left + first.size / 2 &&
+      !parseLabelledValue(next.text),
+  );
+}
+
 /** Reads lines that are not in a table. */
 export function readList(listLines: ListLine[], style: ListStyle): Entry[] {
   const marked = markItemLines(listLines, style);
@@ -62,7 +76,9 @@ export function readList(listLines: ListLine[], style: ListStyle): Entry[] {
     const day = itemLine.timed?.day;
     return [
       ...(day ? [{ kind: 'day', day, text: '' } as const] : []),
-      readListItem(itemLine, following.slice(0, detailCount), wrapRight),
+      ...groupDetails(itemLine, following.slice(0, detailCount)).map((details) =>
+        readListItem(itemLine, details, wrapRight),
+      ),
       ...following.slice(detailCount).map((line) => createLooseEntry(line.text)),
     ];
   });

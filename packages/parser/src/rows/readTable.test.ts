@@ -53,6 +53,11 @@ it('takes the day from a date column', async () => {
   expect(await formatItems(sheet)).toEqual(['14:00 Vows', '+2 10:00 Flight']);
 });
 
+it('marks a row whose date cannot be read', async () => {
+  const { items } = await parseLines('Date,Time,Item', '46459,2pm,Vows');
+  expect(items[0]?.warnings).toMatchObject([{ code: 'ambiguousDay' }]);
+});
+
 it('does not read the cast list of a call sheet as items', async () => {
   const sheet = parseLines(
     'Time,Item',

@@ -89,6 +89,13 @@ function createRowDraft(row: TableRow, table: Table, titleColumn: Column | undef
     middle: row.middle,
   });
   readTimeCell(draft, row, table);
+  const dayCell = collapseWhitespace(getCell(row, table, 'day'));
+  if (countWords(dayCell) > 0 && !findRowDay(row, table)) {
+    draft.warnings.push({
+      code: 'ambiguousDay',
+      message: `Sheet says “${dayCell.slice(0, 40)}”. Which day?`,
+    });
+  }
   for (const detail of details) addDetail(draft, detail);
   for (const column of table.columns) {
     const cell = row.cells[column.index];

@@ -4,7 +4,8 @@ import type { Line } from '../layout/types';
 import { splitWhere } from '../statistics';
 
 const CLAUSE_BOUNDARY =
-  /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
+  /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
+const BETWEEN_TIMES = /(?:&|and) ?\d/;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
 const INTRODUCTION = /(?<=\D):\s(.*)/;
 const FEWEST_CLAUSES = 3;
@@ -24,7 +25,7 @@ function splitClauses(text: string): string[] {
   const clauses = splitWhere(parts, (_, next) => next.isTimed).map((group) =>
     group.map((part) => part.text).join('\t'),
   );
-  if (clauses.length === 1) return [text];
+  if (parts.filter((part) => part.isTimed).length < 2) return [text];
   // An introduction such as "Plan for Saturday: 2pm vows" is a line of its own.
   const firstIndex = parts[0]?.isTimed ? 0 : 1;
   const [introduction = '', first = ''] = clauses[firstIndex]?.split(INTRODUCTION) ?? [];
@@ -54,5 +55,16 @@ export function splitRunOnLines(lines: Line[]): Line[] {
     const isSeries = clauses.length >= FEWEST_CLAUSES && clauses.every(findLeadingTime);
     const isSplit = clauses.length > 1 && (isSeries || runOnCount > singleCount * 1.5);
     return isSplit ? clauses.map((text) => ({ ...line, text })) : line;
+  });
+}
+
+/** Gives "10:30 & 11:30pm Shuttle" a line for each of its times. */
+export function splitRepeatedItems(lines: Line[]): Line[] {
+  return lines.flatMap((line) => {
+    const [first, second] = BETWEEN_TIMES.test(line.text) ? findTimes(line.text) : [];
+    if (!first || !second || first.startIndex > 2 || isBareNumber(second)) return line;
+    if (!/^ ?(?:&|and) ?$/.test(line.text.slice(first.endIndex, second.startIndex))) return line;
+    const title = line.text.slice(second.endIndex);
+    return [first, second].map((time) => ({ ...line, text: time.text + title }));
   });
 }

@@ -18,6 +18,14 @@ function uses24HourClock(drafts: Draft[]): boolean {
   );
 }
 
+function isBareDay(entry: Entry): boolean {
+  return (
+    entry.kind === 'day' &&
+    countWords(entry.text.slice(0, entry.day.startIndex) + entry.text.slice(entry.day.endIndex)) ===
+      0
+  );
+}
+
 /** `referenceDate` supplies a missing year and decides between day-first and month-first dates. */
 export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRunSheet {
   const drafts = entries.filter(isDraft);
@@ -33,7 +41,7 @@ export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRu
     throw new RunSheetError('tooManyDays');
   }
   const unassignedLines = entries
-    .flatMap((entry) => (entry.kind === 'text' ? collapseWhitespace(entry.text) : []))
+    .flatMap((entry) => (isDraft(entry) || isBareDay(entry) ? [] : collapseWhitespace(entry.text)))
     .filter((text) => countWords(text) > 0);
   return { items, startDate, ...describeEvent(entries), unassignedLines };
 }

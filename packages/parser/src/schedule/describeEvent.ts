@@ -11,6 +11,7 @@ const DOCUMENT_NAME =
 const SUBJECT = /^subject:\s*(?:(?:re|fwd?):\s*)*/i;
 const GREETING = /^(?:hi+|hey+|hello|dear|morning|thanks?)\b|[,.!?]$/i;
 const SEGMENT_SEPARATOR = /\t| {2}| [|·•] /;
+const NOT_THE_VENUE = /hospital|clinic|\d:\d\d|\d ?[ap]m\b/i;
 const COUPLE = /^\p{Lu}\p{L}+ (?:&|\+|and) \p{Lu}\p{L}+$/u;
 const LONGEST_TITLE_WORDS = 12;
 
@@ -48,7 +49,7 @@ function findVenue(lines: string[]): string | undefined {
     .find((candidate) => candidate?.field === 'location');
   if (labelled) return labelled.value.split(SEGMENT_SEPARATOR)[0];
   const candidates = segments.filter(
-    (text) => !CONTACT_DETAILS.test(text) && !/hospital|clinic/i.test(text),
+    (text) => !CONTACT_DETAILS.test(text) && !NOT_THE_VENUE.test(text),
   );
   return (
     candidates.find((text) => STREET_ADDRESS.test(text))?.replace(/^[\p{L} ]+: /u, '') ??
