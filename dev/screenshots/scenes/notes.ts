@@ -16,7 +16,7 @@ export const scenes: Scene[] = [
       const { owner } = await seedWedding();
       await open({ user: owner });
       await press('Today', 'tab');
-      await page.getByText('Amara & Theo').last().waitFor();
+      await page.getByText('Family photos').last().waitFor();
       await press('Take a note');
       await page.getByText('Grandmother’s reading').waitFor();
       await control((services) => services.connectivity.setOnline(false));
@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
       const { crewMember } = await seedWedding();
       await open({ user: crewMember, permissions: { microphone: 'denied' } });
       await press('Today', 'tab');
-      await page.getByText('Amara & Theo').last().waitFor();
+      await page.getByText('Family photos').last().waitFor();
       await press('Take a note');
       await capture('typing');
       await press('Delete note');
@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
       });
       await open({ user: owner });
       await press('Today', 'tab');
-      await page.getByText('Amara & Theo').last().waitFor();
+      await page.getByText('Family photos').last().waitFor();
       await press('Take a note');
       await press('Stop and save');
       await page.getByText('Marked moment').waitFor();

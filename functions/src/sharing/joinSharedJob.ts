@@ -6,12 +6,12 @@ import {
   type SharedJobPreview,
 } from '@cuelight/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { getJobReference, readUser } from '../common/documents';
+import { getJobReference, readJob, readUser } from '../common/documents';
 import { getDatabase } from '../common/firebaseAdmin';
 import { enforceRateLimit, type RateLimit } from '../common/rateLimit';
 import { buildRefusal } from '../common/refusal';
 import { addMemberDocuments } from './membership';
-import { readSharedJob } from './shareTokens';
+import { buildRevokedRefusal, readSharedJob } from './shareTokens';
 
 /** Previews and joins share it, because both test a token. */
 export const JOIN_RATE_LIMIT: RateLimit = {
@@ -39,9 +39,12 @@ export async function previewSharedJob(token: string, uid: string): Promise<Shar
 
 export async function joinSharedJob(token: string, uid: string): Promise<{ jobId: string }> {
   await enforceRateLimit(JOIN_RATE_LIMIT, uid);
+  // A query in the transaction would lock more than this job, so the token is checked again in it.
+  const { id: jobId } = await readSharedJob(token);
   return getDatabase().runTransaction(async (transaction) => {
-    const job = await readSharedJob(token, transaction);
-    if (getRole(job, uid) !== null) return { jobId: job.id };
+    const job = await readJob(jobId, transaction);
+    if (job?.shareToken !== token) throw buildRevokedRefusal();
+    if (getRole(job, uid) !== null) return { jobId };
 
     const crewCount = job.memberIds.length - 1;
     if (crewCount >= LIMITS.crewPerJob) {
@@ -52,7 +55,7 @@ export async function joinSharedJob(token: string, uid: string): Promise<{ jobId
       );
     }
     addMemberDocuments(transaction, job, await readUser(uid, transaction));
-    transaction.update(getJobReference(job.id), { memberIds: FieldValue.arrayUnion(uid) });
-    return { jobId: job.id };
+    transaction.update(getJobReference(jobId), { memberIds: FieldValue.arrayUnion(uid) });
+    return { jobId };
   });
 }

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { COLLECTION_PATHS, DAY_MS, idSchema, jobSchema, type Job } from '@cuelight/domain';
 import { Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
-import { readDocument } from '../common/documents';
+import type { HttpsError } from 'firebase-functions/v2/https';
 import { getDatabase } from '../common/firebaseAdmin';
 import { hashText } from '../common/rateLimit';
 import { buildRefusal } from '../common/refusal';
@@ -26,26 +26,27 @@ export function recordRevocation(transaction: Transaction, token: string): void 
   transaction.set(getRevocationReference(token), { expiresAt });
 }
 
-export async function readShareLink(token: string, transaction?: Transaction): Promise<ShareLink> {
+export async function readShareLink(token: string): Promise<ShareLink> {
   if (!idSchema.safeParse(token).success) return { status: 'unknown' };
-  const query = getDatabase()
-    .collection(COLLECTION_PATHS.jobs())
-    .where('shareToken', '==', token)
-    .limit(1);
-  const [snapshot] = (await (transaction ? transaction.get(query) : query.get())).docs;
+  const jobs = getDatabase().collection(COLLECTION_PATHS.jobs());
+  const [snapshot] = (await jobs.where('shareToken', '==', token).limit(1).get()).docs;
   if (snapshot) {
     const job = jobSchema.parse(snapshot.data());
     return job.deleted ? { status: 'revoked' } : { status: 'active', job };
   }
-  const revocation = await readDocument(getRevocationReference(token), transaction);
+  const revocation = await getRevocationReference(token).get();
   return { status: revocation.exists ? 'revoked' : 'unknown' };
 }
 
+export function buildRevokedRefusal(): HttpsError {
+  return buildRefusal('not-found', 'linkRevoked', 'This link was turned off. Ask for a new one.');
+}
+
 /** Refuses a revoked or unknown link. */
-export async function readSharedJob(token: string, transaction?: Transaction): Promise<Job> {
-  const link = await readShareLink(token, transaction);
+export async function readSharedJob(token: string): Promise<Job> {
+  const link = await readShareLink(token);
   if (link.status === 'active') return link.job;
   throw link.status === 'revoked'
-    ? buildRefusal('not-found', 'linkRevoked', 'This link was turned off. Ask for a new one.')
+    ? buildRevokedRefusal()
     : buildRefusal('not-found', 'linkUnknown', 'This link doesn’t lead to a job.');
 }
