@@ -6,7 +6,7 @@ import {
   type CreateJobRequest,
   type JobDetails,
 } from '@cuelight/domain';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { seedUpload } from '../../dev/seeds/seedUpload';
 import {
   createId,
@@ -18,6 +18,7 @@ import {
   seedNote,
   seedWedding,
   signInTestUser,
+  type SeededWedding,
 } from '../support';
 import {
   readCollection,
@@ -122,17 +123,18 @@ describe('createJob', () => {
   });
 });
 
-describe('deleteJob', () => {
-  async function deleteWedding(): ReturnType<typeof seedWedding> {
-    const wedding = await seedWedding();
+describe('deleteJob on a shared job', () => {
+  let wedding: SeededWedding;
+
+  beforeAll(async () => {
+    wedding = await seedWedding();
     await seedUpload(wedding.job, { rows: [{ title: 'Ceremony', startTime: '14:00' }] });
     await seedNote(wedding.crewMember, wedding.job, { text: 'Vows', capturedAt: 1 });
     await (await signInTestUser(wedding.owner)).call(deleteJobCallable, { jobId: wedding.job.id });
-    return wedding;
-  }
+  });
 
   it('leaves a tombstone without members, link or venue', async () => {
-    const { job } = await deleteWedding();
+    const { job } = wedding;
 
     expect(await readStoredJob(job.id)).toMatchObject({
       deleted: true,
@@ -143,26 +145,28 @@ describe('deleteJob', () => {
   });
 
   it('removes the job’s content', async () => {
-    const { job } = await deleteWedding();
+    const { job } = wedding;
 
     expect(await getDatabase().doc(`jobs/${job.id}`).listCollections()).toEqual([]);
   });
 
   it.each(['notes', 'uploads'] as const)('removes the owner’s %s for the job', async (name) => {
-    const { owner } = await deleteWedding();
+    const { owner } = wedding;
 
     expect(await readCollection(COLLECTION_PATHS[name](owner.id))).toEqual([]);
   });
 
   it('leaves crew their notes under the job’s title', async () => {
-    const { crewMember, job } = await deleteWedding();
+    const { crewMember, job } = wedding;
 
     expect(await readCollection(COLLECTION_PATHS.notes(crewMember.id))).toHaveLength(1);
     expect(await readCollection(COLLECTION_PATHS.formerJobs(crewMember.id))).toMatchObject([
       { title: job.title },
     ]);
   });
+});
 
+describe('deleteJob', () => {
   it('removes the alarm overrides of that job only', async () => {
     const user = await createTestUser();
     const { job } = await seedJob(user);

@@ -18,25 +18,28 @@ function buildTombstone({
   return buildJob({ ...keptFields, title: 'Deleted job', memberIds: [], deleted: true });
 }
 
-async function deleteOwnerDocuments({ id, ownerId }: Job): Promise<void> {
+const JOB_COLLECTIONS = [
+  'clientDetails',
+  'items',
+  'checklistEntries',
+  'crew',
+  'crewSyncStates',
+] as const;
+/** The owner's own collections, whose documents refer to a job by `jobId`. */
+const OWNER_COLLECTIONS = ['notes', 'alarmOverrides', 'uploads'] as const;
+
+async function deleteContent({ id, ownerId }: Job): Promise<void> {
   const database = getDatabase();
-  const paths = [COLLECTION_PATHS.notes, COLLECTION_PATHS.alarmOverrides, COLLECTION_PATHS.uploads];
-  const snapshots = await Promise.all(
-    paths.map((getPath) =>
-      database.collection(getPath(ownerId)).where('jobId', '==', id).select().get(),
+  const queries = [
+    ...JOB_COLLECTIONS.map((name) => database.collection(COLLECTION_PATHS[name](id))),
+    ...OWNER_COLLECTIONS.map((name) =>
+      database.collection(COLLECTION_PATHS[name](ownerId)).where('jobId', '==', id),
     ),
-  );
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.select().get()));
   const writer = database.bulkWriter();
   const deletions = snapshots.flatMap(({ docs }) => docs.map(({ ref }) => writer.delete(ref)));
   await Promise.all([writer.close(), ...deletions]);
-}
-
-async function deleteContent(job: Job): Promise<void> {
-  const collections = await getJobReference(job.id).listCollections();
-  await Promise.all([
-    ...collections.map((collection) => getDatabase().recursiveDelete(collection)),
-    deleteOwnerDocuments(job),
-  ]);
 }
 
 /** Each step is idempotent, so calling it again finishes an interrupted run. */
