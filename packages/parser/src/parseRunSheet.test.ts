@@ -1,4 +1,5 @@
 import { LIMITS, parsedRunSheetSchema } from '@cuelight/domain';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
@@ -177,6 +178,14 @@ describe('limits', () => {
 
   it('refuses too many characters', async () => {
     await expectRefusal(parseLines('a'.repeat(LIMITS.textCharacters + 1)), 'tooManyCharacters');
+  });
+
+  it('refuses a workbook whose farthest cell implies too many cells', async () => {
+    const entries = unzipSync(readFixture('twelve-items.xlsx').bytes);
+    const sheet =
+      '<worksheet><sheetData><row><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
+    const bytes = zipSync({ ...entries, 'xl/worksheets/sheet1.xml': strToU8(sheet) });
+    await expectRefusal(parseFiles({ name: 'sheet.xlsx', bytes }), 'tooManyCharacters');
   });
 
   it('refuses too many items', async () => {

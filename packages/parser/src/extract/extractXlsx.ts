@@ -2,9 +2,15 @@ import { MINUTE_MS } from '@cuelight/domain';
 import { findDayHeading } from '../language/days';
 import { createGridBlock } from '../layout/grids';
 import type { Block } from '../layout/types';
+import { RunSheetError } from '../RunSheetError';
 import { checkTextLength } from './checkTextLength';
 import { readOfficeFile } from './readOfficeFile';
 
+const TIMESTAMP = /^\d{4}-\d\d-\d\d \d\d:\d\d$/;
+const DATE = /^\d{4}-\d\d-\d\d$/;
+const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
+const CELL_REFERENCE = /c r="([A-Z]{1,3})(\d+)"/g;
+const MOST_CELLS = 2_000_000;
 /** A spreadsheet stores a time with no date as an instant at its epoch, 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 
@@ -34,9 +40,6 @@ function formatSheet(data: unknown[][]): string[][] {
   );
 }
 
-const TIMESTAMP = /^\d{4}-\d\d-\d\d \d\d:\d\d$/;
-const DATE = /^\d{4}-\d\d-\d\d$/;
-
 /** A time typed as 2.30 is stored as the number 2.3, so fractions get both decimals back. */
 function formatValue(value: unknown): string {
   return typeof value === 'number' && !Number.isInteger(value)
@@ -44,9 +47,29 @@ function formatValue(value: unknown): string {
     : String(value ?? '');
 }
 
+/** The reader allocates every cell up to the farthest one, however few have a value. */
+async function checkCellCount(bytes: Uint8Array): Promise<void> {
+  const { strFromU8, unzipSync } = await import('fflate');
+  const worksheets = unzipSync(bytes, { filter: ({ name }) => WORKSHEET_PATH.test(name) });
+  let cellCount = 0;
+  for (const worksheet of Object.values(worksheets)) {
+    let [columnCount, rowCount] = [0, 0];
+    for (const [, letters = '', row] of strFromU8(worksheet).matchAll(CELL_REFERENCE)) {
+      const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+      columnCount = Math.max(columnCount, column);
+      rowCount = Math.max(rowCount, Number(row));
+    }
+    cellCount += columnCount * rowCount;
+  }
+  if (cellCount > MOST_CELLS) throw new RunSheetError('tooManyCharacters');
+}
+
 export async function extractXlsx(bytes: Uint8Array): Promise<Block[]> {
   const { default: readExcelFile } = await import('read-excel-file/node');
-  const sheets = await readOfficeFile(bytes, (buffer) => readExcelFile(buffer));
+  const sheets = await readOfficeFile(bytes, async (buffer) => {
+    await checkCellCount(buffer);
+    return readExcelFile(buffer);
+  });
   // A workbook often has a tab for each day, and the day only in the tab's name.
   const grids = sheets.map(({ sheet, data }) => [
     findDayHeading(sheet) ? [sheet] : [],

@@ -19,7 +19,7 @@ export async function readOfficeFile<Content>(
     });
     if (xmlBytes <= MOST_XML_BYTES) return await read(Buffer.from(bytes));
   } catch (cause) {
-    throw new RunSheetError('corrupt', { cause });
+    throw cause instanceof RunSheetError ? cause : new RunSheetError('corrupt', { cause });
   }
   throw new RunSheetError('tooManyCharacters');
 }

@@ -3,6 +3,7 @@ import { normalizeCharacters } from '../language/phrases';
 import type { TextRun } from '../layout/types';
 import { findMaximum, getShare } from '../statistics';
 
+const TWO_SPACED_LETTERS = /^\S \S$/;
 /** The height of the middle of a line above its baseline, in font sizes. */
 const MIDDLE_ABOVE_BASELINE = 0.35;
 const ROTATIONS = [0, 90, 180, 270];
@@ -22,7 +23,8 @@ function removeLetterSpacing(runs: TextRun[]): TextRun[] {
   );
   return runs.map((run) => {
     const isSpaced =
-      isLetterSpaced(run.text) || (spacedStyles.has(run.style) && /^\S \S$/.test(run.text));
+      isLetterSpaced(run.text) ||
+      (spacedStyles.has(run.style) && TWO_SPACED_LETTERS.test(run.text));
     return isSpaced ? { ...run, text: run.text.replaceAll(' ', '') } : run;
   });
 }

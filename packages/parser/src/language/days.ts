@@ -140,13 +140,18 @@ export function findDay(text: string): DayMention | null {
   };
 }
 
-const FRACTION_OR_PAGE_NUMBER = /^\d\d?\/\d\d?$/;
+const FRACTION = /^\d\d?\/\d\d?$/;
+
+/** With no weekday or year, 2/8 may as well be a fraction or a page number. */
+export function mayBeFraction(text: string, day: DayMention): boolean {
+  return FRACTION.test(text.slice(day.startIndex, day.endIndex));
+}
 
 /** Returns the day that `text` announces, or null when it only refers to one in passing. */
 export function findDayHeading(text: string): DayMention | null {
   if (countWords(text) > LONGEST_HEADING_WORDS || METADATA.test(text)) return null;
   const day = findDay(text);
-  if (!day || FRACTION_OR_PAGE_NUMBER.test(text.slice(day.startIndex, day.endIndex))) return null;
+  if (!day || mayBeFraction(text, day)) return null;
   const before = text.slice(0, day.startIndex);
   const after = text.slice(day.endIndex);
   const isFullDate = day.dates.length > 0 && day.weekday !== null;

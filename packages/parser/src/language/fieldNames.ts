@@ -18,6 +18,10 @@ export type Field =
   | 'person'
   | 'index';
 
+const LEADING_SYMBOLS = /^[^\p{L}\d]+/u;
+const PUNCTUATION = /[^\p{L}\d#]+/gu;
+const APOSTROPHE = /['’]/g;
+const CAMEL_CASE_BOUNDARY = /(?<=\p{Ll})(?=\p{Lu}\p{Ll})/gu;
 const FIELD_PATTERNS: [Field, RegExp][] = [
   [
     'duration',
@@ -62,11 +66,11 @@ const LOCATION_MARKER = /^(?:📍|@)\s*(?<value>\S.*)$/u;
 export function classifyFieldName(name: string): Field | null {
   if (name.length > LONGEST_NAME) return null;
   const words = name
-    .replace(/(?<=\p{Ll})(?=\p{Lu}\p{Ll})/gu, ' ')
+    .replace(CAMEL_CASE_BOUNDARY, ' ')
     .toLowerCase()
     .replace(BRACKETED, ' ')
-    .replace(/['’]/g, '')
-    .replace(/[^\p{L}\d#]+/gu, ' ')
+    .replace(APOSTROPHE, '')
+    .replace(PUNCTUATION, ' ')
     .trim();
   return FIELD_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
@@ -81,7 +85,7 @@ export function parseLabelledValue(text: string): LabelledValue | null {
   const place = LOCATION_MARKER.exec(text)?.groups?.value;
   if (place) return { field: 'location', value: place };
   const { label, value } =
-    LABELLED_VALUE.exec(text.replace(IN_BRACKETS, '$1').replace(/^[^\p{L}\d]+/u, ''))?.groups ?? {};
+    LABELLED_VALUE.exec(text.replace(IN_BRACKETS, '$1').replace(LEADING_SYMBOLS, ''))?.groups ?? {};
   const field = label ? classifyFieldName(label) : null;
   return field && value ? { field, value } : null;
 }

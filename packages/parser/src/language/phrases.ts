@@ -57,3 +57,7 @@ export function startsInLowerCase(text: string): boolean {
 export function endsMidSentence(text: string): boolean {
   return PREPOSITION_AT_END.test(text) && countWords(text) > 4;
 }
+
+export function hasDigit(text: string): boolean {
+  return /\d/.test(text);
+}

@@ -11,6 +11,7 @@ export interface TimeMention {
   endIndex: number;
 }
 
+const WORD = /\p{L}{2}/u;
 const PLACEHOLDER =
   /(?:\btime:? )?(?:\bT\.?B\.?[ACD]\b\.?|\bto be (?:confirmed|announced|advised|decided|determined)\b|\?\?:\?\?|^\?{2,})/gi;
 /** The remains of a time that was mistyped or misread, at the start of a row: `7:5pm`, `6:75`. */
@@ -50,7 +51,7 @@ function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
   if (!RANGE_CONNECTOR.test(connector)) return false;
   if (TIGHT_DASH.test(connector)) return true;
   // "3 - 4:30pm Drinks" is a range, "2pm - 3 course meal" and "11pm - Midnight snack" are not.
-  if (notation === 'bare') return FIELD_END.test(rest) || /\p{L}{2}/u.test(connector);
+  if (notation === 'bare') return FIELD_END.test(rest) || WORD.test(connector);
   if (notation === 'digits') return start.clock.notation === 'digits';
   return !isNamedTitle(text, end);
 }

@@ -7,6 +7,9 @@ import { createLine } from './lines';
 import { findPanelSplit } from './panels';
 import type { Block, Line, TextRun } from './types';
 
+const LINE_BREAK = /\r\n|[\n\r\f\u2028]/;
+const HTML_LINE_BREAK = /<br ?\/?>/g;
+const BOXED_ROW = /^\s*(?:\|.*\||[+┌├└╔╠╚][-=─═].*)\s*$/;
 /** Plain text is positioned as a monospaced page on which a character is 1 unit wide. */
 const FONT_SIZE = 2;
 const LINE_PITCH = 2.4;
@@ -67,22 +70,16 @@ function cleanLine(text: string): string {
 }
 
 function isBoxedRow(text: string): boolean {
-  return /^\s*(?:\|.*\||[+┌├└╔╠╚][-=─═].*)\s*$/.test(text);
+  return BOXED_ROW.test(text);
 }
 
 function splitBoxedRow(text: string): string[] {
-  return text
-    .trim()
-    .slice(1, -1)
-    .replaceAll(/<br ?\/?>/g, '\n')
-    .split('|');
+  return text.trim().slice(1, -1).replaceAll(HTML_LINE_BREAK, '\n').split('|');
 }
 
 /** Finds the tables and lists in pasted or typed text, CSV included. */
 export function analyzeText(text: string): Block[] {
-  const texts = normalizeCharacters(text)
-    .split(/\r\n|[\n\r\f\u2028]/)
-    .map(cleanLine);
+  const texts = normalizeCharacters(text).split(LINE_BREAK).map(cleanLine);
   const delimitedRows = findDelimitedTable(texts);
   if (delimitedRows) return [createGridBlock(delimitedRows)];
 

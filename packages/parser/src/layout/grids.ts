@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { isHeaderRow } from '../language/fieldNames';
-import { collapseWhitespace, normalizeCharacters } from '../language/phrases';
+import { collapseWhitespace, hasDigit, normalizeCharacters } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { getShare } from '../statistics';
 import type { Block } from './types';
@@ -40,7 +40,7 @@ function hasHeader(lines: string[], delimiter: string): boolean {
 
 /** Without a header, a delimiter must set the time apart on most lines. */
 function hasTimeCells(lines: string[], delimiter: string): boolean {
-  const timedLines = lines.filter((line) => /\d/.test(line)).slice(0, SAMPLE_LINE_COUNT);
+  const timedLines = lines.filter((line) => hasDigit(line)).slice(0, SAMPLE_LINE_COUNT);
   const share = getShare(timedLines, (line) => {
     const cells = line.split(delimiter).map((cell) => cell.replaceAll('"', '').trim());
     return cells.length > 1 && cells.some((cell) => findLeadingTime(cell)?.text === cell);

@@ -1,5 +1,5 @@
 import { classifyFieldName, isHeaderRow } from '../language/fieldNames';
-import { countWords } from '../language/phrases';
+import { countWords, hasDigit } from '../language/phrases';
 import { splitWhere } from '../statistics';
 import { createLine, getLineGap, groupSpans, mergeRuns } from './lines';
 import type { Line, TextRun } from './types';
@@ -23,7 +23,7 @@ export function findHeaderSpans(line: Line): TextRun[] | null {
 }
 
 function canBeHeaderPart(line: Line): boolean {
-  return !/\d/.test(line.text) && line.spans.every((span) => countWords(span.text) <= 3);
+  return !hasDigit(line.text) && line.spans.every((span) => countWords(span.text) <= 3);
 }
 
 function stackLines(lines: Line[]): Line {

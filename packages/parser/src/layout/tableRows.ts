@@ -14,6 +14,8 @@ interface TableLine {
   role: 'anchor' | 'banner' | 'continuation';
 }
 
+const RANGE_START = /^\d/;
+const FRENCH_TIME = /^\d\d?h(?:\d\d)?$/;
 const OPEN_RANGE = /(?:[-–—]|\bto|\buntil|\bapprox\.?|\baround)$/i;
 const RANGE_END = /^[-–—]./;
 const TIME_CONTINUATION = /^(?:\(|to\b|until\b|[ap]\.?m\.?$|approx\.?$|onwards?$|sharp$)/i;
@@ -50,8 +52,8 @@ function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
     const continuesTime =
       OPEN_RANGE.test(previousTime) ||
       TIME_CONTINUATION.test(time.text) ||
-      (RANGE_END.test(time.text) && /^\d/.test(previousTime)) ||
-      (parseDuration(time.text) !== null && !/^\d\d?h(?:\d\d)?$/.test(time.text));
+      (RANGE_END.test(time.text) && RANGE_START.test(previousTime)) ||
+      (parseDuration(time.text) !== null && !FRENCH_TIME.test(time.text));
     previousTime = isAlone || time.text.length > 1 ? time.text : '';
     if (continuesTime) return { line, cells, role: 'continuation' };
     return { line, cells, role: isAlone && !hasTime(time) ? 'banner' : 'anchor' };

@@ -2,6 +2,7 @@ import { parseLabelledValue } from '../language/fieldNames';
 import { getBullet, startsInLowerCase } from '../language/phrases';
 import type { TextRun } from './types';
 
+const HYPHENATED_ENDING = /\p{L}-$/u;
 const OPEN_ENDING = /(?:[,&+/–-]|\b(?:and|or|the|an?|of|to|for|with|by|at|from|into|their))$/;
 const SENTENCE_END = /[.!?:]$/;
 const WIDEST_LINE_PITCH = 2.3;
@@ -38,7 +39,7 @@ export function joinCellLines(lines: TextRun[], wrapWidth: number): string {
       const previous = lines[index - 1];
       if (!previous) return line.text;
       if (!isWrappedLine(previous, line, wrapWidth)) return `\n${line.text}`;
-      return /\p{L}-$/u.test(previous.text) ? line.text : ` ${line.text}`;
+      return HYPHENATED_ENDING.test(previous.text) ? line.text : ` ${line.text}`;
     })
     .join('');
 }

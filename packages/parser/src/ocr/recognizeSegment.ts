@@ -1,3 +1,4 @@
+import { hasDigit } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import type { TextRun } from '../layout/types';
 import { findMaximum } from '../statistics';
@@ -15,6 +16,8 @@ interface Rendering {
   gamma: number;
 }
 
+const STARTS_WITH_MERIDIEM = /^\S*[ap]m\b/i;
+const PART_OF_TIME = /\d|[ap]m/i;
 const FIRST_RENDERING: Rendering = { scaleX: 1, scaleY: 1, gamma: 1 };
 const OTHER_RENDERINGS: Rendering[] = [
   { scaleX: 1.7, scaleY: 1.1, gamma: 0.7 },
@@ -60,7 +63,7 @@ function drawSegment(
 
 function isNoise({ text, confidence }: TextRun): boolean {
   if (!LETTER_OR_DIGIT.test(text)) return !MEANINGFUL_SYMBOL.test(text);
-  return text.length <= 2 && confidence < LOWEST_SHORT_WORD_CONFIDENCE && !/\d|[ap]m/i.test(text);
+  return text.length <= 2 && confidence < LOWEST_SHORT_WORD_CONFIDENCE && !PART_OF_TIME.test(text);
 }
 
 async function readWords(
@@ -124,10 +127,10 @@ function getTimeDigits(words: TextRun[]): string | null {
 function hasDoubtfulTime(words: TextRun[]): boolean {
   const text = joinWords(words);
   if (!TIME_LIKE.test(text)) return false;
-  if (getTimeDigits(words) === null) return words.length <= 2 || /^\S*[ap]m\b/i.test(text);
+  if (getTimeDigits(words) === null) return words.length <= 2 || STARTS_WITH_MERIDIEM.test(text);
   return words
     .slice(0, 3)
-    .some((word) => /\d/.test(word.text) && word.confidence < TRUSTED_CONFIDENCE);
+    .some((word) => hasDigit(word.text) && word.confidence < TRUSTED_CONFIDENCE);
 }
 
 export function readSegmentOnce(page: GrayImage, segment: Segment): Promise<TextRun[]> {
@@ -169,7 +172,7 @@ export async function improveReading(
   const isUnanimous = times.length === readings.length && new Set(times).size === 1;
   if (times.length === 0) return best;
   return best.map((word) => {
-    if (!/\d/.test(word.text)) return word;
+    if (!hasDigit(word.text)) return word;
     return {
       ...word,
       confidence: isUnanimous

@@ -1,3 +1,5 @@
+import { hasDigit } from '../language/phrases';
+const MISREAD_M = /r?n/i;
 const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   O: '0',
   o: '0',
@@ -34,13 +36,13 @@ export function repairTime(word: string): string {
     suffix = '',
     hourSuffix = '',
   } = MISREAD_TIME.exec(word)?.groups ?? {};
-  if (!hour || !(/\d/.test(word) || (LOOKALIKE_HOUR.test(word) && word !== 'Spam'))) return word;
+  if (!hour || !(hasDigit(word) || (LOOKALIKE_HOUR.test(word) && word !== 'Spam'))) return word;
   const punctuation = separator === '.' || separator === '' ? separator : ':';
   return (
     replaceLookalikes(hour) +
     punctuation +
     replaceLookalikes(minute) +
-    suffix.replace(/r?n/i, 'm') +
+    suffix.replace(MISREAD_M, 'm') +
     hourSuffix
   );
 }

@@ -15,6 +15,7 @@ export interface Column {
   values: string[];
 }
 
+const CUE_NUMBER = /^\w{1,5} ?\d+\w?$/;
 const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
 const NUMBER = /^\d{1,3}\.?$/;
 const LONGEST_PLACE_WORDS = 5;
@@ -100,7 +101,7 @@ function assignTitle(columns: Column[], rowCount: number): void {
   function isVaried({ values }: Column): boolean {
     return (
       new Set(values).size > values.length * 0.7 &&
-      getShare(values, (value) => /^\w{1,5} ?\d+\w?$/.test(value)) < 0.7
+      getShare(values, (value) => CUE_NUMBER.test(value)) < 0.7
     );
   }
   const named = fullColumns.filter(({ role }) => role === 'title');

@@ -5,6 +5,7 @@ import { countWords, getBullet, hasWord, trimDecoration } from '../language/phra
 import { findTimes, isCertainTime } from '../language/times';
 import type { Draft, Entry } from './types';
 
+const NUMBERED_NAME = /^\p{L}+\.? ?\d+\w?$/u;
 const LOCATION_IN_TITLE =
   /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|venue|where|room|place): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
 const END_IN_TITLE = /[(,]? ?\b(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
@@ -69,10 +70,7 @@ function moveLocation(draft: Draft): void {
   const match = LOCATION_IN_TITLE.exec(draft.title);
   if (!match || draft.location !== null || !hasWord(draft.title.slice(0, match.index))) return;
   draft.location = trimDecoration(match.groups?.location ?? '');
-  addDetail(
-    draft,
-    trimDecoration(draft.title.slice(match.index + match[0].length)).replace(/^\((.*)\)$/, '$1'),
-  );
+  addDetail(draft, trimDecoration(draft.title.slice(match.index + match[0].length)));
   draft.title = draft.title.slice(0, match.index);
 }
 
@@ -87,7 +85,7 @@ function moveRemarks(draft: Draft): void {
   const separator = REMARK_SEPARATOR.exec(draft.title);
   if (!separator) return;
   const remark = draft.title.slice(separator.index + separator[0].length);
-  const isNumberedName = /^\p{L}+\.? ?\d+\w?$/u.test(draft.title.slice(0, separator.index));
+  const isNumberedName = NUMBERED_NAME.test(draft.title.slice(0, separator.index));
   if (countWords(remark) >= FEWEST_REMARK_WORDS && !isNumberedName) {
     draft.notes.unshift(remark);
     draft.title = draft.title.slice(0, separator.index);

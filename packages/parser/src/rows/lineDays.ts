@@ -1,4 +1,4 @@
-import { type DayMention, findDay } from '../language/days';
+import { type DayMention, findDay, mayBeFraction } from '../language/days';
 import { countWords } from '../language/phrases';
 
 /** A day that a row names for itself, and the text without it. */
@@ -33,7 +33,7 @@ export function extractDayField(text: string): DayInText {
     FIELD_SEPARATOR.test(before) &&
     countWords(before.split(FIELD_SEPARATOR).at(-1) ?? '') === 0 &&
     countWords(after.split(FIELD_SEPARATOR)[0] ?? '') === 0 &&
-    !/^\d\d?\/\d\d?$/.test(text.slice(day.startIndex, day.endIndex));
+    !mayBeFraction(text, day);
   return isOwnField
     ? { day, text: `${before.replace(/\($/, '')}\t${after.replace(/^\)/, '')}` }
     : { day: null, text };

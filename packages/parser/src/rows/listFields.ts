@@ -6,6 +6,7 @@ import { isPlaceList } from './columnRoles';
 import { addDetail, refineTitle } from './drafts';
 import type { Draft } from './types';
 
+const LEADING_SEPARATOR = /^[-–—,]\s*/;
 const FIELD_SEPARATOR = /\t|\s?\|\s?|\s[·•]\s|\.{4,}/;
 /** These separate fields only in a sheet that has one on most rows. */
 const OCCASIONAL_SEPARATORS = [
@@ -44,7 +45,7 @@ function splitTitle(draft: Draft, separator: RegExp | undefined): void {
   const laterNotes = draft.notes.splice(0);
   draft.title = title;
   for (const field of fields) {
-    if (field !== title) addDetail(draft, field.replace(/^[-–—,]\s*/, ''));
+    if (field !== title) addDetail(draft, field.replace(LEADING_SEPARATOR, ''));
   }
   draft.notes.push(...laterNotes);
 }

@@ -1,7 +1,7 @@
 import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { countWords, endsMidSentence, getBullet, hasWord } from '../language/phrases';
+import { countWords, endsMidSentence, getBullet, hasDigit, hasWord } from '../language/phrases';
 import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
 import { CONTACT_DETAILS, METADATA, STREET_ADDRESS } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
@@ -27,6 +27,7 @@ export interface ListLine extends Line {
   startsItem: boolean;
 }
 
+const WORD_AFTER = /^ \p{L}/u;
 const ROW_NUMBER =
   /^(?:#?\d{1,3}[.):]?|(?:cue|item|q|lx|sq) ?#?\d{1,3}\w?[.):]?)\s+(?:[-–—|]\s+)?$/i;
 const FIELD_SEPARATOR = /^\s*(?:$|[\t|(@,·•]|[-–—]\s)/;
@@ -55,10 +56,7 @@ function chooseTime(text: string): TimeMention | undefined {
     if (isRowNumber && !isCertainTime(first)) return second;
     // In "Midnight snacks 10pm" and "3 course dinner 7pm", the first mention is part of the title.
     const mayBeTitle =
-      isBareNumber(first) ||
-      (!/\d/.test(first.text) &&
-        text[first.endIndex] === ' ' &&
-        /\p{L}/u.test(text.charAt(first.endIndex + 1)));
+      isBareNumber(first) || (!hasDigit(first.text) && WORD_AFTER.test(text.slice(first.endIndex)));
     if (!mayBeTitle || !times.slice(1).some(isCertainTime)) return first;
   }
   const others = times.filter(
@@ -68,7 +66,7 @@ function chooseTime(text: string): TimeMention | undefined {
       !(parseDuration(time.text) !== null && text.includes(`(${time.text}`)),
   );
   const certain = others.filter(isCertainTime);
-  return certain.find((time) => /\d/.test(time.text)) ?? certain[0] ?? others.at(-1);
+  return certain.find((time) => hasDigit(time.text)) ?? certain[0] ?? others.at(-1);
 }
 
 function getPosition(before: string, after: string): TimePosition {

@@ -1,5 +1,6 @@
 import { getShortestInterval } from '../language/clocks';
-import { countWords, getBullet, startsInLowerCase } from '../language/phrases';
+import { findDay } from '../language/days';
+import { countWords, getBullet, hasDigit, startsInLowerCase } from '../language/phrases';
 import { isBareNumber, isCertainTime } from '../language/times';
 import { ALMANAC } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
@@ -9,6 +10,7 @@ import type { ListLine } from './listLines';
 /** Where most rows of a sheet have their time. A `trailing` sheet includes times inside titles. */
 export type ListStyle = 'leading' | 'trailing' | 'alone';
 
+const FIELD_SEPARATOR = /[\t/|]/;
 const LONGEST_STRAY_ITEM_WORDS = 9;
 const LONGEST_SENTENCE_ITEM_WORDS = 22;
 const LONGEST_GAP_AT_EDGE = 4 * 60;
@@ -61,7 +63,7 @@ function isSibling(line: ListLine, item: ListLine): boolean {
 }
 
 function isAlmanacLine({ timed }: ListLine): boolean {
-  return ALMANAC.test(timed?.rest.split(/[\t/|]/)[0] ?? '');
+  return ALMANAC.test(timed?.rest.split(FIELD_SEPARATOR)[0] ?? '');
 }
 
 /** A time such as 1430 or 2.30 needs others like it, or a place at the start of its line. */
@@ -118,7 +120,7 @@ function selectRegularLines(lines: ListLine[], style: ListStyle): ListLine[] {
     timedLines.filter(({ timed, left, size }) => {
       // Between times that stand alone, "Midnight snacks" is a title.
       if (timed?.position === 'leading')
-        return style === 'leading' || /\d|^T/.test(timed.time.text);
+        return style === 'leading' || !timed.time.start || hasDigit(timed.time.text);
       // Among times with titles, one that has a date or is off to the side is a timestamp.
       const isTimestamp =
         timed?.day !== null || left - usualLeft > size * 4 || leadingLines.length === 0;
@@ -156,7 +158,8 @@ function isStrayItem(
   if (timed.time.start?.notation === 'digits' && timed.position !== 'leading') return false;
   if (startsInLowerCase(line.text) && !startsInLowerCase(item.timed?.rest ?? '')) return false;
   if (isSectionHeading(line, below)) return false;
-  if (timed.day && above && isCertainTime(timed.time)) return true;
+  // "Sunday brunch 10am" is on a day of its own. "Tue-Sat 10am-6pm" gives office hours.
+  if (timed.day && above && isCertainTime(timed.time)) return findDay(timed.rest) === null;
   const gap = above ? getLineGap(previous, line) : getLineGap(line, below);
   const isInBody = Boolean(above && below) || (gap < PARAGRAPH_GAP && !isAlmanacLine(line));
   return isInBody && fitsBetween(line, above, below);

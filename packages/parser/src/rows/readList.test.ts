@@ -93,6 +93,11 @@ describe('text that is not an item', () => {
     expect(sheet.unassignedLines).toEqual(['10-12 Mill Road', 'Parking is $4.50']);
   });
 
+  it('does not read the office hours of a signature as an item', async () => {
+    const sheet = parseLines('2pm Ceremony', '3pm Drinks', '6pm Dinner', '', 'Tue-Sat 10am-6pm');
+    expect(await formatItems(sheet)).toEqual(EXPECTED);
+  });
+
   it('keeps a title over the length limit whole in the notes', async () => {
     const title = 'Toast'.repeat(50);
     expect((await parseLines(`2pm ${title}`)).items[0]?.notes).toBe(title);

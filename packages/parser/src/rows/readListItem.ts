@@ -6,13 +6,14 @@ import { addDetail, createDraft } from './drafts';
 import type { ListLine } from './listLines';
 import type { Draft } from './types';
 
+const PART_OF_TIME = /\d|^[ap]\.?m/i;
 /** Text that reaches this many characters may have been wrapped by a margin. */
 const SHORTEST_WRAPPED_LINE = 40;
 
 function getTimeConfidence({ runs, timed, confidence }: ListLine): number {
   const timeRuns = runs.filter(
     (run) =>
-      /\d|^[ap]\.?m/i.test(run.text) &&
+      PART_OF_TIME.test(run.text) &&
       (timed?.time.text.includes(run.text) || run.text.includes(timed?.time.text ?? '')),
   );
   return runs.length === 1 ? confidence : Math.min(1, ...timeRuns.map((run) => run.confidence));

@@ -19,6 +19,8 @@ import {
 } from './readTableRow';
 import { type Draft, type Entry, isDraft } from './types';
 
+const MERIDIEM = /[ap]m/gi;
+const MISREAD_TIME = /^\S{0,2}\d\S{0,7}(?: [ap]m)?$/i;
 const SUMMARY_ROW = /^(?:notes?|nb|total)\b/i;
 
 export function countCells(row: TableRow): number {
@@ -77,7 +79,7 @@ export function readTableBody(rows: TableRow[], table: Table): Entry[] {
     // Just above the first time, only a time that was misread marks an item.
     const isInBody =
       index < firstTimedIndex
-        ? index === firstTimedIndex - 1 && /^\S{0,2}\d\S{0,7}(?: [ap]m)?$/i.test(timeCell)
+        ? index === firstTimedIndex - 1 && MISREAD_TIME.test(timeCell)
         : index <= lastTimedIndex + 1 || timeCell === '';
     if (isTimed[index] ? countCells(row) > 1 : isInBody && isUntimedItem(row, table)) {
       entries.push(...[findRowDay(row, table) ?? []].flat(), readTableRow(row, table));
@@ -86,7 +88,7 @@ export function readTableBody(rows: TableRow[], table: Table): Entry[] {
     } else if (
       countCells(row) === 1 &&
       findLeadingTime(formatRow(row))?.start &&
-      hasWord(formatRow(row).replace(/[ap]m/gi, ''))
+      hasWord(formatRow(row).replace(MERIDIEM, ''))
     ) {
       entries.push(...readRowsAsList([row]));
     } else if (previous && isDraft(previous) && isInBody && isNoteRow(row)) {

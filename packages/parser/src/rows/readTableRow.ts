@@ -13,6 +13,7 @@ export interface Table {
   durationUnit: DurationUnit;
 }
 
+const DAY_NUMBER = /^\d\d?$/;
 const DITTO = /^(?:["”〃]|''|ditto|same|as above)$/i;
 
 export function getCell(row: TableRow, table: Table, role: Column['role']): string {
@@ -46,7 +47,7 @@ export function findRowTime(row: TableRow, table: Table): Draft['time'] {
 export function findRowDay(row: TableRow, table: Table): DayEntry | null {
   const cell = collapseWhitespace(getCell(row, table, 'day'));
   const day =
-    findDay(/^\d\d?$/.test(cell) ? `Day ${cell}` : cell) ??
+    findDay(DAY_NUMBER.test(cell) ? `Day ${cell}` : cell) ??
     findDay(collapseWhitespace(getCell(row, table, 'start')));
   return day && { kind: 'day', day, text: '' };
 }

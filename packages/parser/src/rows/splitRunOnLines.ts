@@ -3,16 +3,18 @@ import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
 import type { Line } from '../layout/types';
 import { splitWhere } from '../statistics';
 
+const CONJUNCTION = /^ ?(?:&|and) ?$/;
+const TIME_PREPOSITION = /^(?:at|around) /i;
 const CLAUSE_BOUNDARY =
   /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
-const BETWEEN_TIMES = /(?:&|and) ?\d/;
+const CONJUNCTION_BEFORE_DIGIT = /(?:&|and) ?\d/;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
 const INTRODUCTION = /(?<=\D):\s(.*)/;
 const FEWEST_CLAUSES = 3;
 
 function hasTimedTitle(text: string): boolean {
   const time = findTimes(text).find(
-    (candidate) => !isBareNumber(candidate) || /^(?:at|around) /i.test(candidate.text),
+    (candidate) => !isBareNumber(candidate) || TIME_PREPOSITION.test(candidate.text),
   );
   return time !== undefined && hasWord(text.replace(time.text, ''));
 }
@@ -61,9 +63,9 @@ export function splitRunOnLines(lines: Line[]): Line[] {
 /** Gives "10:30 & 11:30pm Shuttle" a line for each of its times. */
 export function splitRepeatedItems(lines: Line[]): Line[] {
   return lines.flatMap((line) => {
-    const [first, second] = BETWEEN_TIMES.test(line.text) ? findTimes(line.text) : [];
+    const [first, second] = CONJUNCTION_BEFORE_DIGIT.test(line.text) ? findTimes(line.text) : [];
     if (!first || !second || first.startIndex > 2 || isBareNumber(second)) return line;
-    if (!/^ ?(?:&|and) ?$/.test(line.text.slice(first.endIndex, second.startIndex))) return line;
+    if (!CONJUNCTION.test(line.text.slice(first.endIndex, second.startIndex))) return line;
     const title = line.text.slice(second.endIndex);
     return [first, second].map((time) => ({ ...line, text: time.text + title }));
   });

@@ -59,9 +59,12 @@ describe('days', () => {
     },
   );
 
-  it('does not take the date of a revision for the date of the event', async () => {
-    expect((await parseLines('Updated 1 March 2027', '2pm Vows')).startDate).toBeNull();
-  });
+  it.each(['Updated 1 March 2027', 'Date: Mon, Mar 1, 2027 at 4:12 PM'])(
+    'does not take "%s" for the date of the event',
+    async (line) => {
+      expect((await parseLines(line, '2pm Vows')).startDate).toBeNull();
+    },
+  );
 });
 
 describe('morning or afternoon', () => {

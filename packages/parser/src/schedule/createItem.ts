@@ -3,6 +3,7 @@ import { formatMinutes, listReadings, MINUTES_PER_DAY } from '../language/clocks
 import { collapseWhitespace } from '../language/phrases';
 import type { ScheduledRow } from './scheduleDay';
 
+const LONE_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 const UNTITLED = 'Untitled';
 const LOWEST_TRUSTED_TIME_CONFIDENCE = 0.8;
 const LOWEST_TRUSTED_TITLE_CONFIDENCE = 0.55;
@@ -64,7 +65,7 @@ function warnAboutText({ draft }: ScheduledRow, notes: string): RowWarning[] {
 export function truncateText(text: string, length: number): string {
   return text.length <= length
     ? text
-    : `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+    : `${text.slice(0, length - 1).replace(LONE_HIGH_SURROGATE, '')}…`;
 }
 
 export function createItem(row: ScheduledRow, is24Hour: boolean): ParsedItem {

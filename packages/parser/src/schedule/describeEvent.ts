@@ -6,6 +6,10 @@ import { CONTACT_DETAILS, METADATA, PLACE, STREET_ADDRESS, WEDDING } from '../la
 import { type Entry, isDraft } from '../rows/types';
 import { truncateText } from './createItem';
 
+const BAR_BEFORE_WEDDING = / \| (?=wedding)/i;
+const CEREMONY = /ceremony|church|vows/i;
+const LABEL = /^[\p{L} ]+: /u;
+const HEADING_MARKER = /^#+/;
 const DOCUMENT_NAME =
   /\b(?:(?:final|master|draft) )?(?:run ?sheet|run of show|running order|(?:day )?timeline|itinerary|schedule|order of the day|call sheet|day sheet|timings|agenda)\b/i;
 const SUBJECT = /^subject:\s*(?:(?:re|fwd?):\s*)*/i;
@@ -30,9 +34,9 @@ function findTitle(lines: string[]): { line: string; title: string } | undefined
     .map((line) => {
       const labelled = parseLabelledValue(line);
       const text = labelled?.field === 'title' ? labelled.value : line.replace(SUBJECT, '');
-      const name = removeDay(text.replace(/^#+/, ''))
+      const name = removeDay(text.replace(HEADING_MARKER, ''))
         .replace(DOCUMENT_NAME, '')
-        .replace(/ \| (?=wedding)/i, ' ');
+        .replace(BAR_BEFORE_WEDDING, ' ');
       return {
         line,
         title:
@@ -52,7 +56,7 @@ function findVenue(lines: string[]): string | undefined {
     (text) => !CONTACT_DETAILS.test(text) && !NOT_THE_VENUE.test(text),
   );
   return (
-    candidates.find((text) => STREET_ADDRESS.test(text))?.replace(/^[\p{L} ]+: /u, '') ??
+    candidates.find((text) => STREET_ADDRESS.test(text))?.replace(LABEL, '') ??
     candidates.find(
       (text) =>
         PLACE.test(text) && countWords(text) <= 6 && !text.includes(':') && !GREETING.test(text),
@@ -69,7 +73,7 @@ export function describeEvent(
   const heading = findTitle(preamble);
   const venue = findVenue(preamble.filter((line) => line !== heading?.line));
   const isCoupleWithCeremony =
-    COUPLE.test(heading?.title ?? '') && texts.some((text) => /ceremony|church|vows/i.test(text));
+    COUPLE.test(heading?.title ?? '') && texts.some((text) => CEREMONY.test(text));
   return {
     title: heading ? truncateText(heading.title, LIMITS.titleCharacters) : null,
     venue: venue ? truncateText(trimDecoration(venue), LIMITS.addressCharacters) : null,

@@ -19,8 +19,9 @@ interface CurrentDay {
   dayNumber: number | null;
 }
 
-/** The time of the last edit, which a notes app prints above the text. */
-const NOTE_TIMESTAMP = /^[^,]{6,14},? 20\d\d at \d/;
+const SUBJECT = /^subject:/i;
+/** When a note was edited or an e-mail was sent, which its app prints above the text. */
+const MESSAGE_TIMESTAMP = /^(?:[^,]{6,14}|date: .{6,20}),? 20\d\d(?: at \d| \d\d?:\d\d:)/i;
 const WRONG_WEEKDAY_PENALTY_DAYS = 200;
 
 function getWeekday(date: string): number {
@@ -47,10 +48,12 @@ function resolveDate(mention: DayMention, referenceDate: string): string | null 
 
 /** The day of the first row, from the text above it. */
 function resolveFirstDay(entries: Entry[], referenceDate: string): CurrentDay {
-  const preamble = entries.filter((entry) => !isDraft(entry) && !NOTE_TIMESTAMP.test(entry.text));
+  const preamble = entries.filter(
+    (entry) => !isDraft(entry) && !MESSAGE_TIMESTAMP.test(entry.text),
+  );
   const headings = preamble.flatMap((entry) => (entry.kind === 'day' ? entry.day : []));
   const remarks = preamble.flatMap((entry) =>
-    entry.kind === 'text' && (!METADATA.test(entry.text) || /^subject:/i.test(entry.text))
+    entry.kind === 'text' && (!METADATA.test(entry.text) || SUBJECT.test(entry.text))
       ? (findDay(entry.text) ?? [])
       : [],
   );
