@@ -8,6 +8,8 @@ export interface PhoneOptions {
   isNarrow?: boolean;
   hasLargeText?: boolean;
   uses12HourClock?: boolean;
+  /** The default is 1, which rasterizes a quarter of the pixels of 2. */
+  pixelRatio?: number;
 }
 
 const ACTION_TIMEOUT_MS = 30_000;
@@ -21,7 +23,7 @@ export async function createPhoneContext(
 ): Promise<BrowserContext> {
   const context = await browser.newContext({
     viewport: phone.isNarrow ? { width: 320, height: 693 } : { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: phone.pixelRatio,
     reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);

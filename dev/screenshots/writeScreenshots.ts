@@ -33,6 +33,7 @@ const phone: PhoneOptions = {
   isNarrow: flags.narrow,
   hasLargeText: flags['large-text'],
   uses12HourClock: flags['12-hour'],
+  pixelRatio: 2,
 };
 
 /** Returns the number of scenes with problems. */
