@@ -1,7 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { ConnectivityService } from '../services/ConnectivityService';
+import type { LifecycleService } from '../services/LifecycleService';
 
-export function createConnectivityService(): ConnectivityService {
+export function createConnectivityService(
+  lifecycle: Pick<LifecycleService, 'onForeground'>,
+): ConnectivityService {
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
 
@@ -13,6 +16,8 @@ export function createConnectivityService(): ConnectivityService {
       listeners.forEach((listener) => listener(isOnline));
     }
   });
+  // iOS reports no network change to a suspended app.
+  lifecycle.onForeground(() => void NetInfo.refresh());
 
   return {
     isOnline: () => isOnline,

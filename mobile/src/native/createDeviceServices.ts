@@ -28,7 +28,7 @@ export function createDeviceServices(): DeviceServices {
       Platform.OS === 'ios'
         ? { PdfViewer, DateTimePicker: InlineDateTimePicker, dateTimePickerPresentation: 'inline' }
         : { PdfViewer, DateTimePicker: DialogDateTimePicker, dateTimePickerPresentation: 'dialog' },
-    connectivity: createConnectivityService(),
+    connectivity: createConnectivityService(lifecycle),
     countdown: createCountdownService(),
     files: createFileService(),
     haptics: createHapticsService(),

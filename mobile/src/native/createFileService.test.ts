@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createFileService } from './createFileService';
 
 const { fileSystem, documents, images } = vi.hoisted(() => ({
@@ -22,7 +22,10 @@ const { fileSystem, documents, images } = vi.hoisted(() => ({
   },
   images: { launchCamera: vi.fn(), launchImageLibrary: vi.fn() },
 }));
-vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+const getSize = vi.hoisted(() => vi.fn(async () => ({ width: 3000, height: 4000 })));
+const cropImage = vi.hoisted(() => vi.fn(async () => ({ uri: 'file:///cache/small.jpg' })));
+vi.mock('react-native', () => ({ Image: { getSize }, Platform: { OS: 'android' } }));
+vi.mock('@react-native-community/image-editor', () => ({ default: { cropImage } }));
 vi.mock('react-native-fs', () => ({ default: fileSystem }));
 vi.mock('@react-native-documents/picker', () => documents);
 vi.mock('react-native-image-picker', () => images);
@@ -52,6 +55,41 @@ it('returns no file when the document picker is cancelled', async () => {
 it('rejects when a document cannot be copied', async () => {
   documents.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'Not downloaded' }]);
   await expect(files.pickDocument()).rejects.toThrow('Not downloaded');
+});
+
+describe('an image from the document picker', () => {
+  beforeEach(() => {
+    documents.pick.mockResolvedValue([{ uri: 'content://1', name: 'Sheet.JPG' }]);
+    documents.keepLocalCopy.mockResolvedValue([
+      { status: 'success', localUri: 'file:///cache/a.JPG' },
+    ]);
+  });
+
+  it('is stored with a longer side of 3,000 pixels', async () => {
+    await files.pickDocument();
+    expect(cropImage).toHaveBeenCalledWith(
+      'file:///cache/a.JPG',
+      expect.objectContaining({ displaySize: { width: 2250, height: 3000 } }),
+    );
+    expect(fileSystem.moveFile).toHaveBeenCalledWith('/cache/small.jpg', expect.any(String));
+  });
+
+  it('is not enlarged', async () => {
+    getSize.mockResolvedValue({ width: 1200, height: 1600 });
+    await files.pickDocument();
+    expect(cropImage).not.toHaveBeenCalled();
+  });
+
+  it('is stored unchanged when downscaling fails', async () => {
+    cropImage.mockRejectedValue(new Error('Cannot decode bitmap'));
+    await files.pickDocument();
+    expect(fileSystem.moveFile).toHaveBeenCalledWith('/cache/a.JPG', expect.any(String));
+  });
+});
+
+it('reads a picked file after an update moved the app’s directories', async () => {
+  await files.readBase64('file:///previous/documents/picked/1-a.pdf');
+  expect(fileSystem.readFile).toHaveBeenCalledWith('/documents/picked/1-a.pdf', 'base64');
 });
 
 it('returns the picked images in order', async () => {

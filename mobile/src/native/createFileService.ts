@@ -13,15 +13,16 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { FileService, PickedFile } from '../services/FileService';
+import { downscaleImage, IMAGE_QUALITY, MAXIMUM_IMAGE_SIDE } from './downscaleImage';
 
 const PICKED_DIRECTORY = `${FileSystem.DocumentDirectoryPath}/picked`;
 /** On Android, react-native-share can share files only from the cache directory. */
 const EXPORT_DIRECTORY = `${FileSystem.CachesDirectoryPath}/exports`;
 const IMAGE_OPTIONS = {
   mediaType: 'photo',
-  maxWidth: 3000,
-  maxHeight: 3000,
-  quality: 0.8,
+  maxWidth: MAXIMUM_IMAGE_SIDE,
+  maxHeight: MAXIMUM_IMAGE_SIDE,
+  quality: IMAGE_QUALITY,
   assetRepresentationMode: 'compatible',
 } as const;
 
@@ -31,7 +32,7 @@ export function createFileService(): FileService {
     pickImages: async (maximumCount) =>
       storeImages(await launchImageLibrary({ ...IMAGE_OPTIONS, selectionLimit: maximumCount })),
     takePhoto: async () => storeImages(await launchCamera(IMAGE_OPTIONS)),
-    readBase64: (uri) => FileSystem.readFile(toPath(uri), 'base64'),
+    readBase64: (uri) => FileSystem.readFile(toCurrentPath(uri), 'base64'),
     async writeTextFile(name, content) {
       const path = `${EXPORT_DIRECTORY}/${name.replace(/[/#%?]/g, '-')}`;
       await FileSystem.mkdir(EXPORT_DIRECTORY);
@@ -58,7 +59,11 @@ async function pickDocument(): Promise<PickedFile[]> {
     if (copy.status === 'error') {
       throw new Error(`Failed to copy "${name}": ${copy.copyError}`);
     }
-    return [await storeFile(copy.localUri, name)];
+    // The server accepts a full-size image too, so a failure to downscale costs only upload time.
+    const uri = /\.(jpe?g|png)$/i.test(name)
+      ? await downscaleImage(copy.localUri).catch(() => copy.localUri)
+      : copy.localUri;
+    return [await storeFile(uri, name)];
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
       return [];
@@ -105,4 +110,9 @@ function toUri(path: string): string {
 
 function toPath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:(\/\/)?/, ''));
+}
+
+/** iOS moves the app's directories in an update, which invalidates the URI of a picked file. */
+function toCurrentPath(uri: string): string {
+  return toPath(uri).replace(/^.*\/picked(?=\/[^/]+$)/, PICKED_DIRECTORY);
 }

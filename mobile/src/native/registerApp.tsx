@@ -4,7 +4,7 @@ import { name as appName } from '../../app.json';
 import { App } from '../App';
 import type { Services } from '../services/Services';
 import { startRuntime } from '../store/startRuntime';
-import { dismissActiveAlarms } from './push/dismissActiveAlarms';
+import { cancelAllAlarms } from './push/cancelAllAlarms';
 import { registerBackgroundRefresh } from './registerBackgroundRefresh';
 
 /** The runtime starts outside React, because a background launch renders no component. */
@@ -20,7 +20,7 @@ export function registerApp(services: Services): void {
   runtime.store.subscribe(({ preferences }, { preferences: previous }) => {
     const hasAccountEnded = previous.uid !== null && preferences.uid !== previous.uid;
     if (hasAccountEnded) {
-      void dismissActiveAlarms();
+      cancelAllAlarms().catch((error: unknown) => console.warn('Failed to cancel alarms.', error));
     }
   });
 }

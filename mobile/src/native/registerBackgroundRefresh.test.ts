@@ -10,6 +10,8 @@ const appRegistry = vi.hoisted(() => ({ registerHeadlessTask: vi.fn() }));
 const spec = vi.hoisted((): { nativeHeadlessTask: object | null } => ({
   nativeHeadlessTask: null,
 }));
+const netInfo = vi.hoisted(() => ({ refresh: vi.fn() }));
+vi.mock('@react-native-community/netinfo', () => ({ default: netInfo }));
 vi.mock('react-native', () => ({ AppRegistry: appRegistry }));
 vi.mock('./specs/NativeHeadlessTask', () => spec);
 vi.mock('react-native-background-fetch', () => ({ default: backgroundFetch }));
@@ -45,6 +47,11 @@ it('moves a background task into a headless task on Android', async () => {
 it('refreshes after the app was terminated', async () => {
   await runHeadlessTask(false);
   expect(refresh).toHaveBeenCalledOnce();
+});
+
+it('reads the network state before the refresh', async () => {
+  await runHeadlessTask(false);
+  expect(netInfo.refresh).toHaveBeenCalledBefore(refresh);
 });
 
 it('finishes the task when the refresh fails', async () => {

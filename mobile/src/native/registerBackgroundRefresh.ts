@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { AppRegistry } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { nativeHeadlessTask } from './specs/NativeHeadlessTask';
@@ -8,6 +9,8 @@ const REFRESH_TASK_KEY = 'CuelightRefresh';
 export function registerBackgroundRefresh(refresh: () => Promise<void>): void {
   async function runTask(taskId: string): Promise<void> {
     try {
+      // A suspended app misses network changes, and a stale offline state would skip the sync.
+      await Promise.allSettled([NetInfo.refresh()]);
       await refresh();
     } catch (error) {
       console.warn('Background refresh failed.', error);

@@ -16,7 +16,7 @@ export const ALARM_CATEGORY_ID = 'alarm';
 export const SNOOZE_ACTION = { id: 'snooze', title: `Snooze ${SNOOZE_MINUTES} min` };
 export const STOP_ACTION = { id: 'stop', title: 'Stop' };
 
-const alarmSchema: z.ZodType<Alarm> = z.object({
+export const alarmSchema = z.object({
   id: z.string(),
   kind: z.enum(['item', 'leave', 'runSheetReminder', 'clientReminder', 'test']),
   jobId: z.string().nullable(),
@@ -25,7 +25,7 @@ const alarmSchema: z.ZodType<Alarm> = z.object({
   title: z.string(),
   body: z.string(),
   style: alarmStyleSchema,
-});
+}) satisfies z.ZodType<Alarm>;
 
 /** Equal alarms give equal text, whatever the order of their properties. */
 export function serializeAlarm(alarm: Alarm): string {

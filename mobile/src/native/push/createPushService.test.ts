@@ -2,9 +2,10 @@ import type { Alarm } from '@cuelight/domain';
 import type { Event, Notification, TimestampTrigger } from '@notifee/react-native';
 import { AlarmType, EventType } from '@notifee/react-native';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import type { Spec, SystemAlarm } from '../specs/NativeAlarmKit';
 import { createAlarmNotification } from './alarmNotification';
+import { cancelAllAlarms } from './cancelAllAlarms';
 import { createPushService } from './createPushService';
-import { dismissActiveAlarms } from './dismissActiveAlarms';
 
 const { platform, triggers, notifee, alarmKit } = vi.hoisted(() => {
   const triggers = new Map<string, { notification: Notification; trigger: TimestampTrigger }>();
@@ -27,13 +28,23 @@ const { platform, triggers, notifee, alarmKit } = vi.hoisted(() => {
   };
   const alarmKit = {
     getAuthorization: vi.fn(async () => 'unavailable'),
-    getAlarms: vi.fn(async () => []),
-    scheduleAlarm: vi.fn(async () => {}),
+    getAlarms: vi.fn(async (): Promise<SystemAlarm[]> => []),
+    scheduleAlarm: vi.fn<Spec['scheduleAlarm']>(async () => {}),
   };
   return { platform: { OS: 'android' }, triggers, notifee, alarmKit };
 });
 
-vi.mock('react-native', () => ({ Platform: platform }));
+const storedValues = vi.hoisted(() => new Map<string, string>());
+const appState = vi.hoisted(() => ({ currentState: 'background', addEventListener: vi.fn() }));
+
+vi.mock('react-native', () => ({ AppState: appState, Platform: platform }));
+vi.mock('@react-native-async-storage/async-storage', () => ({
+  default: {
+    getItem: async (key: string) => storedValues.get(key) ?? null,
+    setItem: async (key: string, value: string) => storedValues.set(key, value),
+    removeItem: async (key: string) => storedValues.delete(key),
+  },
+}));
 vi.mock('../specs/NativeAlarmKit', () => ({ nativeAlarmKit: alarmKit }));
 vi.mock('@notifee/react-native', async () => ({
   ...(await vi.importActual('@notifee/react-native/dist/types/Notification')),
@@ -66,6 +77,8 @@ beforeEach(() => {
   vi.useFakeTimers({ now: NOW });
   vi.resetAllMocks();
   triggers.clear();
+  storedValues.clear();
+  appState.currentState = 'background';
   platform.OS = 'android';
 });
 afterEach(() => vi.useRealTimers());
@@ -190,13 +203,6 @@ describe('snooze', () => {
     expect([...triggers.keys()]).toEqual(['snooze:vows']);
   });
 
-  it('is cancelled with the active alarms', async () => {
-    await createPushService().schedule([toast]);
-    await emitEvent(EventType.ACTION_PRESS, vows, 'snooze');
-    await dismissActiveAlarms();
-    expect([...triggers.keys()]).toEqual(['toast']);
-  });
-
   it('does not follow Stop', async () => {
     createPushService();
     await emitEvent(EventType.ACTION_PRESS, vows, 'stop');
@@ -206,6 +212,72 @@ describe('snooze', () => {
 
   it('has capacity reserved within the platform limit', async () => {
     expect(await createPushService().register()).toEqual({ pendingLimit: 46 });
+  });
+});
+
+describe('cancelAllAlarms', () => {
+  it('cancels a snoozed alarm', async () => {
+    createPushService();
+    await emitEvent(EventType.ACTION_PRESS, vows, 'snooze');
+    await cancelAllAlarms();
+    expect(triggers.size).toBe(0);
+  });
+
+  it('is not overtaken by a schedule call in flight', async () => {
+    await Promise.all([createPushService().schedule([vows]), cancelAllAlarms()]);
+    expect(triggers.size).toBe(0);
+  });
+
+  it('leaves the alarms of a later schedule call', async () => {
+    await Promise.all([cancelAllAlarms(), createPushService().schedule([vows])]);
+    expect([...triggers.keys()]).toEqual(['vows']);
+  });
+});
+
+describe('opening the app for an AlarmKit alarm', () => {
+  const listener = vi.fn();
+
+  async function enterStates(...states: string[]): Promise<void> {
+    states.forEach((state) => appState.addEventListener.mock.lastCall?.[1](state));
+    await vi.runAllTimersAsync();
+  }
+
+  beforeEach(async () => {
+    platform.OS = 'ios';
+    alarmKit.getAuthorization.mockResolvedValue('granted');
+    const push = createPushService();
+    push.onMessage(listener);
+    await push.schedule([vows, toast]);
+  });
+
+  it('delivers an alarm that was just stopped, once', async () => {
+    vi.setSystemTime(vows.fireAt + 20_000);
+    await enterStates('active', 'background', 'active');
+    expect(listener).toHaveBeenCalledExactlyOnceWith(TAP_MESSAGE);
+  });
+
+  it('delivers a snoozed alarm in a new process, after a background refresh', async () => {
+    const id = String(alarmKit.scheduleAlarm.mock.calls[0]?.[0]);
+    alarmKit.getAlarms.mockResolvedValue([{ id, fireAt: vows.fireAt, isActive: true }]);
+    vi.setSystemTime(vows.fireAt + 3 * MINUTE_MS);
+    await createPushService().schedule([toast]);
+    appState.currentState = 'active';
+    createPushService().onMessage(listener);
+    await vi.runAllTimersAsync();
+    expect(listener).toHaveBeenCalledExactlyOnceWith(TAP_MESSAGE);
+  });
+
+  it('ignores an alarm that was stopped minutes ago', async () => {
+    vi.setSystemTime(vows.fireAt + 3 * MINUTE_MS);
+    await enterStates('active');
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('ignores an alarm that rings over the open app', async () => {
+    await enterStates('active');
+    vi.setSystemTime(vows.fireAt);
+    await enterStates('inactive', 'active');
+    expect(listener).not.toHaveBeenCalled();
   });
 });
 

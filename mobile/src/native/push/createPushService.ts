@@ -1,17 +1,17 @@
 import type { Alarm } from '@cuelight/domain';
 import notifee from '@notifee/react-native';
-import createLimiter from 'p-limit';
 import { Platform } from 'react-native';
 import type { PushService } from '../../services/PushService';
 import { ALARM_CATEGORY_ID, SNOOZE_ACTION } from './alarmNotification';
 import { listenForAlarmEvents } from './listenForAlarmEvents';
 import { canScheduleExactAlarms, reconcileTriggers, snoozeAlarm } from './notificationTriggers';
+import { runAlarmTask } from './runAlarmTask';
 import { reconcileSystemAlarms } from './systemAlarms';
+import { saveAlarmTargets } from './systemAlarmTargets';
 
 const RESERVED_SNOOZE_COUNT = 4;
 
 export function createPushService(): PushService {
-  const runSerially = createLimiter(1);
   let previousIsExact: boolean | null = null;
 
   async function reconcileAlarms(alarms: readonly Alarm[]): Promise<void> {
@@ -31,6 +31,13 @@ export function createPushService(): PushService {
     previousIsExact = null;
     await reconcileTriggers(notificationAlarms, options);
     previousIsExact = isExact;
+
+    if (Platform.OS === 'ios') {
+      // The alarms ring without their targets, so this is no scheduling failure.
+      await saveAlarmTargets(
+        futureAlarms.filter((alarm) => !notificationAlarms.includes(alarm)),
+      ).catch((error: unknown) => console.warn('Failed to save the alarm targets.', error));
+    }
   }
 
   return {
@@ -41,7 +48,7 @@ export function createPushService(): PushService {
       const platformLimit = Platform.OS === 'ios' ? 64 : 50;
       return { pendingLimit: platformLimit - RESERVED_SNOOZE_COUNT };
     },
-    onMessage: listenForAlarmEvents((alarm) => runSerially(snoozeAlarm, alarm)),
-    schedule: (alarms) => runSerially(reconcileAlarms, alarms),
+    onMessage: listenForAlarmEvents((alarm) => runAlarmTask(snoozeAlarm, alarm)),
+    schedule: (alarms) => runAlarmTask(reconcileAlarms, alarms),
   };
 }

@@ -5,6 +5,8 @@ import { createAlarmNotification, readAlarm, serializeAlarm } from './alarmNotif
 import { isAwaitingDelivery, isRingingAlarm, SNOOZE_MINUTES } from './alarmRules';
 
 const SNOOZE_ID_PREFIX = 'snooze:';
+/** iOS truncates a trigger to the second, and never delivers one that is then in the past. */
+const MINIMUM_DELAY_MS = 2000;
 
 export async function canScheduleExactAlarms(): Promise<boolean> {
   if (Platform.OS === 'ios') {
@@ -56,10 +58,11 @@ export async function snoozeAlarm(alarm: Alarm): Promise<void> {
   await createTrigger({ ...alarm, id, fireAt }, await canScheduleExactAlarms());
 }
 
-export async function cancelSnoozedTriggers(): Promise<void> {
-  const snoozeIds = (await notifee.getTriggerNotificationIds()).filter(isSnoozeId);
-  if (snoozeIds.length > 0) {
-    await notifee.cancelTriggerNotifications(snoozeIds);
+/** Without ids, Android clears Notifee's database after resolving, and can delete newer triggers. */
+export async function cancelAllTriggers(): Promise<void> {
+  const ids = await notifee.getTriggerNotificationIds();
+  if (ids.length > 0) {
+    await notifee.cancelTriggerNotifications(ids);
   }
 }
 
@@ -70,7 +73,7 @@ function isSnoozeId(id: string): boolean {
 async function createTrigger(alarm: Alarm, isExact: boolean): Promise<void> {
   const notification = createAlarmNotification(alarm);
   // Notifee rejects a past timestamp, and `fireAt` can pass while the list is being reconciled.
-  const timestamp = Math.max(alarm.fireAt, Date.now() + 1000);
+  const timestamp = Math.max(alarm.fireAt, Date.now() + MINIMUM_DELAY_MS);
   // Without the permission, Notifee drops an exact trigger and reports success.
   const type =
     isExact && isRingingAlarm(alarm)

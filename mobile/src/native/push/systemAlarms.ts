@@ -1,6 +1,6 @@
 import type { Alarm } from '@cuelight/domain';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { nativeAlarmKit } from '../specs/NativeAlarmKit';
+import { nativeAlarmKit, type SystemAlarm } from '../specs/NativeAlarmKit';
 import { serializeAlarm } from './alarmNotification';
 import { isAwaitingDelivery, isRingingAlarm, SNOOZE_MINUTES } from './alarmRules';
 
@@ -39,18 +39,18 @@ export async function reconcileSystemAlarms(alarms: readonly Alarm[]): Promise<r
   return remainingAlarms;
 }
 
-export async function cancelActiveSystemAlarms(): Promise<void> {
-  if (!nativeAlarmKit || (await nativeAlarmKit.getAuthorization()) !== 'granted') {
-    return;
-  }
-  for (const { id, isActive } of await nativeAlarmKit.getAlarms()) {
-    if (isActive) {
-      await nativeAlarmKit.cancelAlarm(id);
-    }
+export async function listSystemAlarms(): Promise<SystemAlarm[]> {
+  const isAuthorized = (await nativeAlarmKit?.getAuthorization()) === 'granted';
+  return nativeAlarmKit && isAuthorized ? nativeAlarmKit.getAlarms() : [];
+}
+
+export async function cancelAllSystemAlarms(): Promise<void> {
+  for (const { id } of await listSystemAlarms()) {
+    await nativeAlarmKit?.cancelAlarm(id);
   }
 }
 
 /** AlarmKit does not return an alarm's content, so the id is derived from the content. */
-function getSystemAlarmId(alarm: Alarm): string {
+export function getSystemAlarmId(alarm: Alarm): string {
   return createNameBasedUuid(serializeAlarm(alarm), ALARM_UUID_NAMESPACE);
 }
