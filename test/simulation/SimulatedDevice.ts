@@ -63,6 +63,7 @@ export class SimulatedDevice {
         listen(() => server.listJobs(minimumEndDate), observer),
       listenToCollection: (address, observer) =>
         listen(() => server.listDocuments(address), observer),
+      setNetworkEnabled: async () => undefined,
       fetchServerTime: () => waitForNetwork().then(() => server.now),
       commit: async (patches, updatedAt) => {
         this.isCommitting = true;
@@ -94,7 +95,7 @@ export class SimulatedDevice {
   setOnline(isOnline) {
     this.isOnline = isOnline;
     if (!isOnline) for (const { observer } of this.listeners) observer.onCurrentChange(false);
-    this.engine.setConnection({ isAuthenticated: true, isOnline });
+    this.engine.connect({ isOnline });
   }
 
   /** Returns whether there was a step to run. */

@@ -42,8 +42,8 @@ export async function launchPhone(
 
   async function setOnline(value: boolean): Promise<void> {
     connectivity.setOnline(value);
+    engine.connect({ isOnline: value });
     await remote.setNetworkEnabled(value);
-    engine.setConnection({ isAuthenticated: true, isOnline: value });
   }
   await setOnline(isOnline);
 

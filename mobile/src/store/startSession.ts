@@ -56,13 +56,6 @@ export async function startSession(
   const cleanUps: (() => void)[] = [];
   let isAuthenticated = false;
 
-  function applyConnection(): Promise<void> {
-    const { isOnline } = device.store.getState();
-    const networkChange = remote.setNetworkEnabled(isOnline);
-    sync.setConnection({ isAuthenticated, isOnline });
-    return networkChange;
-  }
-
   const context: SessionContext = {
     uid,
     services,
@@ -96,7 +89,7 @@ export async function startSession(
 
   context.onStop(
     device.store.subscribe((state, previous) => {
-      if (state.isOnline !== previous.isOnline) void applyConnection();
+      if (isAuthenticated && state.isOnline !== previous.isOnline) sync.connect(state);
     }),
   );
   const travel = createTravelStore(context);
@@ -115,13 +108,13 @@ export async function startSession(
     authenticate() {
       if (isAuthenticated) return;
       isAuthenticated = true;
-      void applyConnection();
+      sync.connect(device.store.getState());
     },
 
     async refresh() {
       if (device.store.getState().isOnline) {
         // The listeners of a suspended app look current until their connection is replaced.
-        if (isAuthenticated) await remote.setNetworkEnabled(false).then(applyConnection);
+        await sync.reconnect();
         await waitForState(
           sync.store,
           (state) =>

@@ -1,5 +1,4 @@
-const FIRST_DELAY_MS = 1000;
-const MAXIMUM_DELAY_MS = 30_000;
+const DEFAULT_DELAYS = { firstDelayMs: 1000, maximumDelayMs: 30_000 };
 
 export interface RetryTimer {
   /** Runs the callback after a delay that doubles on each use. Ignored while one is scheduled. */
@@ -8,8 +7,11 @@ export interface RetryTimer {
   reset(): void;
 }
 
-export function createRetryTimer(retry: () => void): RetryTimer {
-  let delayMs = FIRST_DELAY_MS;
+export function createRetryTimer(
+  retry: () => void,
+  { firstDelayMs, maximumDelayMs } = DEFAULT_DELAYS,
+): RetryTimer {
+  let delayMs = firstDelayMs;
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
   return {
@@ -19,12 +21,12 @@ export function createRetryTimer(retry: () => void): RetryTimer {
         timeout = undefined;
         retry();
       }, delayMs);
-      delayMs = Math.min(delayMs * 2, MAXIMUM_DELAY_MS);
+      delayMs = Math.min(delayMs * 2, maximumDelayMs);
     },
     reset() {
       clearTimeout(timeout);
       timeout = undefined;
-      delayMs = FIRST_DELAY_MS;
+      delayMs = firstDelayMs;
     },
   };
 }

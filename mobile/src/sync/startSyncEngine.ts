@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AccountState } from './AccountState';
 import { openAccountStorage, type AccountStorage } from './accountStorage';
 import { createAccountView, EMPTY_ACCOUNT_DOCUMENTS } from './accountView';
+import { createConnection } from './connection';
 import type { Patch } from './patches';
 import { loadPendingWrites } from './pendingWrites';
 import type { RemoteDatabase } from './RemoteDatabase';
@@ -36,8 +37,10 @@ export interface SyncEngine {
   openJob(jobId: string): Unsubscribe;
   /** For a refused note, this sends it again. */
   dismissIssue(issue: SyncIssue): void;
-  /** Listeners need a signed-in user; replay also needs a network. Both start as false. */
-  setConnection(connection: { isAuthenticated: boolean; isOnline: boolean }): void;
+  /** Starts syncing. Call it once Auth has the user, and again when the network changes. */
+  connect(network: { isOnline: boolean }): void;
+  /** Replaces the connection, so that `listenerStatus` is `live` again only after a real sync. */
+  reconnect(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -65,6 +68,7 @@ export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncE
   );
   const serverCopy = loadServerCopy(storage);
   const pendingWrites = loadPendingWrites(storage);
+  const connection = createConnection(remote);
   const updateView = createAccountView(uid, serverCopy, pendingWrites);
 
   // A write can be refused during a background refresh, long before the user sees the banner.
@@ -124,6 +128,7 @@ export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncE
     },
     onStatusChange(listenerStatus) {
       if ([listenerStatus, store.getState().listenerStatus].includes('live')) recordSyncTime();
+      connection.setListenerStatus(listenerStatus);
       store.setState({ listenerStatus });
     },
     onInvalidDocument: () => addIssue({ id: 'invalidDocument', kind: 'invalidDocument' }),
@@ -154,12 +159,16 @@ export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncE
       if (!hasUnreadableEntries) void storage.removeCorruptEntries();
     },
 
-    setConnection({ isAuthenticated, isOnline }) {
-      subscriptions.setEnabled(isAuthenticated);
-      queue.setEnabled(isAuthenticated && isOnline);
+    connect({ isOnline }) {
+      connection.setEnabled(isOnline);
+      subscriptions.setEnabled(true);
+      queue.setEnabled(isOnline);
     },
 
+    reconnect: connection.reconnect,
+
     stop() {
+      connection.stop();
       subscriptions.setEnabled(false);
       queue.setEnabled(false);
       return storage.close();
