@@ -1,5 +1,21 @@
+import { waitFor } from '@testing-library/react-native';
 import { getSampleInstant, seedJob, seedUser, type JobSeed, type SeededJob } from '../../dev/seeds';
 import { launchApp, type TestApp } from './launchApp';
+
+/** A file's first launch also compiles the modules that React Native loads lazily. */
+const FIRST_SYNC_TIMEOUT_MS = 60_000;
+
+/** Polls the store, because a role query on each poll delays the listeners on a busy machine. */
+async function waitForSync(app: TestApp, jobId: string): Promise<void> {
+  await waitFor(
+    () => {
+      const account = app.runtime.store.getState().session?.account.getState();
+      expect(account?.jobs[jobId]?.isLoaded).toBe(true);
+      expect(account?.listenerStatus).toBe('live');
+    },
+    { timeout: FIRST_SYNC_TIMEOUT_MS },
+  );
+}
 
 /** Launches the app as the owner of a new job, on its Today tab, once the items are shown. */
 export async function openToday(
@@ -9,6 +25,7 @@ export async function openToday(
   const user = await seedUser({ planTier: 'solo' });
   const seededJob = await seedJob(user, { hasAppliedUpload: true, ...seed });
   const app = await launchApp({ user, now });
+  await waitForSync(app, seededJob.job.id);
   await app.press('Today', 'tab');
   await app.screen.findByRole('button', { name: 'Add item' });
   return { ...seededJob, app };

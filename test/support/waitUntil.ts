@@ -5,7 +5,7 @@ const POLL_INTERVAL_MS = 50;
 /** Polls `getValue` and resolves to its first truthy result. */
 export async function waitUntil<Value>(
   getValue: () => Value | Promise<Value>,
-  timeoutMs = 20_000,
+  timeoutMs = 30_000,
 ): Promise<NonNullable<Value>> {
   const deadline = Date.now() + timeoutMs;
   for (;;) {

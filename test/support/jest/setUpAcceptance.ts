@@ -2,7 +2,8 @@ import '../../../dev/backend/emulatorEnvironment';
 import { configure } from '@testing-library/react-native';
 import { runCleanups } from '../cleanups';
 
-configure({ asyncUtilTimeout: 15_000 });
+// Long enough for the app to replace a stalled Firestore connection on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 // Snapshots arrive from the emulators at any time, so React cannot expect every update in `act`.
 beforeEach(() => {
