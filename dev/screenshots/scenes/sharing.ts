@@ -115,6 +115,7 @@ export const scenes: Scene[] = [
 
       await revokeShareLink(job);
       await press('Go to Jobs');
+      await page.getByText('No longer shared').last().waitFor();
       await capture('former-job');
       await press(/Your notes$/);
       await page.getByText('Wide shot').waitFor();
