@@ -14,6 +14,8 @@ export function createUploadFunctions(): FunctionExports {
     // One parse can use most of an instance's memory and all of its CPU.
     ...serveCallable(parseUploadCallable, parseUpload, {
       memory: '2GiB',
+      // OCR runs on two threads.
+      cpu: 2,
       concurrency: 1,
       timeoutSeconds: PARSE_TIMEOUT_SECONDS,
     }),

@@ -20,7 +20,7 @@ export const NO_ALIGNMENT: Alignment = { slope: 0, convergence: 0 };
 /** The greatest difference between the slopes of the first and the last line. */
 const MOST_SLOPE_SPREAD = 0.24;
 const COARSE_STEP = 0.008;
-const MOST_POINTS = 1500;
+const MOST_POINTS = 800;
 
 export function getOffset({ along, across }: Point, { slope, convergence }: Alignment): number {
   return (across - slope * along) / (1 + convergence * along);

@@ -75,29 +75,38 @@ function estimatePaper(image: GrayImage, radius: number): GrayImage {
   return passes.reduce((cells, select) => filterRows(cells, select, radius), measureCells(image));
 }
 
-function divideByPaper(image: GrayImage, paper: GrayImage): GrayImage {
-  const { pixels, width, height } = image;
-  const result = createImage(width, height);
-  const gains = new Float32Array(paper.width + 1);
+/** Returns the factor that makes the paper white, for each cell along the pixel row `y`. */
+function getGains(paper: GrayImage, y: number): Float32Array {
+  const row = clamp(y / CELL - 0.5, 0, paper.height - 1);
+  const [above, below] = [Math.floor(row) * paper.width, Math.ceil(row) * paper.width];
+  const weight = row - Math.floor(row);
+  const gains = new Float32Array(paper.width);
+  for (let column = 0; column < paper.width; column += 1) {
+    const level =
+      (paper.pixels[above + column] ?? 0) * (1 - weight) +
+      (paper.pixels[below + column] ?? 0) * weight;
+    gains[column] = WHITE / Math.max(DARKEST_PAPER, level);
+  }
+  return gains;
+}
+
+function divideByPaper({ pixels, width, height }: GrayImage, paper: GrayImage): GrayImage {
+  const levels = new Uint8ClampedArray(pixels.length);
   for (let y = 0; y < height; y += 1) {
-    const row = clamp(y / CELL - 0.5, 0, paper.height - 1);
-    const [above, below] = [Math.floor(row) * paper.width, Math.ceil(row) * paper.width];
+    const gains = getGains(paper, y);
+    // The gain changes linearly from the centre of one cell to the centre of the next.
     for (let column = 0; column <= paper.width; column += 1) {
-      const x = Math.min(column, paper.width - 1);
-      const level =
-        (paper.pixels[above + x] ?? 0) * (1 - (row % 1)) +
-        (paper.pixels[below + x] ?? 0) * (row % 1);
-      gains[column] = WHITE / Math.max(DARKEST_PAPER, level);
-    }
-    for (let x = 0; x < width; x += 1) {
-      const position = Math.max(0, x / CELL - 0.5);
-      const column = Math.floor(position);
-      const leftGain = gains[column] ?? 0;
-      const gain = leftGain + ((gains[column + 1] ?? 0) - leftGain) * (position - column);
-      result.pixels[y * width + x] = Math.min(WHITE, (pixels[y * width + x] ?? 0) * gain);
+      let gain = gains[Math.max(0, column - 1)] ?? 0;
+      const step = ((gains[Math.min(column, paper.width - 1)] ?? 0) - gain) / CELL;
+      const start = y * width + Math.max(0, column * CELL - CELL / 2);
+      const end = y * width + Math.min(width, column * CELL + CELL / 2);
+      for (let index = start; index < end; index += 1) {
+        levels[index] = (pixels[index] ?? 0) * gain;
+        gain += step;
+      }
     }
   }
-  return result;
+  return { pixels: new Uint8Array(levels.buffer), width, height };
 }
 
 /** Returns `photo` as dark text on white, without shadows or the colour of the paper. */

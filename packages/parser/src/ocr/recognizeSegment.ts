@@ -25,7 +25,8 @@ const OTHER_RENDERINGS: Rendering[] = [
 ];
 const FONT_SIZE_PER_GLYPH_HEIGHT = 1.4;
 const VOTE_WEIGHT = 0.3;
-const PADDING = 12;
+/** Recognition time grows with the width, so the white border is narrow. */
+const PADDING = 6;
 const EDGE = 3;
 const TRUSTED_CONFIDENCE = 0.85;
 const LOWEST_SHORT_WORD_CONFIDENCE = 0.3;

@@ -93,6 +93,7 @@ describe('warnings', () => {
     ['TBC Photos', 'Sheet says “TBC”'],
     ['~4pm Photos', 'Sheet says “~4pm”'],
     ['3:75pm Photos', 'Sheet says “3:75pm”'],
+    ['Fpm - Photos', 'Sheet says “Fpm”'],
     ['1pm Photos', 'Earlier than the row above'],
   ])('marks the row "%s"', async (line, message) => {
     const { items } = await parseLines('2pm Vows', line, '6pm Dinner');
