@@ -66,8 +66,18 @@ export function createSubscriptions(options: SubscriptionOptions): Subscriptions
     updateListeners();
   }
 
+  /** An owner's open job can also leave the query by moving into the past; its listener decides. */
+  function isRevoked(jobId: string, minimumEndDate: string): boolean {
+    const job = serverCopy.getScope(jobId).jobs?.[0];
+    if (!job || job.ownerId === uid) return false;
+    return job.endDate >= minimumEndDate && !unfinishedJobIds.has(jobId);
+  }
+
   function receiveUnfinishedJobs(jobs: Job[], minimumEndDate: string): void {
     unfinishedJobIds = new Set(jobs.map(({ id }) => id));
+    for (const { jobId } of openJobs) {
+      if (isRevoked(jobId, minimumEndDate)) removeJob(jobId);
+    }
     const listenedJobIds = getListenedJobIds();
     const unlistenedIds = serverCopy
       .listScopeIds()
