@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { httpsCallable } from 'firebase/functions';
 import { expect, it, vi } from 'vitest';
 import { createFirebaseService } from './createFirebaseService';
 
@@ -8,6 +9,18 @@ vi.mock('firebase/auth', () => ({
   initializeAuth: (app: object, dependencies: object) => ({ app, ...dependencies }),
 }));
 
+/** Like React Native's, it accepts text that is not a URL. */
+class LenientUrl {
+  origin: string;
+  pathname = '/';
+  constructor(text: string) {
+    this.origin = /^https?:\/\/[^/]+/.exec(text)?.[0] ?? '';
+  }
+}
+const fetch = vi.fn(async (_url: string) => Response.json({ result: null }));
+vi.stubGlobal('URL', LenientUrl);
+vi.stubGlobal('fetch', fetch);
+
 const firebase = createFirebaseService({ apiKey: 'key', projectId: 'demo-phone', appId: 'app' });
 
 it('persists the signed-in user in AsyncStorage', () => {
@@ -16,4 +29,11 @@ it('persists the signed-in user in AsyncStorage', () => {
 
 it.each(['auth', 'firestore', 'functions'] as const)('connects %s to the project', (name) => {
   expect(firebase[name].app.options.projectId).toBe('demo-phone');
+});
+
+it('sends a callable to the project’s functions', async () => {
+  await httpsCallable(firebase.functions, 'createJob')();
+  expect(fetch.mock.lastCall?.[0]).toBe(
+    'https://us-central1-demo-phone.cloudfunctions.net/createJob',
+  );
 });
