@@ -16,6 +16,8 @@ declare global {
   interface Window {
     /** The phone page publishes its fakes here for the dev panel and for Playwright. */
     previewServices?: PreviewServices;
+    /** Ends the page's Firestore listeners, which the emulator would keep after the page closes. */
+    stopPreview?(): Promise<void>;
   }
 }
 

@@ -74,10 +74,17 @@ function loadPhonePage(page: Page, url: string): Promise<void> {
   });
 }
 
+export async function stopPhonePage(page: Page): Promise<void> {
+  await page.evaluate(() => window.stopPreview?.());
+}
+
 export function createPreviewDriver(page: Page, phone: PhoneOptions = {}): PreviewDriver {
   return {
     page,
-    open: (options = {}) => loadPhonePage(page, buildPhoneUrl(options, phone)),
+    async open(options = {}) {
+      await stopPhonePage(page);
+      await loadPhonePage(page, buildPhoneUrl(options, phone));
+    },
     async press(name, role = 'button') {
       const partialMatches = page.getByRole(role, { name });
       await partialMatches.last().waitFor();

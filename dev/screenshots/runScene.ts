@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { BrowserContext, Page } from 'playwright-core';
 import { collectConsoleProblems } from './collectConsoleProblems';
-import { createPreviewDriver, type PhoneOptions } from './previewDriver';
+import { createPreviewDriver, stopPhonePage, type PhoneOptions } from './previewDriver';
 import type { Scene } from './Scene';
 
 export const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
@@ -64,6 +64,7 @@ export async function runScene(
     if (options.failureImagePath) await page.screenshot({ path: options.failureImagePath });
   }
   const distinctProblems = [...new Set(problems)];
+  await stopPhonePage(page);
   await page.close();
   return distinctProblems;
 }

@@ -2,10 +2,10 @@ import { waitFor } from '@testing-library/react-native';
 import { getSampleInstant, seedJob, seedUser, type JobSeed, type SeededJob } from '../../dev/seeds';
 import { launchApp, type TestApp } from './launchApp';
 
-/** A file's first launch also compiles the modules that React Native loads lazily. */
+/** Covers a cold module cache, and a stalled emulator stream that the app has to replace. */
 const FIRST_SYNC_TIMEOUT_MS = 60_000;
 
-/** Polls the store, because a role query on each poll delays the listeners on a busy machine. */
+/** Until every listener is current, a late snapshot can render the rows again. */
 async function waitForSync(app: TestApp, jobId: string): Promise<void> {
   await waitFor(
     () => {

@@ -2,6 +2,7 @@ import './phone.css';
 import { fontFamilies } from '@cuelight/theme';
 import { App } from '../../../mobile/src/App';
 import { startRuntime } from '../../../mobile/src/store/startRuntime';
+import { disconnectFromEmulators } from '../../backend/connectToEmulators';
 import { createPreviewServices } from '../createPreviewServices';
 import { parsePreviewParameters } from '../previewParameters';
 import { renderInto } from '../renderInto';
@@ -15,6 +16,11 @@ if (parameters.textScale !== 1) emulateTextScale(parameters.textScale);
 await Promise.all(Object.values(fontFamilies).map((name) => document.fonts.load(`16px ${name}`)));
 
 const services = await createPreviewServices(parameters);
+const runtime = startRuntime(services);
 window.previewServices = services;
-renderInto('root', <App runtime={startRuntime(services)} />);
+window.stopPreview = async () => {
+  await runtime.stop();
+  await disconnectFromEmulators(services.firebase);
+};
+renderInto('root', <App runtime={runtime} />);
 renderInto('system-bars', <SystemBars services={services} />);

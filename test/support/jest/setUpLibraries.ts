@@ -11,10 +11,11 @@ jest.mock(
 
 setUpTests();
 
-// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, which warn in development.
+// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, and looks for native views.
+const BOTTOM_SHEET_WARNING_PATTERN =
+  /Dependencies should only be used on the web|Couldn't find the scrollable node handle/;
+
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).includes('Dependencies should only be used on the web')) {
-    printWarning(message, ...details);
-  }
+  if (!BOTTOM_SHEET_WARNING_PATTERN.test(String(message))) printWarning(message, ...details);
 };
