@@ -47,6 +47,13 @@ describe('mergeEvent', () => {
     });
   });
 
+  it('keeps the end date that the user set when the event gains an earlier day', () => {
+    expect(mergeChanges({ endDate: '2027-06-13' }, { startDate: '2027-06-10' })).toEqual({
+      startDate: '2027-06-10',
+      endDate: '2027-06-13',
+    });
+  });
+
   it('clears the position of a changed venue', () => {
     expect(
       mergeChanges({ venueLat: 1, venueLng: 2 }, { venueAddress: 'Opera House' }),

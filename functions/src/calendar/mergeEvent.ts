@@ -1,14 +1,14 @@
-import { addDays, countDaysBetween, type Job } from '@cuelight/domain';
+import { addDays, countMovedDays, type Job } from '@cuelight/domain';
 import { clampEndDate, type EventDetails } from './calendarEvents';
 
 function mergeDates(job: Job, base: EventDetails, event: EventDetails): Partial<Job> {
   const haveDatesChanged = event.startDate !== base.startDate || event.endDate !== base.endDate;
   if (!haveDatesChanged || job.startDate !== base.startDate) return {};
-  // An end date that the user edited keeps its distance from the start.
+  // An end date that the user edited moves with the event.
   const endDate =
     job.endDate === base.endDate
       ? event.endDate
-      : addDays(job.endDate, countDaysBetween(job.startDate, event.startDate));
+      : addDays(job.endDate, countMovedDays(base, event));
   return { startDate: event.startDate, endDate: clampEndDate(event.startDate, endDate) };
 }
 

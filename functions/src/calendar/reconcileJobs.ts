@@ -1,3 +1,4 @@
+import type { CalendarSyncResult } from '@cuelight/domain';
 import pLimit from 'p-limit';
 import type { CalendarEvent } from './calendarEvents';
 import type { CalendarApi, EventListing } from './createCalendarApi';
@@ -34,14 +35,14 @@ function fetchUnlistedEvents(
   );
 }
 
-/** Makes the user's jobs match `listings`, and returns how many it added. */
+/** Makes the user's jobs match `listings`. */
 export async function reconcileJobs({
   uid,
   api,
   selectedCalendarIds,
   listings,
   today,
-}: Reconciliation): Promise<number> {
+}: Reconciliation): Promise<CalendarSyncResult> {
   const links = await readLinks(getEventLinks(uid));
   const listedEvents = listings.flatMap(({ events }) => events);
   const listedCopiesById = groupCopiesById(listedEvents);
@@ -62,6 +63,6 @@ export async function reconcileJobs({
   const deletions = unlistedLinks
     .filter((link) => !selectedCalendarIds.includes(link.calendarId))
     .map((link) => limit(deleteUntouchedJob, uid, link));
-  await Promise.all([...updates, ...deletions]);
-  return newEvents.length;
+  const [jobChanges] = await Promise.all([Promise.all(updates), Promise.all(deletions)]);
+  return { addedJobCount: newEvents.length, changedJobCount: jobChanges.filter(Boolean).length };
 }

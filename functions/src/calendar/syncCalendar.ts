@@ -15,19 +15,19 @@ export function syncCalendar(uid: string, settings: CalendarSettings): Promise<C
   return runWithCalendarApi(uid, settings, async (api, connection) => {
     const now = Date.now();
     const selectedCalendarIds = connection.calendarIds;
-    const results = await Promise.all(
+    const responses = await Promise.all(
       selectedCalendarIds.map((id) => api.listEvents(id, now, now + WINDOW_MS)),
     );
-    const listings = results.filter((listing) => listing !== null);
+    const listings = responses.filter((listing) => listing !== null);
 
     // The date is in the hash so that events outside the window are checked daily.
     const today = getLocalDate(now, 'UTC');
     const listingHash = hashText(JSON.stringify({ today, selectedCalendarIds, listings }));
-    let addedJobCount = 0;
+    let result: CalendarSyncResult = { addedJobCount: 0, changedJobCount: 0 };
     if (listingHash !== connection.listingHash) {
       // An interrupted run leaves jobs that match neither listing.
       await updateConnection(uid, { listingHash: null });
-      addedJobCount = await reconcileJobs({ uid, api, selectedCalendarIds, listings, today });
+      result = await reconcileJobs({ uid, api, selectedCalendarIds, listings, today });
     }
 
     await updateConnection(uid, {
@@ -36,6 +36,6 @@ export function syncCalendar(uid: string, settings: CalendarSettings): Promise<C
       nextSyncAt: getNextSyncAt(0, now),
     });
     await getUserReference(uid).update({ calendarSyncedAt: now, calendarNeedsReconnect: false });
-    return { addedJobCount };
+    return result;
   });
 }

@@ -26,6 +26,7 @@ describe('connectCalendar', () => {
   it('syncs the primary calendar', async () => {
     expect(await connectGoogleAccount(await createGoogleUser([GALA]))).toEqual({
       addedJobCount: 1,
+      changedJobCount: 0,
     });
   });
 
@@ -71,7 +72,7 @@ describe('connectCalendar', () => {
     await expect(connectGoogleAccount(user)).rejects.toMatchObject({
       details: { reason: 'noRefreshToken' },
     });
-    expect(await connectGoogleAccount(user)).toEqual({ addedJobCount: 1 });
+    expect(await connectGoogleAccount(user)).toEqual({ addedJobCount: 1, changedJobCount: 0 });
   });
 
   it('adds no second job after a disconnection', async () => {

@@ -4,6 +4,7 @@ import {
   deleteJobCallable,
   getInstant,
   type Job,
+  type RunSheetItem,
 } from '@cuelight/domain';
 import { describe, expect, it } from 'vitest';
 import {
@@ -29,10 +30,18 @@ import {
 
 const GALA = buildGoogleEvent('Gala', 30, { location: 'Town Hall' });
 const MOVED_GALA = buildGoogleEvent('Gala', 37, { location: 'Town Hall' });
+const EXTENDED_GALA = { ...GALA, start: { date: getFutureDate(29) } };
 const CANCELLED_GALA = { ...GALA, status: 'cancelled' };
 
 function getNoon(dayOffset: number): number {
   return getInstant({ date: getFutureDate(dayOffset), minuteOfDay: 720 }, SAMPLE_TIME_ZONE);
+}
+
+async function addItem(user: { id: string }, fields: Partial<RunSheetItem>) {
+  const { id: jobId } = await getOnlyJob(user);
+  const reference = getDatabase().collection(COLLECTION_PATHS.items(jobId)).doc('lunch');
+  await reference.set(buildItem({ id: 'lunch', jobId, title: 'Lunch', sortKey: 1, ...fields }));
+  return reference;
 }
 
 async function getUpdateTime(job: Job): Promise<unknown> {
@@ -120,19 +129,30 @@ describe('a changed event', () => {
 
   it('moves the items with its date', async () => {
     const user = await createConnectedUser([GALA]);
-    const job = await getOnlyJob(user);
-    const itemReference = getDatabase().collection(COLLECTION_PATHS.items(job.id)).doc('lunch');
-    await itemReference.set(
-      buildItem({
-        id: 'lunch',
-        jobId: job.id,
-        title: 'Lunch',
-        sortKey: 1,
-        originalStart: getNoon(30),
-      }),
-    );
+    const item = await addItem(user, { originalStart: getNoon(30) });
     await syncEvents(user, [MOVED_GALA]);
-    expect((await itemReference.get()).get('originalStart')).toBe(getNoon(37));
+    expect((await item.get()).get('originalStart')).toBe(getNoon(37));
+  });
+
+  it('keeps a timed item on its date when it gains an earlier day', async () => {
+    const user = await createConnectedUser([GALA]);
+    const item = await addItem(user, { originalStart: getNoon(30) });
+    await syncEvents(user, [EXTENDED_GALA]);
+    expect((await item.get()).get('originalStart')).toBe(getNoon(30));
+  });
+
+  it('keeps an untimed item on its date when it gains an earlier day', async () => {
+    const user = await createConnectedUser([GALA]);
+    const item = await addItem(user, { dayOffset: 0 });
+    await syncEvents(user, [EXTENDED_GALA]);
+    expect((await item.get()).get('dayOffset')).toBe(1);
+  });
+
+  it('gives its job the zone that it gains when it is no longer all-day', async () => {
+    const user = await createConnectedUser([GALA]);
+    const time = { dateTime: `${getFutureDate(30)}T12:00:00Z`, timeZone: 'Europe/Rome' };
+    await syncEvents(user, [{ ...GALA, start: time, end: time }]);
+    expect(await getOnlyJob(user)).toMatchObject({ timeZone: 'Europe/Rome' });
   });
 
   it('moves a chosen client reminder with its date', async () => {

@@ -23,7 +23,10 @@ export const hiddenEventSchema = z.object({
 });
 export type HiddenEvent = z.infer<typeof hiddenEventSchema>;
 
-const syncResultSchema = z.object({ addedJobCount: z.number().int() });
+const syncResultSchema = z.object({
+  addedJobCount: z.number().int(),
+  changedJobCount: z.number().int(),
+});
 export type CalendarSyncResult = z.infer<typeof syncResultSchema>;
 
 /** Stores the grant and runs the first sync. A first connection selects the primary calendar. */
