@@ -68,6 +68,26 @@ export const scenes: Scene[] = [
       await press('Check now');
       await page.getByText('of 20 uploads left').waitFor();
       await capture('approved');
+
+      // The App Store answers a downgrade with the current subscription's transaction.
+      await control(async ({ billing }) => {
+        const [transaction] = await billing.currentEntitlements();
+        if (!transaction) throw new Error('Expected a subscription');
+        billing.purchase = async () => ({ status: 'purchased', transaction });
+      });
+      await press(/^Mini,/, 'radio');
+      await press(/^Switch to Mini/);
+      await page.getByText('starts when your plan renews').waitFor();
+      await capture('downgrade');
+
+      await control(({ billing }) => {
+        const receipt = { store: 'playStore', productId: 'pack3', token: 'unknown' } as const;
+        const transaction = { receipt, finish: async () => undefined };
+        billing.purchase = async () => ({ status: 'purchased', transaction });
+      });
+      await press(/^Buy 3 uploads/);
+      await page.getByText('still confirming it').waitFor();
+      await capture('unconfirmed');
     },
   },
   {

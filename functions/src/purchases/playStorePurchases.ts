@@ -47,11 +47,14 @@ export function convertSubscription(
 
   const state = subscription.subscriptionState ?? '';
   const hasBeenPaid = !state.startsWith('SUBSCRIPTION_STATE_PENDING');
+  // A user who subscribes again in the Play Store has only the expired subscription's identifiers.
+  const accountIdentifiers =
+    subscription.externalAccountIdentifiers ??
+    subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
   return {
     receipt: { store: 'playStore', productId, token },
     storeTxId: lineItem.latestSuccessfulOrderId ?? token,
-    accountToken:
-      subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId?.toLowerCase() ?? null,
+    accountToken: accountIdentifiers?.obfuscatedExternalAccountId?.toLowerCase() ?? null,
     status: SUBSCRIPTION_STATUSES[state] ?? 'ended',
     quantity: 1,
     purchasedAt: subscription.startTime ? Date.parse(subscription.startTime) : 0,

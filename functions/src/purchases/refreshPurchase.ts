@@ -15,15 +15,16 @@ async function findUidByAccountToken(accountToken: string | null): Promise<strin
 }
 
 /**
- * The account token decides. A subscription without a living account's token (an offer code, or a
- * deleted account that is still billed) belongs to the first account that presents it.
+ * The account token decides. A purchase without one (a promo code), or a deleted account's
+ * subscription that is still billed, belongs to the first account that presents it.
  */
 async function findOwnerId(
   purchase: StorePurchase,
   record: TransactionRecord | undefined,
   presenterId: string | null,
 ): Promise<string | null> {
-  const claimantId = isSubscription(purchase.receipt.productId) ? presenterId : null;
+  const isClaimable = purchase.accountToken === null || isSubscription(purchase.receipt.productId);
+  const claimantId = isClaimable ? presenterId : null;
   return (await findUidByAccountToken(purchase.accountToken)) ?? record?.uid ?? claimantId;
 }
 

@@ -121,13 +121,16 @@ describe.each(STORES)('verifyPurchase with %s', (store) => {
     });
   });
 
-  it('grants a subscription without an account token to one account only', async () => {
-    const [firstUser, secondUser] = await Promise.all([createTestUser(), createTestUser()]);
-    const purchase = await buyProduct(firstUser, store, 'solo_month', { accountToken: null });
-    await expect(submitReceipt(secondUser, purchase)).rejects.toMatchObject({
-      details: { reason: 'otherAccount' },
-    });
-  });
+  it.each(['event', 'solo_month'] as const)(
+    'grants %s without an account token to the first account only',
+    async (productId) => {
+      const [firstUser, secondUser] = await Promise.all([createTestUser(), createTestUser()]);
+      const purchase = await buyProduct(firstUser, store, productId, { accountToken: null });
+      await expect(submitReceipt(secondUser, purchase)).rejects.toMatchObject({
+        details: { reason: 'otherAccount' },
+      });
+    },
+  );
 });
 
 describe('verifyPurchase with the App Store’s sandbox', () => {

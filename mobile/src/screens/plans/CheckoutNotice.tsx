@@ -13,8 +13,14 @@ import type { Checkout } from './useCheckout';
 /** The stores report nothing when a pending payment is declined or expires. */
 const INCOMPLETE_NOTICE_DURATION_MS = 3 * DAY_MS;
 
+interface CheckoutNoticeProps {
+  checkout: Checkout;
+  /** Without prices, the screen itself says that it is offline. */
+  hasPrices: boolean;
+}
+
 /** The one thing that most affects buying now, if any. */
-export function CheckoutNotice({ checkout }: { checkout: Checkout }): ReactElement | null {
+export function CheckoutNotice({ checkout, hasPrices }: CheckoutNoticeProps): ReactElement | null {
   const isOnline = useDevice((state) => state.isOnline);
   const purchase = useStore(useSession().billing.store, (state) => state.incompletePurchase);
   const now = useNow(HOUR_MS);
@@ -22,7 +28,7 @@ export function CheckoutNotice({ checkout }: { checkout: Checkout }): ReactEleme
   if (isOnline && checkout.errorMessage !== null)
     return <ErrorNotice message={checkout.errorMessage} />;
   if (!purchase || now > purchase.startedAt + INCOMPLETE_NOTICE_DURATION_MS) {
-    return isOnline ? null : (
+    return isOnline || !hasPrices ? null : (
       <Notice icon={WifiOff} message="You’re offline. Connect to buy or restore." />
     );
   }
@@ -30,7 +36,7 @@ export function CheckoutNotice({ checkout }: { checkout: Checkout }): ReactEleme
   const name = getProductName(purchase.productId);
   const messages = {
     pending: `Your payment for ${name} is waiting for the store’s approval.`,
-    unconfirmed: `You paid for ${name}, and we’re still confirming it. Don’t buy it again.`,
+    unconfirmed: `You paid for ${name}, and we’re still confirming it. You won’t be charged twice.`,
   };
   const label = checkout.activeOperation === 'complete' ? 'Checking…' : 'Check now';
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
@@ -46,6 +47,13 @@ export function GateOffers({
               onPress={checkout.applyEventCredit}
             />
           </ListGroup>
+        )}
+        {!hasJob && user.eventCredits > 0 && (
+          <Notice
+            tone="primary"
+            icon={Ticket}
+            message={`You have ${formatCount(user.eventCredits, 'event')}. Add the job first, then use it for ${UPLOADS_PER_PAID_EVENT} uploads.`}
+          />
         )}
         <Section title="Pay once">
           <ConsumableTiles

@@ -84,7 +84,7 @@ export function PlansLayout({
         />
       </ScreenHeader>
       <View style={styles.notice}>
-        <CheckoutNotice checkout={checkout} />
+        <CheckoutNotice checkout={checkout} hasPrices={hasPrices} />
       </View>
       <ScreenScroll>
         {user && renderSummary(user)}

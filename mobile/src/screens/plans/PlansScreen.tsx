@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
 import { ConsumableTiles } from './ConsumableTiles';
 import { CurrentPlanCard } from './CurrentPlanCard';
 import { PlansLayout } from './PlansLayout';
@@ -21,6 +22,9 @@ export function PlansScreen(): ReactElement {
               prices={prices}
               checkout={checkout}
             />
+            <Text variant="caption" color="textSecondary" align="center">
+              An event adds a job. Extra uploads don’t.
+            </Text>
           </Section>
         </>
       )}

@@ -11,20 +11,22 @@ import {
 } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClockSelector } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CheckMark } from '../../ui/CheckMark';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Column, Row } from '../../ui/Stack';
+import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PERIOD_NAMES } from './productText';
 import type { Checkout } from './useCheckout';
 import type { Prices } from './usePrices';
 
 const DEFAULT_SUBSCRIPTION_ID: SubscriptionId = 'solo_month';
+/** With larger text the price goes below the tier's name. */
+const STACKED_FONT_SCALE = 1.3;
 const PERIODS: BillingPeriod[] = ['month', 'year'];
 const PERIOD_SEGMENTS = PERIODS.map((value) => ({ value, label: PERIOD_NAMES[value] }));
 
@@ -44,6 +46,7 @@ function TierCard({
   onSelect,
 }: TierCardProps): ReactElement {
   const { tier, period } = SUBSCRIPTIONS[productId];
+  const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
   const contents = `${MONTHLY_UPLOADS[tier]} run sheets a month`;
   const labelParts = [
     TIER_NAMES[tier],
@@ -61,7 +64,7 @@ function TierCard({
       style={styles.tierCard}
     >
       <CheckMark shape="radio" isChecked={isSelected} />
-      <Row fills wraps gap="xs">
+      <View style={[styles.details, !isStacked && styles.sideBySide]}>
         <Column style={styles.tierText}>
           <Text variant="headline" weight="bold">
             {TIER_NAMES[tier]}
@@ -70,7 +73,7 @@ function TierCard({
             {contents}
           </Text>
         </Column>
-        <Column align="flex-end" style={styles.price}>
+        <Column align={isStacked ? 'flex-start' : 'flex-end'}>
           <Text weight="bold" isTabular>
             {price ?? '–'}
           </Text>
@@ -82,7 +85,7 @@ function TierCard({
             {isCurrent ? 'Your plan' : `a ${period}`}
           </Text>
         </Column>
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -146,6 +149,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  details: { flex: 1, gap: spacing.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   tierText: { flexShrink: 1 },
-  price: { flexGrow: 1 },
 });

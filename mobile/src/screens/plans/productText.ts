@@ -6,6 +6,7 @@ import {
   type BillingPeriod,
   type ConsumableId,
   type ProductId,
+  type SubscriptionId,
 } from '@cuelight/domain';
 
 export const PERIOD_NAMES: Record<BillingPeriod, string> = { month: 'Monthly', year: 'Yearly' };
@@ -27,6 +28,12 @@ export function getProductName(productId: ProductId): string {
   return isSubscription(productId)
     ? TIER_NAMES[SUBSCRIPTIONS[productId].tier]
     : CONSUMABLE_TEXT[productId].name;
+}
+
+/** Names the period too, because a change can keep the tier. */
+export function getDeferralMessage(productId: SubscriptionId): string {
+  const { tier, period } = SUBSCRIPTIONS[productId];
+  return `${TIER_NAMES[tier]} ${PERIOD_NAMES[period]} starts when your plan renews`;
 }
 
 export function getGrantMessage(productId: ProductId): string {

@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import { isPlanBilledElsewhere } from '../../store/billing/isPlanBilledElsewhere';
 import { useConfirm } from '../../ui/ConfirmProvider';
 import { useToast } from '../../ui/ToastProvider';
-import { getGrantMessage, getProductName } from './productText';
+import { getDeferralMessage, getGrantMessage } from './productText';
 
 type Operation = ProductId | 'restore' | 'complete' | 'applyCredit';
 
@@ -51,8 +51,8 @@ export function useCheckout(jobId?: string): Checkout {
   async function buyProduct(productId: ProductId): Promise<void> {
     if (isSubscription(productId) && !(await confirmSecondPlan())) return;
     const outcome = await session.billing.purchaseProduct(productId);
-    if (outcome === 'deferred')
-      showToast({ message: `${getProductName(productId)} starts when your plan renews` });
+    if (outcome === 'deferred' && isSubscription(productId))
+      showToast({ message: getDeferralMessage(productId) });
     if (outcome !== 'granted') return;
     if (productId === 'event') await applyEventCredit();
     session.services.haptics.trigger('success');

@@ -9,7 +9,11 @@ import {
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
-import type { StoreTransaction } from '../../services/BillingService';
+import type {
+  PurchaseRequest,
+  PurchaseResult,
+  StoreTransaction,
+} from '../../services/BillingService';
 import { buildOfflineError, RequestError } from '../../sync/createFunctionCaller';
 import type { SessionContext } from '../SessionContext';
 
@@ -38,10 +42,9 @@ export interface BillingStore {
   completePurchases(): Promise<void>;
 }
 
-const FINAL_REFUSALS = ['otherAccount', 'purchaseNotFound'];
-
-function isFinalRefusal(error: unknown): boolean {
-  return error instanceof RequestError && FINAL_REFUSALS.includes(error.reason);
+/** The only final refusal. A store's server can be late to learn of a purchase, so all others are retried. */
+function isOtherAccountRefusal(error: unknown): boolean {
+  return error instanceof RequestError && error.reason === 'otherAccount';
 }
 
 function throwStoreError(cause: unknown): never {
@@ -59,25 +62,33 @@ export function createBillingStore(context: SessionContext): BillingStore {
   const finishedTokens = new Set<string>();
   const refusedTokens = new Set<string>();
 
+  /** The grant stands if finishing fails, and the next submission finishes the transaction. */
+  function finishTransaction({ receipt, finish }: StoreTransaction): Promise<unknown> {
+    return finish().then(
+      () => finishedTokens.add(receipt.token),
+      () => undefined,
+    );
+  }
+
   /** An unfinished transaction is offered again, so the store is told only after the grant. */
-  async function submitTransaction({
-    receipt,
-    finish,
-  }: StoreTransaction): Promise<{ status: PurchaseStatus; productId: ProductId }> {
+  async function submitTransaction(
+    transaction: StoreTransaction,
+  ): Promise<{ status: PurchaseStatus; productId: ProductId }> {
+    const { receipt } = transaction;
     const result = await context
       .callFunction(verifyPurchaseCallable, receipt)
-      .catch((error: unknown) => {
-        if (isFinalRefusal(error)) refusedTokens.add(receipt.token);
+      .catch(async (error: unknown) => {
+        if (isOtherAccountRefusal(error)) {
+          refusedTokens.add(receipt.token);
+          // The server has granted it to its owner, and Play cannot sell it again until it is finished.
+          if (!isSubscription(receipt.productId)) await finishTransaction(transaction);
+        }
         throw error;
       });
     if (result.status === 'pending') return result;
     if (store.getState().incompletePurchase?.productId === receipt.productId)
       store.setState({ incompletePurchase: null });
-    // The grant stands if finishing fails, and the next submission finishes the transaction.
-    await finish().then(
-      () => finishedTokens.add(receipt.token),
-      () => undefined,
-    );
+    await finishTransaction(transaction);
     return result;
   }
 
@@ -111,17 +122,26 @@ export function createBillingStore(context: SessionContext): BillingStore {
     return 'incomplete';
   }
 
+  /** Charges nothing for a product that is paid for and unconfirmed. */
+  async function payForProduct(request: PurchaseRequest): Promise<PurchaseResult> {
+    const { incompletePurchase } = store.getState();
+    const transactions =
+      incompletePurchase?.productId === request.productId
+        ? await services.billing.currentEntitlements()
+        : [];
+    const transaction = transactions.find(({ receipt }) => receipt.productId === request.productId);
+    return transaction ? { status: 'purchased', transaction } : services.billing.purchase(request);
+  }
+
   async function purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
     const accountToken = account.getState().user?.purchaseAccountToken;
     if (!accountToken || !services.connectivity.isOnline()) throw buildOfflineError();
-    const result = await services.billing
-      .purchase({ productId, accountToken })
-      .catch(throwStoreError);
+    const result = await payForProduct({ productId, accountToken }).catch(throwStoreError);
     if (result.status === 'cancelled') return 'cancelled';
     if (result.status === 'pending') return setIncomplete(productId, 'pending');
 
     const grant = await submitTransaction(result.transaction).catch((error: unknown) => {
-      if (isFinalRefusal(error)) throw error;
+      if (isOtherAccountRefusal(error)) throw error;
       return null;
     });
     if (grant === null) return setIncomplete(productId, 'unconfirmed');
