@@ -34,6 +34,7 @@ export const scenes: Scene[] = [
     async run({ page, open, press, capture, control }) {
       await open({ user: (await seedWedding()).owner, permissions: { notifications: 'denied' } });
       await press('Today', 'tab');
+      await showText(page, 'Family photos');
       await showText(page, /Notifications are off/);
       await capture('denied');
       await control(({ permissions, lifecycle }) => {
@@ -85,7 +86,7 @@ export const scenes: Scene[] = [
         startDate: '2027-03-12',
         items: conferenceItems,
       });
-      await seedJob(user, { title: 'Hazel & Jun', ...VENUE, items: IMPORTED_ITEMS });
+      await seedJob(user, { title: 'Hazel & Jun', items: IMPORTED_ITEMS });
       await open({ user, now: getSampleInstant('09:41', -4), permissions: { location: 'denied' } });
       await showReadiness(context, /^Hazel & Jun/);
       await capture();

@@ -31,7 +31,7 @@ it('returns the trip’s time', async () => {
   expect(await getDriveSeconds(200, TRIP)).toBe(912.4);
 });
 
-it.each([154, 170, 171, 442])('returns null for error_code %i', async (errorCode) => {
+it.each([154, 170, 171, 441, 442])('returns null for error_code %i', async (errorCode) => {
   expect(await getDriveSeconds(400, { error_code: errorCode, status_code: 400 })).toBeNull();
 });
 

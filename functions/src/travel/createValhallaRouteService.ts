@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { requestServer } from './requestServer';
 import type { RouteService } from './RouteService';
 
-/** Too far, unconnected regions, no road nearby, and no path. */
-const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
+/** Too far, unconnected regions, no road nearby, an unreachable location, and no path. */
+const NO_ROUTE_ERROR_CODES = [154, 170, 171, 441, 442];
 
 const routeResponseSchema = z.object({
   trip: z.object({ summary: z.object({ time: z.number().min(0) }) }),

@@ -8,7 +8,8 @@ export function createCoalescedTask(task: () => Promise<void>): () => Promise<vo
 
   async function runAfter(previousRun: Promise<unknown>): Promise<void> {
     await previousRun;
-    // The edit renders first. The delay is 0 because Android pauses longer timers in the background.
+    // The timer lets an edit render first. Android pauses it in the background, as it does the
+    // timer on which Firestore delivers snapshots, and resumes both for a background refresh.
     await new Promise((resolve) => setTimeout(resolve, 0));
     waitingRun = null;
     await task();

@@ -1,6 +1,7 @@
 import {
   formatCount,
   formatDateAndTime,
+  formatTimeZoneCity,
   listUnresolvedLocations,
   type AlarmPlan,
   type TimeFormat,
@@ -106,7 +107,7 @@ function listLocationChecks({ jobData }: ReadinessInput): Check[] {
     checks.push({
       isReady: false,
       title: 'The venue isn’t on the map',
-      subtitle: 'Set it to get drive times.',
+      subtitle: `Times are in ${formatTimeZoneCity(job.timeZone)} time. Set the venue to check that, and to get drive times.`,
       action: 'editJob',
     });
   }

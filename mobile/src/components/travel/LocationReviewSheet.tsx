@@ -9,11 +9,14 @@ import {
   type UnresolvedLocation,
 } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
+import { useNavigation } from '@react-navigation/native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { resolveItemLocations } from '../../store/travel/travelActions';
 import type { JobData } from '../../sync/AccountState';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -85,6 +88,7 @@ interface LocationReviewSheetProps {
 /** Asks once about each distinct location that is not on the map. */
 export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetProps): ReactElement {
   const session = useSession();
+  const navigation = useNavigation();
   const showToast = useToast();
   const [searchedLocation, setSearchedLocation] = useState<UnresolvedLocation | null>(null);
   const locations = listUnresolvedLocations(jobData.items);
@@ -99,6 +103,11 @@ export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetPro
       onClose();
       showToast({ message: 'All locations are set.', actions: [{ label: 'Undo', onPress: undo }] });
     }
+  }
+
+  function editVenue(): void {
+    onClose();
+    navigation.navigate('JobForm', { jobId: jobData.job.id });
   }
 
   if (searchedLocation) {
@@ -120,6 +129,14 @@ export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetPro
       <Text color="textSecondary">
         Anything away from the venue gets a drive time and a leave alarm.
       </Text>
+      {near === null && (
+        <Notice
+          tone="warning"
+          icon={MapPinOff}
+          message="The venue isn’t on the map yet, so drives to it have no estimate."
+          action={{ label: 'Set venue', onPress: editVenue }}
+        />
+      )}
       {locations.slice(0, VISIBLE_LOCATION_COUNT).map((location) => (
         <LocationEntry
           key={location.text}

@@ -124,6 +124,11 @@ describe('the drive time', () => {
     expect(findLeg('Reception', {})?.drive).toBeNull();
   });
 
+  it('can be typed for a later day that starts at the same venue', () => {
+    const items = [CEREMONY, { title: 'Brunch', start: '11:00', dayOffset: 1 }];
+    expect(findLeg('Brunch', { items })).toMatchObject({ drive: null });
+  });
+
   it('is unknown after the destination is edited', () => {
     const plannedEstimates = { Reception: buildEstimate(VENUE, HOME, 90) };
     expect(findLeg('Reception', { plannedEstimates })?.drive).toBeNull();

@@ -98,11 +98,12 @@ function resolveLeg(leg: PlannedLeg, isNext: boolean, context: LegContext): Trav
   if (isNext && hasArrived(leg, travel)) return null;
 
   const minutes = typedMinutes ?? estimate?.minutes ?? null;
-  const isFirstItem = leg.previousStartsAt === null;
-  const plannedOrigin = isFirstItem ? 'venue' : 'previousItem';
+  const plannedOrigin = leg.previousStartsAt === null ? 'venue' : 'previousItem';
   const origin = isLive ? 'currentLocation' : plannedOrigin;
   if (minutes === null) {
-    const startPosition = isFirstItem ? (travel.position?.coordinates ?? null) : leg.plannedOrigin;
+    // A day starts where the user slept, which the run sheet does not say.
+    const currentPosition = isNext ? (travel.position?.coordinates ?? null) : null;
+    const startPosition = leg.isFirstOfDay ? currentPosition : leg.plannedOrigin;
     if (isSameLocation(startPosition, destination.coordinates)) return null;
     return { itemId, itemTitle, startsAt, destination, origin, drive: null };
   }
