@@ -1,10 +1,9 @@
-import { act, fireEvent } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
 import { seedUser, type SeededUser } from '../../dev/seeds';
 import { buildGoogleEvent, setGoogleEvents } from '../../dev/seeds/googleEvents';
 import { readGoogleAccount, updateGoogleAccount } from '../../dev/servers/google/fakeGoogleClient';
 import { createConnectedUser } from '../support/calendar';
 import { launchApp, type TestApp } from '../support/launchApp';
+import { pullToRefresh } from '../support/pullToRefresh';
 
 const GALA = buildGoogleEvent('Gala');
 
@@ -13,10 +12,6 @@ async function launchConnectedApp(): Promise<{ app: TestApp; user: SeededUser }>
   const app = await launchApp({ user });
   await app.screen.findByRole('button', { name: /^Gala/ });
   return { app, user };
-}
-
-async function pullDown(app: TestApp): Promise<void> {
-  await act(async () => fireEvent(app.screen.UNSAFE_getByType(RefreshControl), 'refresh'));
 }
 
 describe('Google Calendar', () => {
@@ -41,7 +36,7 @@ describe('Google Calendar', () => {
     const { app, user } = await launchConnectedApp();
     await setGoogleEvents(user, [GALA, buildGoogleEvent('Launch')]);
     await updateGoogleAccount(user.id, { delayMs: 500 });
-    await pullDown(app);
+    await pullToRefresh(app);
     expect(app.screen.getByRole('button', { name: /^Gala/ })).toBeTruthy();
     expect(await app.screen.findByRole('button', { name: /^Launch/ })).toBeTruthy();
   });
@@ -49,7 +44,7 @@ describe('Google Calendar', () => {
   it('offers Reconnect calendar in Settings after Google refuses', async () => {
     const { app, user } = await launchConnectedApp();
     await updateGoogleAccount(user.id, { hasGrant: false });
-    await pullDown(app);
+    await pullToRefresh(app);
     await app.press('Settings', 'tab');
     expect(await app.screen.findByRole('button', { name: /^Reconnect calendar/ })).toBeTruthy();
   });
