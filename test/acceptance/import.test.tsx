@@ -201,14 +201,22 @@ describe('Review', () => {
   it('moves the job to the sheet’s date on request', async () => {
     const { app, jobId } = await openReview({ rows: [CEREMONY], startDate: '2027-03-20' });
 
-    await app.press('Move job');
-    await app.press('Move the job');
+    await app.press('Choose the date');
+    await app.press(/^The sheet’s: Sat 20 Mar/);
     await app.press('Add to timeline');
 
     await waitForTimeline(app);
     expect(await readStoredItems(jobId)).toMatchObject([
       { originalStart: getSampleInstant('14:00', 7) },
     ]);
+  });
+
+  it('cannot be confirmed while the sheet’s date is not the job’s', async () => {
+    const { app } = await openReview({ rows: [CEREMONY], startDate: '2027-03-20' });
+
+    await app.screen.findByText(/This sheet is dated Sat 20 Mar 2027/);
+
+    expect(app.screen.queryByRole('button', { name: 'Add to timeline' })).toBeNull();
   });
 
   it('clears an active shift when the user chooses the sheet’s times', async () => {

@@ -8,10 +8,19 @@ import {
   seedUser,
   seedWedding,
 } from '../../dev/seeds';
+import { buildGoogleEvent } from '../../dev/seeds/googleEvents';
+import { NoJobs } from '../../mobile/src/screens/jobs/NoJobs';
+import { createConnectedUser } from '../support/calendar';
 import { launchApp } from '../support/launchApp';
 import { readCollection, readStoredItems, readStoredJob } from '../support/storedDocuments';
 
+// The mock records a render that is too brief for a query to find.
+jest.mock('../../mobile/src/screens/jobs/NoJobs', () => ({
+  NoJobs: jest.fn(jest.requireActual('../../mobile/src/screens/jobs/NoJobs').NoJobs),
+}));
+
 const FOUR_DAYS_BEFORE = getSampleInstant('09:00', -4);
+const OLD_JOB = { title: 'Old gala', startDate: addDays(SAMPLE_DATE, -400) };
 
 describe('Jobs', () => {
   it('acceptance check 1: a new account sees the three add options and no sample data', async () => {
@@ -30,6 +39,36 @@ describe('Jobs', () => {
     const { screen } = await launchApp({ user: owner, now: SAMPLE_NOW });
 
     expect(await screen.findByText('Next: Family photos')).toBeOnTheScreen();
+  });
+
+  it('never shows the first-job state to an account whose jobs are all old', async () => {
+    const user = await seedUser();
+    await seedJob(user, OLD_JOB);
+    jest.mocked(NoJobs).mockClear();
+    const app = await launchApp({ user, now: SAMPLE_NOW });
+    await app.screen.findByText('Nothing coming up');
+
+    await app.setOnline(false);
+    await app.restart();
+    await app.screen.findByText('Nothing coming up');
+
+    expect(NoJobs).not.toHaveBeenCalled();
+  });
+
+  it('loads past jobs on a retry after a failure', async () => {
+    const user = await seedUser();
+    await Promise.all([seedJob(user), seedJob(user, OLD_JOB)]);
+    const app = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+    await app.screen.findByText('Test job');
+    const { session } = app.runtime.store.getState();
+    if (!session) throw new Error('The app has no session');
+    jest.spyOn(session, 'fetchPastJobs').mockRejectedValueOnce(new Error('unavailable'));
+    await app.press('Past', 'tab');
+    await app.screen.findByText('Couldn’t load older jobs.');
+
+    await app.press('Try again');
+
+    expect(await app.screen.findByText('Old gala')).toBeOnTheScreen();
   });
 
   it('finds a past job beyond the first page', async () => {
@@ -112,6 +151,28 @@ describe('Edit job', () => {
     );
   });
 
+  it('keeps the items’ dates when a day is added before the job', async () => {
+    const user = await seedUser();
+    const { job } = await seedJob(user, { items: [{ title: 'Ceremony', start: '14:00' }] });
+    const app = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+    await app.press(/^Test job/);
+    await app.press('Edit job');
+
+    await app.press(/^Start date/);
+    await app.type('Date (YYYY-MM-DD)', addDays(SAMPLE_DATE, -1));
+    await app.press('Done');
+    await app.press(/^End date/);
+    await app.type('Date (YYYY-MM-DD)', SAMPLE_DATE);
+    await app.press('Done');
+    await app.press('Save job');
+
+    await waitFor(async () =>
+      expect(await readStoredItems(job.id)).toMatchObject([
+        { originalStart: getSampleInstant('14:00'), dayOffset: 1 },
+      ]),
+    );
+  });
+
   it('deletes the job after asking', async () => {
     const user = await seedUser();
     const { job } = await seedJob(user);
@@ -163,6 +224,28 @@ describe('Job Detail', () => {
         expect.objectContaining({ kind: 'clientReminder', fireAt: getSampleInstant('18:30', -3) }),
       ),
     );
+  });
+
+  it('removes a calendar event that is not a job', async () => {
+    const app = await launchApp({ user: await createConnectedUser([buildGoogleEvent('Dentist')]) });
+    await app.press(/^Dentist/);
+
+    await app.press(/^Not a job/);
+    await app.press('Hide event');
+
+    expect(await app.screen.findByText('Your first job starts here')).toBeOnTheScreen();
+  });
+
+  it('removes the alarms of a crew member who leaves', async () => {
+    const { crewMember } = await seedWedding();
+    const app = await launchApp({ user: crewMember, now: FOUR_DAYS_BEFORE });
+    await app.press(/^Amara & Theo/);
+    await waitFor(() => expect(app.services.push.getScheduledAlarms()).not.toEqual([]));
+
+    await app.press(/^Leave this job/);
+    await app.press('Leave job');
+
+    await waitFor(() => expect(app.services.push.getScheduledAlarms()).toEqual([]));
   });
 
   it('shows crew neither client details nor the edit button', async () => {

@@ -17,7 +17,7 @@ async function turnWheel(app: TestApp, value: number): Promise<void> {
 }
 
 async function adjustWheel(app: TestApp, actionName: 'increment' | 'decrement'): Promise<void> {
-  const wheel = await app.screen.findByRole('slider', { name: 'Total shift' });
+  const wheel = await app.screen.findByRole('adjustable', { name: 'Total shift' });
   await act(async () => fireEvent(wheel, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
@@ -54,7 +54,7 @@ it('lets a screen reader move the wheel, with haptics', async () => {
   const { app } = await openToday({ items: [CEREMONY] });
   await app.press('Shift the day');
   await adjustWheel(app, 'decrement');
-  expect(app.screen.getByRole('slider')).toHaveAccessibilityValue({ text: '5 min earlier' });
+  expect(app.screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '5 min earlier' });
   expect(app.services.haptics.triggeredKinds).toEqual(['selection']);
 });
 
@@ -65,6 +65,16 @@ it('counts each tap on + although the wheel reports the end of an earlier scroll
   await app.press('5 minutes later');
   await turnWheel(app, 5);
   expect(app.screen.getByRole('button', { name: 'Shift 10 min later' })).toBeEnabled();
+});
+
+it('opens the wheel on the total that the button shows', async () => {
+  const { app } = await openToday({ items: [CEREMONY] });
+  await app.press(/^Ceremony, 14:00/);
+  await app.press('Shift from here');
+  await turnWheel(app, 25);
+  await app.press('Shift 25 min later');
+  await app.press('Shift the day, now +25 min');
+  expect(await app.screen.findByRole('adjustable')).toHaveAccessibilityValue({ now: 25 });
 });
 
 it('keeps a shift that was made offline after a restart', async () => {

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { getSampleInstant, SAMPLE_PLACES, seedUser } from '../../dev/seeds';
+import { seedUpload } from '../../dev/seeds/seedUpload';
 import { describeItemRow } from '../../mobile/src/components/timeline/rows/describeItemRow';
 import { launchApp, type TestApp } from '../support/launchApp';
 import { openToday, waitForRow } from '../support/openToday';
@@ -78,6 +79,13 @@ it('renders no row on a clock tick that changes no item', async () => {
   await app.setTime(getSampleInstant('16:35') + 30_000);
   expect(app.screen.getByRole('timer')).toHaveTextContent(/^24:/);
   expect(describeItemRow).not.toHaveBeenCalled();
+});
+
+it('warns that a revised sheet is not on the timeline yet', async () => {
+  const { app, job } = await openToday({ items: EVENING_ITEMS });
+  await seedUpload(job, { rows: [{ title: 'Canapés', startTime: '16:30' }] });
+  await app.press('Check it');
+  await app.screen.findByRole('button', { name: 'Update timeline' });
 });
 
 it('offers an upload or a first item for a job without items', async () => {

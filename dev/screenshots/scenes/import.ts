@@ -96,6 +96,9 @@ export const scenes: Scene[] = [
       await pickFixtures(context, /^Choose a PDF/, ['twelve-items.pdf']);
       await page.getByText('12 items').waitFor();
       await capture();
+      await press('Choose the date');
+      await capture('date');
+      await press('Done');
       await press('View the original');
       await page.getByAltText('Page 1').waitFor();
       await capture('original');
@@ -115,6 +118,9 @@ export const scenes: Scene[] = [
       await press(/^Run sheet ready to check/);
       await page.getByText('3 to check').waitFor();
       await capture();
+      await press('Changes', 'radio');
+      await capture('changes');
+      await press('All rows', 'radio');
       await press(/^Edit Ceremony/);
       await page.getByText('Edit row').waitFor();
       await capture('row');
@@ -142,6 +148,9 @@ export const scenes: Scene[] = [
       await page.getByText(/This sheet is dated/).waitFor();
       await control((services) => services.connectivity.setOnline(false));
       await capture();
+      await press('Choose the date');
+      await capture('question');
+      await press(/^The job’s/);
       await press('View the original');
       await capture('text');
     },

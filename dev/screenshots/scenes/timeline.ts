@@ -97,6 +97,7 @@ export const scenes: Scene[] = [
       await waitForText(page, 'Undo');
       await capture('applied');
       await press(/^Shift the day/);
+      await press('Whole job', 'radio');
       await page.getByRole('slider').hover();
       await page.mouse.wheel(0, 100_000);
       await waitForText(page, 'Shift 24 h later');

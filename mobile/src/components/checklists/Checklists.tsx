@@ -1,9 +1,9 @@
 import { formatCount } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
 import { getJobSchedule } from '../../store/timeline/getJobSchedule';
@@ -37,7 +37,7 @@ function NoChecklists({ jobData }: { jobData: JobData }): ReactElement {
         )}
         {isOwner && jobData.items.length === 0 && (
           <Button
-            label="Add an item"
+            label="Add item"
             onPress={() => navigation.navigate('ItemEditor', { jobId: jobData.job.id })}
           />
         )}
@@ -46,25 +46,25 @@ function NoChecklists({ jobData }: { jobData: JobData }): ReactElement {
   );
 }
 
-/** The first section whose item is not over. `undefined` leaves the list at its top. */
+/** The first section whose item is not over. Returns -1 if there is none. */
 function findCurrentSectionIndex(
   jobData: JobData,
   sections: readonly ChecklistSection[],
   now: number,
-): number | undefined {
+): number {
   const activeItemIds = new Set(
     getJobSchedule(jobData)
       .timedItems.filter(({ currentUntil }) => currentUntil > now)
       .map(({ item }) => item.id),
   );
-  const index = sections.findIndex(({ scheduledItem }) => activeItemIds.has(scheduledItem.item.id));
-  return index > 0 ? index : undefined;
+  return sections.findIndex(({ scheduledItem }) => activeItemIds.has(scheduledItem.item.id));
 }
 
 /** Every item's shots in timeline order, with the job's progress. It fills its parent. */
 export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
   const checklists = useChecklists(jobData);
   const { clock } = useServices();
+  const listRef = useRef<FlashListRef<ChecklistSection>>(null);
   const paddingBottom = useBottomInset();
   // A shot that is ticked while the filter is on stays visible, so a wrong tick can be reverted.
   const [hiddenEntryIds, setHiddenEntryIds] = useState<ReadonlySet<string> | null>(null);
@@ -79,8 +79,12 @@ export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
       return [{ scheduledItem, checklist, visibleShots }];
     },
   );
-  const [initialIndex] = useState(() => findCurrentSectionIndex(jobData, sections, clock.now()));
   if (sections.length === 0) return <NoChecklists jobData={jobData} />;
+
+  function scrollToCurrentSection(): void {
+    const index = findCurrentSectionIndex(jobData, sections, clock.now());
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+  }
 
   const shots = sections.flatMap(({ checklist }) => checklist.shots);
   const takenEntryIds = shots.filter(({ isTaken }) => isTaken).map(({ entry }) => entry.id);
@@ -103,7 +107,8 @@ export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
       </Column>
       <FlashList
         data={sections}
-        initialScrollIndex={initialIndex}
+        ref={listRef}
+        onLoad={scrollToCurrentSection}
         keyExtractor={({ scheduledItem }) => scheduledItem.item.id}
         renderItem={({ item: section }) => (
           <View style={styles.section}>

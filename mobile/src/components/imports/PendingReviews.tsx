@@ -7,11 +7,16 @@ import { useUploadsInReview } from '../../hooks/useUploads';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 
-function PendingReviewRow({ upload }: { upload: UploadInReview }): ReactElement {
+interface PendingReviewRowProps {
+  upload: UploadInReview;
+  hasJobTitle: boolean;
+}
+
+function PendingReviewRow({ upload, hasJobTitle }: PendingReviewRowProps): ReactElement {
   const navigation = useNavigation();
   const jobTitle = useAccount((state) => state.jobs[upload.jobId]?.job.title);
   const details = [
-    jobTitle,
+    hasJobTitle && jobTitle,
     upload.fileName ?? 'Pasted text',
     formatCount(upload.runSheet.items.length, 'row'),
   ];
@@ -33,7 +38,7 @@ export function PendingReviews({ jobId }: { jobId?: string }): ReactElement | nu
   return (
     <ListGroup>
       {uploads.map((upload) => (
-        <PendingReviewRow key={upload.id} upload={upload} />
+        <PendingReviewRow key={upload.id} upload={upload} hasJobTitle={!jobId} />
       ))}
     </ListGroup>
   );

@@ -20,7 +20,9 @@ export function UnfinishedUpload({ jobId }: { jobId?: string }): ReactElement | 
         icon={CloudUpload}
         tone="warning"
         title="Upload not finished"
-        subtitle={[job?.title, describeSource(attempt.source)].filter(Boolean).join(' · ')}
+        subtitle={[!jobId && job?.title, describeSource(attempt.source)]
+          .filter(Boolean)
+          .join(' · ')}
         onPress={() => navigation.navigate('Import', { jobId: job?.id })}
       />
     </ListGroup>

@@ -1,9 +1,9 @@
-import { findNextMovableItem, formatShift, MINUTE_MS } from '@cuelight/domain';
+import { findNextMovableItem, formatShift, MINUTE_MS, type ShiftScope } from '@cuelight/domain';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useClockSelector } from '../../hooks/useNow';
-import { getJobSchedule } from '../../store/timeline/getJobSchedule';
+import { findTimedItem, getJobSchedule } from '../../store/timeline/getJobSchedule';
 import type { JobData } from '../../sync/AccountState';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -17,11 +17,13 @@ export function ShiftButton({ jobData }: { jobData: JobData }): ReactElement | n
   const applyShift = useApplyShift(jobData);
   const isNarrow = useIsNarrowLayout();
   const [isOpen, setIsOpen] = useState(false);
-  const shiftMinutes = useClockSelector(
+  const nextItemId = useClockSelector(
     MINUTE_MS,
-    (now) => findNextMovableItem(timedItems, now)?.shiftMinutes ?? null,
+    (now) => findNextMovableItem(timedItems, now)?.item.id ?? null,
   );
-  if (shiftMinutes === null) return null;
+  const nextItem = nextItemId === null ? null : findTimedItem(jobData, nextItemId);
+  if (!nextItem) return null;
+  const { item, shiftMinutes } = nextItem;
 
   const shiftLabel = shiftMinutes === 0 ? null : formatShift(shiftMinutes);
   if (jobData.role === 'crew') {
@@ -30,6 +32,9 @@ export function ShiftButton({ jobData }: { jobData: JobData }): ReactElement | n
     ) : null;
   }
   const accessibilityLabel = shiftLabel ? `Shift the day, now ${shiftLabel}` : 'Shift the day';
+  // The wheel opens on the total that the button shows, so that the user does not add it twice.
+  const initialScope: ShiftScope =
+    shiftMinutes === jobData.job.shiftMinutes ? { kind: 'job' } : { kind: 'from', itemId: item.id };
   const openSheet = (): void => setIsOpen(true);
   return (
     <>
@@ -48,7 +53,7 @@ export function ShiftButton({ jobData }: { jobData: JobData }): ReactElement | n
       {isOpen && (
         <ShiftSheet
           jobData={jobData}
-          initialScope={{ kind: 'job' }}
+          initialScope={initialScope}
           onApply={applyShift}
           onClose={() => setIsOpen(false)}
         />

@@ -9,12 +9,11 @@ import { DAY_ROW_HEIGHT } from './rows/TimelineDayRow';
 
 /** This row is in view at the top of the list, where the header's notices are too. */
 const FIRST_ITEM_INDEX = 1;
-const SCROLL_PARAMS = { viewOffset: -DAY_ROW_HEIGHT };
 const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 60 };
 
 type ListProps<Row> = Pick<
   FlashListProps<Row>,
-  'initialScrollIndex' | 'initialScrollIndexParams' | 'viewabilityConfig' | 'onViewableItemsChanged'
+  'onLoad' | 'viewabilityConfig' | 'onViewableItemsChanged'
 > & { ref: RefObject<FlashListRef<Row> | null> };
 
 type Direction = 'above' | 'below';
@@ -39,21 +38,23 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
   const nowIndex = useClockSelector(MINUTE_MS, (now) =>
     now < span.start ? null : findNowRowIndex(rows, now),
   );
-  const [initialIndex] = useState(nowIndex);
 
-  const scrollToNow = useCallback(() => {
-    if (nowIndex === null) return;
-    const animated = !isReducedMotion;
-    if (nowIndex <= FIRST_ITEM_INDEX) ref.current?.scrollToTop({ animated });
-    else void ref.current?.scrollToIndex({ index: nowIndex, animated, ...SCROLL_PARAMS });
-  }, [nowIndex, isReducedMotion]);
+  const scrollToNow = useCallback(
+    (animated: boolean) => {
+      if (nowIndex === null) return;
+      if (nowIndex <= FIRST_ITEM_INDEX) ref.current?.scrollToTop({ animated });
+      else
+        void ref.current?.scrollToIndex({ index: nowIndex, animated, viewOffset: -DAY_ROW_HEIGHT });
+    },
+    [nowIndex],
+  );
 
   // The scroll follows a render, because the foreground event also changes `nowIndex`.
   const [isScrollPending, setIsScrollPending] = useState(false);
   useEffect(() => lifecycle.onForeground(() => setIsScrollPending(true)), [lifecycle]);
   useEffect(() => {
     if (!isScrollPending) return;
-    scrollToNow();
+    scrollToNow(false);
     setIsScrollPending(false);
   }, [isScrollPending, scrollToNow]);
 
@@ -81,6 +82,7 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
   function getDirection(): Direction | null {
     if (nowIndex === null || visibleRange === null) return null;
     if (nowIndex < visibleRange.first) return 'above';
+    if (nowIndex === visibleRange.first) return null;
     // The last viewable row is behind the floating tab bar.
     return nowIndex >= visibleRange.last ? 'below' : null;
   }
@@ -88,13 +90,12 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
   return {
     listProps: {
       ref,
-      initialScrollIndex:
-        initialIndex !== null && initialIndex > FIRST_ITEM_INDEX ? initialIndex : undefined,
-      initialScrollIndexParams: SCROLL_PARAMS,
+      // `initialScrollIndex` relies on estimated row heights, and misses its row in a long list.
+      onLoad: () => setIsScrollPending(true),
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged,
     },
     direction: getDirection(),
-    scrollToNow,
+    scrollToNow: () => scrollToNow(!isReducedMotion),
   };
 }

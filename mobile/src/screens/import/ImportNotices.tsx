@@ -53,14 +53,14 @@ function ProblemCard({
 }
 
 function UploadProblem({ upload }: { upload: UploadFlow }): ReactElement | null {
-  const { unfinishedAttempt: attempt, failure } = upload;
+  const { unfinishedAttempt: attempt, failureMessage } = upload;
   if (attempt) {
     return (
       <ProblemCard
         icon={CloudUpload}
         tone="warning"
         title={`${describeSource(attempt.source)} isn’t read yet`}
-        message={failure?.message ?? 'The upload didn’t finish.'}
+        message={failureMessage ?? 'The upload didn’t finish.'}
         note="It’s saved on this phone. Trying again never uses a second upload."
       >
         <Row justify="flex-end" gap="md" wraps>
@@ -83,13 +83,13 @@ function UploadProblem({ upload }: { upload: UploadFlow }): ReactElement | null 
       </ProblemCard>
     );
   }
-  if (!failure) return null;
+  if (failureMessage === null) return null;
   return (
     <ProblemCard
       icon={FileX}
       tone="error"
       title="We couldn’t read that"
-      message={failure.message}
+      message={failureMessage}
       note="No upload was used."
     />
   );

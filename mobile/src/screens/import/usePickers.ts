@@ -5,7 +5,7 @@ import type { PickedFile } from '../../services/FileService';
 export type PickerProblem = 'cameraDenied' | 'pickerFailed';
 
 /** Each picker resolves to an empty list when it is cancelled or has a `problem`. */
-export interface Pickers {
+interface Pickers {
   problem: PickerProblem | null;
   pickDocument(): Promise<PickedFile[]>;
   pickImages(maximumCount: number): Promise<PickedFile[]>;

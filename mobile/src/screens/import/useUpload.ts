@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -7,17 +8,12 @@ import { forgetAttempt, sendUpload } from '../../store/imports/importActions';
 import type { UploadSource } from '../../store/imports/uploadSource';
 import { getUserMessage, RequestError } from '../../sync/createFunctionCaller';
 
-export interface UploadFailure {
-  reason: string;
-  message: string;
-}
-
 export interface UploadFlow {
   /** The source that is being read. */
   sendingSource: UploadSource | null;
   /** An upload for this job that can be sent again, also from before a restart. */
   unfinishedAttempt: UploadAttempt | null;
-  failure: UploadFailure | null;
+  failureMessage: string | null;
   send(source: UploadSource): void;
   retry(attempt: UploadAttempt): void;
   forget(attempt: UploadAttempt): void;
@@ -32,7 +28,7 @@ export function useUpload(
   const session = useSession();
   const storedAttempt = useStore(session.imports, (state) => state.attempt);
   const [sentAttempt, setSentAttempt] = useState<UploadAttempt | null>(null);
-  const [failure, setFailure] = useState<UploadFailure | null>(null);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [isAnswered, setIsAnswered] = useState(false);
 
   // The listener can deliver the result although the response was lost, so either one counts.
@@ -45,14 +41,17 @@ export function useUpload(
   }, [doneUploadId, navigation]);
 
   async function sendAttempt(attempt: UploadAttempt): Promise<void> {
-    setFailure(null);
+    setFailureMessage(null);
     setSentAttempt(attempt);
     try {
       await sendUpload(session, attempt);
       setIsAnswered(true);
     } catch (error) {
       const reason = error instanceof RequestError ? error.reason : 'unknown';
-      setFailure({ reason, message: getUserMessage(error) });
+      const message = getUserMessage(error);
+      setFailureMessage(message);
+      // iOS does not announce a view with the alert role.
+      AccessibilityInfo.announceForAccessibility(message);
       if (reason === 'planRequired' || reason === 'noUploadsLeft') {
         navigation.navigate('PlanGate', { action: { kind: 'upload', jobId } });
       }
@@ -61,9 +60,9 @@ export function useUpload(
 
   const unfinishedAttempt = storedAttempt?.jobId === (jobId ?? null) ? storedAttempt : null;
   return {
-    sendingSource: sentAttempt && (isStored || !failure) ? sentAttempt.source : null,
+    sendingSource: sentAttempt && (isStored || failureMessage === null) ? sentAttempt.source : null,
     unfinishedAttempt,
-    failure,
+    failureMessage,
     send(source) {
       const isRepeated = JSON.stringify(source) === JSON.stringify(unfinishedAttempt?.source);
       const uploadId =
@@ -74,7 +73,7 @@ export function useUpload(
     forget: ({ uploadId }) => forgetAttempt(session, uploadId),
     clearFailure() {
       setSentAttempt(null);
-      setFailure(null);
+      setFailureMessage(null);
     },
   };
 }

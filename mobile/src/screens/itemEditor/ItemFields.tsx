@@ -1,4 +1,5 @@
 import {
+  DEFAULT_START_TIME,
   formatTimeFromDate,
   getTypedTimes,
   getVenueLocation,
@@ -17,8 +18,6 @@ import { ListGroup } from '../../ui/ListGroup';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { AlarmField } from './AlarmField';
 import { TimingFields } from './TimingFields';
-
-const DEFAULT_START_TIME = '12:00';
 
 interface ItemFieldsProps {
   jobData: JobData;

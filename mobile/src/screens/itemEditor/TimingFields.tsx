@@ -3,9 +3,8 @@ import {
   changeStartTime,
   describeDaylightSaving,
   formatDate,
-  formatMinuteOfDay,
+  formatClockTime,
   listItemDates,
-  parseClockTime,
   type ItemTiming,
   type Job,
   type TimeFormat,
@@ -45,17 +44,13 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
   const fieldStyle = { flexGrow: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
   const closePicker = (): void => setOpenPicker(null);
 
-  function formatClockTime(clockTime: string | null): string | null {
-    return clockTime && formatMinuteOfDay(parseClockTime(clockTime), format.uses24HourClock);
-  }
-
   return (
     <Column gap="xs">
       <Row wraps align="flex-start">
         <View style={fieldStyle}>
           <FieldButton
             label="Starts"
-            value={formatClockTime(startTime)}
+            value={startTime && formatClockTime(startTime, format)}
             placeholder="Add time"
             onPress={() => setOpenPicker('start')}
           />
@@ -63,7 +58,7 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
         <View style={fieldStyle}>
           <FieldButton
             label="Ends"
-            value={formatClockTime(endTime)}
+            value={endTime && formatClockTime(endTime, format)}
             placeholder="Add time"
             hint={startTime && endTime && endTime < startTime ? 'Next day' : undefined}
             onPress={() => setOpenPicker(startTime === null ? 'start' : 'end')}

@@ -25,7 +25,7 @@ export function ClientReminderRow({
   const format = useTimeFormat(jobData.job.timeZone);
   const reminderAt = getClientReminderAt(jobData.job, clientDetails);
   const subtitle = useClockSelector(MINUTE_MS, (now) => {
-    if (reminderAt === null) return 'Reminder off';
+    if (reminderAt === null || jobData.job.isRemovedFromCalendar) return 'Reminder off';
     return `${reminderAt > now ? 'Reminder' : 'Was due'} ${formatDateAndTime(reminderAt, format)}`;
   });
   const title = `Message ${clientDetails.clientName || 'the client'}`;

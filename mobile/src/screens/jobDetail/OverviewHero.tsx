@@ -4,6 +4,7 @@ import {
   getLocalDate,
   getSunEvents,
   MINUTE_MS,
+  needsVenueForSunEvents,
 } from '@cuelight/domain';
 import type { ColorName } from '@cuelight/theme';
 import Car from 'lucide-react-native/icons/car';
@@ -54,14 +55,14 @@ export function OverviewHero({ jobData }: { jobData: JobData }): ReactElement {
   // Without its destination, a drive later in the day would read as the time to leave home.
   const destination =
     nextLeg?.itemId === timedItems[0]?.item.id ? '' : ` for ${nextLeg?.itemTitle}`;
-  const needsVenue = job.isWedding && job.venueLat === null && now < span.end;
+  const needsVenue = needsVenueForSunEvents(job) && now < span.end;
 
   const referenceDate =
     job.startDate === job.endDate ? job.startDate : getLocalDate(now, job.timeZone);
   const formatFactTime = (instant: number): string =>
     formatTimeFromDate(instant, referenceDate, format);
   const [venueName, ...addressParts] = job.venueAddress.split(',').map((part) => part.trim());
-  const place = [addressParts.join(', '), `${formatTimeZoneCity(job.timeZone)} time`];
+  const venueDetails = [addressParts.join(', '), `${formatTimeZoneCity(job.timeZone)} time`];
 
   return (
     <HeroCard>
@@ -78,7 +79,7 @@ export function OverviewHero({ jobData }: { jobData: JobData }): ReactElement {
           {venueName || 'No venue yet'}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {place.filter(Boolean).join(' · ')}
+          {venueDetails.filter(Boolean).join(' · ')}
         </Text>
       </Column>
       {(goldenHour || needsVenue || leaveAt !== undefined) && (

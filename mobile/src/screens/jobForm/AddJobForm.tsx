@@ -12,11 +12,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { findUnsavedJob } from '../../store/jobs/createJobStore';
 import { createJob } from '../../store/jobs/jobActions';
 import { RequestError } from '../../sync/createFunctionCaller';
-import { Button } from '../../ui/Button';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { JobFields } from './JobFields';
+import { SaveJobButton } from './SaveJobButton';
 
 export function AddJobForm({
   navigation,
@@ -87,11 +87,7 @@ export function AddJobForm({
             request.errorMessage && `${request.errorMessage} What you typed is kept on this phone.`
           }
         />
-        <Button
-          label="Save job"
-          isLoading={request.isPending}
-          onPress={form.handleSubmit((details) => request.run(() => saveJob(details)))}
-        />
+        <SaveJobButton form={form} request={request} onSave={saveJob} />
       </ScreenFooter>
     </Screen>
   );

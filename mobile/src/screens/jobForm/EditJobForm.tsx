@@ -1,4 +1,4 @@
-import { jobDetailsSchema, type JobDetails } from '@cuelight/domain';
+import { countMovedDays, jobDetailsSchema, type JobDetails } from '@cuelight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,7 +15,6 @@ import {
   updateJob,
 } from '../../store/jobs/jobActions';
 import type { JobData } from '../../sync/AccountState';
-import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/ConfirmProvider';
 import { IconButton } from '../../ui/IconButton';
 import { ErrorNotice, Notice } from '../../ui/Notice';
@@ -23,6 +22,7 @@ import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useToast } from '../../ui/ToastProvider';
 import { JobFields } from './JobFields';
+import { SaveJobButton } from './SaveJobButton';
 
 function describeDeletion({ job }: JobData): string {
   return [
@@ -49,12 +49,13 @@ export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
     defaultValues: initialDetails,
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const [startDate, timeZone] = useWatch({
+  const [startDate, endDate, timeZone] = useWatch({
     control: form.control,
-    name: ['startDate', 'timeZone'],
+    name: ['startDate', 'endDate', 'timeZone'],
   });
   const isRescheduled =
-    startDate !== initialDetails.startDate || timeZone !== initialDetails.timeZone;
+    countMovedDays(initialDetails, { startDate, endDate }) !== 0 ||
+    timeZone !== initialDetails.timeZone;
 
   async function saveJob(details: JobDetails): Promise<void> {
     await updateJob(session, jobData, getChangedDetails(initialDetails, details));
@@ -101,11 +102,7 @@ export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
           />
         )}
         <ErrorNotice message={request.errorMessage} />
-        <Button
-          label="Save job"
-          isLoading={request.isPending}
-          onPress={form.handleSubmit((details) => request.run(() => saveJob(details)))}
-        />
+        <SaveJobButton form={form} request={request} onSave={saveJob} />
       </ScreenFooter>
     </Screen>
   );

@@ -31,7 +31,9 @@ function describeDay({ startDate, endDate, timeZone }: Job, now: number): string
   return `Today · Day ${countDaysBetween(startDate, today) + 1} of ${countDaysBetween(startDate, endDate) + 1}`;
 }
 
-function describeProgress(timedItems: TimedItem[], now: number): { title: string; time: string } {
+function describeProgress(jobData: JobData, now: number): { title: string; time: string } {
+  if (!jobData.isLoaded) return { title: 'Run sheet not on this phone yet', time: '' };
+  const { timedItems } = getJobSchedule(jobData);
   const { current, next } = getTimelinePhase(timedItems, now);
   if (next) {
     // `now` is the start of the current minute, which must not be counted as time left.
@@ -40,7 +42,8 @@ function describeProgress(timedItems: TimedItem[], now: number): { title: string
     return { title: `Next: ${next.item.title}`, time };
   }
   if (current[0]) return { title: `Now: ${current[0].item.title}`, time: 'Last item' };
-  return { title: timedItems.length > 0 ? 'That’s a wrap' : 'No run sheet yet', time: '' };
+  if (timedItems.length > 0) return { title: 'That’s a wrap', time: '' };
+  return { title: jobData.items.length > 0 ? 'No times yet' : 'No run sheet yet', time: '' };
 }
 
 function getProgressFraction(timedItems: TimedItem[], now: number): number {
@@ -56,12 +59,12 @@ export function CurrentJobCard({ jobData }: { jobData: JobData }): ReactElement 
   const { timedItems } = getJobSchedule(jobData);
   const day = describeDay(job, now);
   const role = describeRole(job, useSession().uid);
-  const progress = describeProgress(timedItems, now);
-  const place = job.isRemovedFromCalendar ? 'Removed from calendar' : job.venueAddress;
+  const progress = describeProgress(jobData, now);
+  const venueText = job.isRemovedFromCalendar ? 'Removed from calendar' : job.venueAddress;
 
   return (
     <HeroCard
-      aria-label={[job.title, day, place, role, progress.title, progress.time]
+      aria-label={[job.title, day, venueText, role, progress.title, progress.time]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
@@ -78,13 +81,13 @@ export function CurrentJobCard({ jobData }: { jobData: JobData }): ReactElement 
         <Text variant="title" numberOfLines={2}>
           {job.title}
         </Text>
-        {place !== '' && (
+        {venueText !== '' && (
           <Text
             variant="caption"
             color={job.isRemovedFromCalendar ? 'warning' : 'textSecondary'}
             numberOfLines={2}
           >
-            {place}
+            {venueText}
           </Text>
         )}
       </Column>

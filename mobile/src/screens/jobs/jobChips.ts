@@ -15,7 +15,7 @@ import type { JobData } from '../../sync/AccountState';
 import type { IconSource } from '../../ui/Icon';
 import type { Tone } from '../../ui/theme';
 
-export interface JobChip {
+interface JobChip {
   label: string;
   icon?: IconSource;
   tone?: Tone;

@@ -1,8 +1,9 @@
 import { getLocalDate, MINUTE_MS } from '@cuelight/domain';
 import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { useNow } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
-import { useAccount } from '../../hooks/useSession';
+import { useAccount, useSession } from '../../hooks/useSession';
 import { findCurrentJob } from '../../store/timeline/findCurrentJob';
 import {
   groupJobsByMonth,
@@ -22,6 +23,15 @@ export interface JobList {
   status: 'loading' | 'empty' | 'ready';
 }
 
+/** Old jobs are not stored on the phone, so the last result applies until the server answers. */
+function useHasAnyJob(hasListedJob: boolean, pastStatus: PastJobs['status']): boolean | null {
+  const store = useSession().jobs;
+  const lastValue = useStore(store, (state) => state.hasAnyJob);
+  const hasAnyJob = hasListedJob || pastStatus === 'complete' ? hasListedJob : lastValue;
+  useEffect(() => store.setState({ hasAnyJob }), [store, hasAnyJob]);
+  return hasAnyJob;
+}
+
 export function useJobList(period: JobPeriod, query: string): JobList {
   const now = useNow(MINUTE_MS);
   const today = getLocalDate(
@@ -31,13 +41,15 @@ export function useJobList(period: JobPeriod, query: string): JobList {
   const storedJobs = useAccount((state) => state.jobs);
   const hasLoadedJobs = useAccount((state) => state.hasLoadedJobs);
   const isLive = useAccount((state) => state.listenerStatus === 'live');
+  const isOnline = useDevice((state) => state.isOnline);
   const pastJobs = usePastJobs(today);
   const { jobs: fetchedJobs, status: pastStatus, loadNextPage } = pastJobs;
 
-  const hasNoJobs = Object.keys(storedJobs).length === 0 && fetchedJobs.length === 0;
+  const hasListedJob = Object.keys(storedJobs).length > 0 || fetchedJobs.length > 0;
+  const hasAnyJob = useHasAnyJob(hasListedJob, pastStatus);
   // An account with only old jobs is not empty, and a search has to cover every page.
   const isPageNeeded =
-    hasNoJobs || (period === 'past' && (fetchedJobs.length === 0 || query.trim() !== ''));
+    !hasListedJob || (period === 'past' && (fetchedJobs.length === 0 || query.trim() !== ''));
   useEffect(() => {
     if (isLive && isPageNeeded && pastStatus === 'idle') loadNextPage();
   }, [isLive, isPageNeeded, pastStatus, loadNextPage]);
@@ -57,6 +69,7 @@ export function useJobList(period: JobPeriod, query: string): JobList {
     return [{ kind: 'hero', key: 'hero', jobData }, ...groupJobsByMonth(otherJobs, today, false)];
   }, [period, query, storedJobs, fetchedJobs, now, today]);
 
-  if (!hasLoadedJobs) return { entries, pastJobs, status: 'loading' };
-  return { entries, pastJobs, status: hasNoJobs ? 'empty' : 'ready' };
+  const isAwaitingPastJobs = hasAnyJob === null && isOnline && pastStatus !== 'failed';
+  if (!hasLoadedJobs || isAwaitingPastJobs) return { entries, pastJobs, status: 'loading' };
+  return { entries, pastJobs, status: hasAnyJob === false ? 'empty' : 'ready' };
 }

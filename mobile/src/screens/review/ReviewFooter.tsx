@@ -18,6 +18,7 @@ interface ReviewFooterProps {
   jobData: JobData;
   review: Review;
   request: RequestState;
+  onChooseDate(): void;
   onShowMarkedRows(): void;
   onApply(shouldResetShift: boolean): void;
 }
@@ -27,6 +28,7 @@ export function ReviewFooter({
   jobData: { job, items },
   review,
   request,
+  onChooseDate,
   onShowMarkedRows,
   onApply,
 }: ReviewFooterProps): ReactElement {
@@ -47,6 +49,7 @@ export function ReviewFooter({
         message: 'A wrong time sets a wrong alarm, and a row without a time gets none.',
         confirmLabel: 'Continue anyway',
         cancelLabel: 'Check first',
+        isDestructive: true,
       }));
     if (!isConfirmed) onShowMarkedRows();
     else if (isShifted(job)) setIsAskingAboutShift(true);
@@ -68,12 +71,16 @@ export function ReviewFooter({
           message="You’re offline. Your edits are saved; confirm when you have signal."
         />
       )}
-      <Button
-        label={items.length > 0 ? 'Update timeline' : 'Add to timeline'}
-        isLoading={request.isPending}
-        isDisabled={!isOnline || review.blockingMessage !== null}
-        onPress={confirmReview}
-      />
+      {review.dateQuestion ? (
+        <Button label="Choose the date" onPress={onChooseDate} />
+      ) : (
+        <Button
+          label={items.length > 0 ? 'Update timeline' : 'Add to timeline'}
+          isLoading={request.isPending}
+          isDisabled={!isOnline || review.blockingMessage !== null}
+          onPress={confirmReview}
+        />
+      )}
       {isAskingAboutShift && (
         <Sheet title="Keep the shift?" onClose={() => setIsAskingAboutShift(false)}>
           <Text color="textSecondary">

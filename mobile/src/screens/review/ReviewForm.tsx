@@ -1,7 +1,10 @@
 import {
   buildReviewDraft,
+  DEFAULT_START_TIME,
   deriveReview,
   formatCount,
+  getLocalDate,
+  MINUTE_MS,
   setRowStartTime,
   type Review,
   type UploadInReview,
@@ -11,6 +14,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
 import type { RequestState } from '../../hooks/useRequest';
+import { useClockSelector } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useUploadsLeft } from '../../hooks/useUploads';
@@ -20,12 +24,12 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Column } from '../../ui/Stack';
-import { isMarked, listDayEntries, listReviewEntries } from './reviewEntries';
+import { DateQuestionSheet } from './DateQuestionSheet';
+import { isMarked, listReviewEntries, type RowFilter } from './reviewEntries';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewList } from './ReviewList';
 import { ReviewSummary } from './ReviewSummary';
 import { RowEditorSheet } from './RowEditorSheet';
-import { DEFAULT_START_TIME } from './RowTimePicker';
 import { SheetDateControls } from './SheetDateControls';
 import { SourceOverlay } from './SourceOverlay';
 import { useRowEditing } from './useRowEditing';
@@ -35,9 +39,14 @@ export const REVIEW_TITLE = 'Check the run sheet';
 function useReview({ id, runSheet }: UploadInReview, { job, items }: JobData): Review {
   const draft = useStore(useSession().imports, (state) => state.draftsByUploadId[id]);
   const uses24HourClock = useDevice((state) => state.uses24HourClock);
+  const today = useClockSelector(MINUTE_MS, (now) => getLocalDate(now, job.timeZone));
   return useMemo(
-    () => deriveReview(runSheet, draft ?? buildReviewDraft(runSheet), job, items, uses24HourClock),
-    [runSheet, draft, job, items, uses24HourClock],
+    () =>
+      deriveReview(runSheet, draft ?? buildReviewDraft(runSheet), job, items, {
+        today,
+        uses24HourClock,
+      }),
+    [runSheet, draft, job, items, today, uses24HourClock],
   );
 }
 
@@ -66,17 +75,15 @@ export function ReviewForm({
   const review = useReview(upload, jobData);
   const uploadsLeft = useUploadsLeft(jobData.job);
   const { actions, openEditor, closeEditor } = useRowEditing(upload, review);
-  const [isFilterOn, setIsFilterOn] = useState(false);
+  const [chosenFilter, setFilter] = useState<RowFilter>('all');
   const [isSourceOpen, setIsSourceOpen] = useState(false);
+  const [isChoosingDate, setIsChoosingDate] = useState(false);
 
-  const isFiltered = isFilterOn && review.rows.some(isMarked);
+  const filter = chosenFilter === 'marked' && !review.rows.some(isMarked) ? 'all' : chosenFilter;
   const { unassignedLines } = upload.runSheet;
   const entries = useMemo(
-    () =>
-      isFiltered
-        ? listDayEntries(review.rows.filter(isMarked))
-        : listReviewEntries(review, unassignedLines),
-    [isFiltered, review, unassignedLines],
+    () => listReviewEntries(review, unassignedLines, filter),
+    [filter, review, unassignedLines],
   );
   const subtitle = [
     uploadsLeft !== null && `${formatCount(uploadsLeft, 'upload')} left`,
@@ -97,7 +104,7 @@ export function ReviewForm({
         />
       </ScreenHeader>
       <ReviewList
-        key={String(isFiltered)}
+        key={filter}
         entries={entries}
         jobData={jobData}
         actions={actions}
@@ -106,19 +113,24 @@ export function ReviewForm({
             <ReviewSummary
               review={review}
               isRevision={jobData.items.length > 0}
-              isFiltered={isFiltered}
-              onToggleFilter={() => setIsFilterOn(!isFiltered)}
+              filter={filter}
+              onChangeFilter={setFilter}
             />
-            <SheetDateControls upload={upload} jobData={jobData} review={review} />
+            <SheetDateControls
+              job={jobData.job}
+              hasCreatedJob={upload.hasCreatedJob}
+              review={review}
+              onChooseFirstDay={() => setIsChoosingDate(true)}
+            />
           </Column>
         }
         footer={
-          isFiltered ? (
+          filter !== 'all' ? (
             <Button
               label="Show all rows"
               variant="text"
               isCompact
-              onPress={() => setIsFilterOn(false)}
+              onPress={() => setFilter('all')}
             />
           ) : (
             <Button label="Discard this run sheet" variant="text" isCompact onPress={onDiscard} />
@@ -129,7 +141,8 @@ export function ReviewForm({
         jobData={jobData}
         review={review}
         request={request}
-        onShowMarkedRows={() => setIsFilterOn(true)}
+        onChooseDate={() => setIsChoosingDate(true)}
+        onShowMarkedRows={() => setFilter('marked')}
         onApply={(shouldResetShift) => onApply(review, shouldResetShift)}
       />
       {openEditor?.kind === 'time' && (
@@ -148,6 +161,15 @@ export function ReviewForm({
           job={jobData.job}
           actions={actions}
           onClose={closeEditor}
+        />
+      )}
+      {isChoosingDate && (
+        <DateQuestionSheet
+          question={review.dateQuestion ?? { kind: 'firstDay' }}
+          upload={upload}
+          jobData={jobData}
+          firstDayOffset={review.dateQuestion ? null : review.firstDayOffset}
+          onClose={() => setIsChoosingDate(false)}
         />
       )}
       {isSourceOpen && <SourceOverlay upload={upload} onClose={() => setIsSourceOpen(false)} />}

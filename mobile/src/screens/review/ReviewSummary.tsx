@@ -2,26 +2,25 @@ import { formatCount, type Review, type RowChange } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/Stack';
-import { Touchable } from '../../ui/Touchable';
-import { isMarked } from './reviewEntries';
+import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
+import { Column, Row } from '../../ui/Stack';
+import { isMarked, type RowFilter } from './reviewEntries';
 
 interface ReviewSummaryProps {
   review: Review;
   isRevision: boolean;
-  isFiltered: boolean;
-  onToggleFilter(): void;
+  filter: RowFilter;
+  onChangeFilter(filter: RowFilter): void;
 }
 
 export function ReviewSummary({
   review,
   isRevision,
-  isFiltered,
-  onToggleFilter,
+  filter,
+  onChangeFilter,
 }: ReviewSummaryProps): ReactElement {
   const { rows, unlistedItems } = review;
   const countRows = (kind: RowChange): number =>
@@ -38,35 +37,34 @@ export function ReviewSummary({
     },
   ] as const;
   const presentChanges = changes.filter(({ count }) => isRevision && count > 0);
+  const filters: Segment<RowFilter>[] = [{ value: 'all', label: 'All rows' }];
+  if (presentChanges.length > 0) filters.push({ value: 'changed', label: 'Changes' });
+  if (markedCount > 0) filters.push({ value: 'marked', label: 'To check' });
 
   return (
-    <Row wraps style={styles.chips}>
-      <Chip label={formatCount(rows.length, 'item')} tone="primary" />
-      {presentChanges.map(({ count, label, tone }) => (
-        <Chip key={label} label={`${count} ${label}`} tone={tone} />
-      ))}
-      {isRevision && presentChanges.length === 0 && (
-        <Chip label="Same as your timeline" icon={Check} />
+    <Column gap="sm" style={styles.summary}>
+      <Row wraps>
+        <Chip label={formatCount(rows.length, 'item')} tone="primary" />
+        {presentChanges.map(({ count, label, tone }) => (
+          <Chip key={label} label={`${count} ${label}`} tone={tone} />
+        ))}
+        {isRevision && presentChanges.length === 0 && (
+          <Chip label="Same as your timeline" icon={Check} />
+        )}
+        {markedCount > 0 && (
+          <Chip label={`${markedCount} to check`} icon={TriangleAlert} tone="warning" />
+        )}
+      </Row>
+      {filters.length > 1 && (
+        <SegmentedControl
+          label="Rows to show"
+          segments={filters}
+          value={filter}
+          onChange={onChangeFilter}
+        />
       )}
-      {markedCount > 0 && (
-        <Touchable
-          aria-label={`${markedCount} to check, ${isFiltered ? 'show all rows' : 'show only these'}`}
-          onPress={() => onToggleFilter()}
-          style={styles.filter}
-        >
-          <Chip
-            label={`${markedCount} to check`}
-            icon={isFiltered ? X : TriangleAlert}
-            tone="warning"
-          />
-        </Touchable>
-      )}
-    </Row>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { paddingTop: spacing.xs },
-  // The 44-point target overlaps the gaps.
-  filter: { marginVertical: -spacing.xs },
-});
+const styles = StyleSheet.create({ summary: { paddingTop: spacing.xs } });

@@ -2,8 +2,7 @@ import {
   addDays,
   describeDaylightSaving,
   formatDate,
-  formatMinuteOfDay,
-  parseClockTime,
+  formatClockTime,
   type RowForm,
   type TimeFormat,
 } from '@cuelight/domain';
@@ -35,17 +34,13 @@ export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProp
   const times = { date: date.value, startTime: start.value, endTime: end.value };
   const isOvernight = start.value !== null && end.value !== null && end.value < start.value;
 
-  function formatClockTime(clockTime: string | null): string | null {
-    return clockTime && formatMinuteOfDay(parseClockTime(clockTime), format.uses24HourClock);
-  }
-
   return (
     <>
       <Row align="flex-end">
         <View style={styles.fill}>
           <FieldButton
             label="Starts"
-            value={formatClockTime(start.value)}
+            value={start.value && formatClockTime(start.value, format)}
             placeholder="Add time"
             onPress={() => onPickTime('startTime')}
           />
@@ -55,7 +50,7 @@ export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProp
             <View style={styles.fill}>
               <FieldButton
                 label={isOvernight ? 'Ends next day' : 'Ends'}
-                value={formatClockTime(end.value)}
+                value={end.value && formatClockTime(end.value, format)}
                 placeholder="Add time"
                 onPress={() => onPickTime('endTime')}
               />

@@ -1,9 +1,7 @@
-import { moveEndTime, type RowForm } from '@cuelight/domain';
+import { changeStartTime, DEFAULT_START_TIME, type RowForm } from '@cuelight/domain';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
-
-export const DEFAULT_START_TIME = '12:00';
 
 export type TimeFieldName = 'startTime' | 'endTime';
 
@@ -18,7 +16,8 @@ export function RowTimePicker({ form, name, onClose }: RowTimePickerProps): Reac
 
   function setTime(time: string): void {
     const options = { shouldDirty: true };
-    if (name === 'startTime') form.setValue('endTime', moveEndTime(values, time), options);
+    if (name === 'startTime')
+      form.setValue('endTime', changeStartTime(values, time).endTime, options);
     form.setValue(name, time, options);
   }
 

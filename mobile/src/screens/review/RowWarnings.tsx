@@ -44,7 +44,7 @@ export function RowWarnings({
   return (
     <View style={styles.panel}>
       <Text variant="caption" weight="semibold">
-        {warnings.join(' ')}
+        {warnings.join('\n')}
       </Text>
       {row.sourceText !== '' && (
         <Text variant="caption" numberOfLines={3}>

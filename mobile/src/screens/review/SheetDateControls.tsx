@@ -1,121 +1,83 @@
 import {
   addDays,
-  countDaysBetween,
   formatDate,
   formatDateRange,
   formatTimeZoneCity,
+  type DateQuestion,
+  type Job,
   type Review,
-  type UploadInReview,
 } from '@cuelight/domain';
 import { useNavigation } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useState, type ReactElement } from 'react';
-import { useSession } from '../../hooks/useSession';
-import { updateDraft } from '../../store/imports/importActions';
-import { updateJob } from '../../store/jobs/jobActions';
-import type { JobData } from '../../sync/AccountState';
-import { ChoiceSheet } from '../../ui/ChoiceSheet';
-import { useConfirm } from '../../ui/ConfirmProvider';
+import type { ReactElement } from 'react';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 
+function describeQuestion(question: DateQuestion, jobDates: string): string {
+  if (question.kind === 'firstDay') {
+    return `This sheet has no date, and the job is ${jobDates}. Choose the day it starts on.`;
+  }
+  if (question.sheetDate === null) {
+    return 'This sheet has no date. Choose one, so your alarms ring on the right day.';
+  }
+  const sheetDate = formatDate(question.sheetDate, 'shortWithYear');
+  return question.kind === 'conflict'
+    ? `This sheet is dated ${sheetDate}, but the job is ${jobDates}. Choose the right date.`
+    : `This sheet is dated ${sheetDate}, which has passed. Choose the job’s date.`;
+}
+
 interface SheetDateControlsProps {
-  upload: UploadInReview;
-  jobData: JobData;
+  job: Job;
+  hasCreatedJob: boolean;
   review: Review;
+  onChooseFirstDay(): void;
 }
 
 /** The job that the sheet created, the day that the sheet begins on, and any doubt about either. */
-export function SheetDateControls({
-  upload,
-  jobData,
-  review,
-}: SheetDateControlsProps): ReactElement {
-  const session = useSession();
+export function SheetDateControls(props: SheetDateControlsProps): ReactElement {
+  const { job, hasCreatedJob, review, onChooseFirstDay } = props;
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const [isChoosingDay, setIsChoosingDay] = useState(false);
-  const { job } = jobData;
-  const { conflictingDate, firstDayOffset } = review;
-  const firstDate = addDays(job.startDate, firstDayOffset);
-  const lastDayOffset = countDaysBetween(job.startDate, job.endDate);
+  const { dateQuestion, firstDayOffset } = review;
   const jobDates = formatDateRange(job.startDate, job.endDate);
-  const canChooseDay = firstDayOffset !== 0 || (lastDayOffset > 0 && !upload.hasCreatedJob);
-  const dayOffsets = new Set([Math.min(firstDayOffset, 0), ...Array(lastDayOffset + 1).keys()]);
-  const editJob = (): void => navigation.navigate('JobForm', { jobId: job.id });
-
-  function setFirstDayOffset(offset: number | null): void {
-    updateDraft(session, upload, (draft) => ({ ...draft, firstDayOffset: offset }));
-  }
-
-  async function moveJob(startDate: string): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Move the job to ${formatDate(startDate, 'shortWithYear')}?`,
-      message: 'Its reminders, and any items it already has, move with it.',
-      confirmLabel: 'Move the job',
-    });
-    if (!isConfirmed) return;
-    setFirstDayOffset(null);
-    await updateJob(session, jobData, { startDate, endDate: addDays(startDate, lastDayOffset) });
-  }
+  const canChooseDay =
+    dateQuestion === null &&
+    (firstDayOffset !== 0 || (job.startDate !== job.endDate && !hasCreatedJob));
+  const jobDetails = [
+    dateQuestion?.kind !== 'jobDate' && `${jobDates} ${job.endDate.slice(0, 4)}`,
+    job.venueAddress,
+    `${formatTimeZoneCity(job.timeZone)} time`,
+  ];
 
   return (
     <>
-      {conflictingDate !== null && (
+      {dateQuestion && (
         <Notice
           tone="warning"
           icon={CalendarClock}
-          message={`This sheet is dated ${formatDate(conflictingDate, 'shortWithYear')}, but the job is ${jobDates}. Its times go on the job’s date.`}
-          action={{ label: 'Move job', onPress: () => void moveJob(conflictingDate) }}
+          message={describeQuestion(dateQuestion, jobDates)}
         />
       )}
-      {upload.hasCreatedJob && upload.runSheet.startDate === null && (
-        <Notice
-          tone="warning"
-          icon={CalendarClock}
-          message={`The sheet has no date. Is ${formatDate(job.startDate, 'short')} the right day?`}
-          action={{ label: 'Change date', onPress: editJob }}
-        />
-      )}
-      {(upload.hasCreatedJob || canChooseDay) && (
+      {(hasCreatedJob || canChooseDay) && (
         <ListGroup>
-          {upload.hasCreatedJob && (
+          {hasCreatedJob && (
             <ListRow
               icon={Briefcase}
               title={job.title}
-              subtitle={[
-                `${jobDates} ${job.endDate.slice(0, 4)}`,
-                job.venueAddress,
-                `${formatTimeZoneCity(job.timeZone)} time`,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={editJob}
+              subtitle={jobDetails.filter(Boolean).join(' · ')}
+              onPress={() => navigation.navigate('JobForm', { jobId: job.id })}
             />
           )}
           {canChooseDay && (
             <ListRow
               icon={CalendarClock}
-              title={`Sheet starts on ${formatDate(firstDate, 'short')}`}
+              title={`Sheet starts on ${formatDate(addDays(job.startDate, firstDayOffset), 'short')}`}
               subtitle={`The job is ${jobDates}`}
-              onPress={() => setIsChoosingDay(true)}
+              onPress={onChooseFirstDay}
             />
           )}
         </ListGroup>
-      )}
-      {isChoosingDay && (
-        <ChoiceSheet<number>
-          title="First day of this sheet"
-          choices={[...dayOffsets].map((offset) => ({
-            value: offset,
-            label: formatDate(addDays(job.startDate, offset), 'long'),
-          }))}
-          value={firstDayOffset}
-          onChange={setFirstDayOffset}
-          onClose={() => setIsChoosingDay(false)}
-        />
       )}
     </>
   );

@@ -7,7 +7,7 @@ import {
 } from '@cuelight/domain';
 import type { Tone } from '../../ui/theme';
 
-export interface RowDescription {
+interface RowDescription {
   time: string | null;
   details: string[];
   /** The item's start before this sheet, when the row moves it. */

@@ -1,5 +1,7 @@
 import { formatDate, type Review, type ReviewRow } from '@cuelight/domain';
 
+export type RowFilter = 'all' | 'marked' | 'changed';
+
 export interface CardPosition {
   isFirst: boolean;
   isLast: boolean;
@@ -32,7 +34,7 @@ export function isMarked({ warnings }: ReviewRow): boolean {
 }
 
 /** Each day's rows stay in sheet order, so that they can be read beside the source. */
-export function listDayEntries(rows: readonly ReviewRow[]): ReviewEntry[] {
+function listDayEntries(rows: readonly ReviewRow[]): ReviewEntry[] {
   const dates = [...new Set(rows.map(({ date }) => date))].sort();
   return dates.flatMap((date) =>
     buildSection(
@@ -44,21 +46,31 @@ export function listDayEntries(rows: readonly ReviewRow[]): ReviewEntry[] {
   );
 }
 
+function listUnlistedEntries({ unlistedItems }: Review): ReviewEntry[] {
+  return buildSection(
+    'Not on this sheet',
+    unlistedItems.map((unlistedItem) => ({
+      kind: 'unlisted',
+      key: `item/${unlistedItem.item.id}`,
+      unlistedItem,
+    })),
+  );
+}
+
 export function listReviewEntries(
   review: Review,
   unassignedLines: readonly string[],
+  filter: RowFilter,
 ): ReviewEntry[] {
+  if (filter === 'marked') return listDayEntries(review.rows.filter(isMarked));
+  if (filter === 'changed') {
+    const changedRows = review.rows.filter(({ change }) => change !== 'unchanged');
+    return [...listDayEntries(changedRows), ...listUnlistedEntries(review)];
+  }
   return [
     ...listDayEntries(review.rows),
     { kind: 'addRow', key: 'addRow' },
-    ...buildSection(
-      'Not on this sheet',
-      review.unlistedItems.map((unlistedItem) => ({
-        kind: 'unlisted',
-        key: `item/${unlistedItem.item.id}`,
-        unlistedItem,
-      })),
-    ),
+    ...listUnlistedEntries(review),
     ...buildSection(
       'Other text on the sheet',
       unassignedLines.map((text, index) => ({ kind: 'line', key: `line/${index}`, text })),

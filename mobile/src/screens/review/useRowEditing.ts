@@ -23,7 +23,7 @@ export interface RowActions {
   setItemRemoved(itemId: string, isRemoved: boolean): void;
 }
 
-export interface RowEditing {
+interface RowEditing {
   actions: RowActions;
   openEditor: { kind: 'row' | 'newRow' | 'time'; row: DraftRow } | null;
   closeEditor(): void;

@@ -40,10 +40,10 @@ export function NoCurrentJob(): ReactElement {
         icon={CalendarClock}
         title="Nothing coming up"
         message="Your next job appears here as a live timeline, with an alarm before each moment."
-        action={{ label: 'Upload a run sheet', onPress: () => openGatedAction({ kind: 'upload' }) }}
+        action={{ label: 'Upload run sheet', onPress: () => openGatedAction({ kind: 'upload' }) }}
       >
         <Button
-          label="Add a job"
+          label="Add job"
           variant="outline"
           onPress={() => openGatedAction({ kind: 'addJob' })}
         />

@@ -18,7 +18,7 @@ const importStateSchema = z.object({
   sourcesByUploadId: z.record(z.string(), uploadSourceSchema),
   draftsByUploadId: z.record(z.string(), reviewDraftSchema),
 });
-export type ImportState = z.infer<typeof importStateSchema>;
+type ImportState = z.infer<typeof importStateSchema>;
 
 export type ImportStore = StoreApi<ImportState>;
 

@@ -1,7 +1,9 @@
 import {
+  addDays,
   applyUploadCallable,
   buildConfirmedSheet,
   buildReviewDraft,
+  countDaysBetween,
   discardUploadCallable,
   getLocalDate,
   parseUploadCallable,
@@ -9,9 +11,10 @@ import {
   type ReviewDraft,
   type UploadInReview,
 } from '@cuelight/domain';
+import type { JobData } from '../../sync/AccountState';
 import { RequestError } from '../../sync/createFunctionCaller';
 import { waitForState } from '../../sync/waitForState';
-import { LISTENER_TIMEOUT_MS } from '../jobs/jobActions';
+import { LISTENER_TIMEOUT_MS, updateJob } from '../jobs/jobActions';
 import type { SessionContext } from '../SessionContext';
 import type { ImportStore, UploadAttempt } from './createImportStore';
 import { getSourceKind, readSourceContent } from './uploadSource';
@@ -67,6 +70,28 @@ export function updateDraft(
       [upload.id]: update(draftsByUploadId[upload.id] ?? buildReviewDraft(upload.runSheet)),
     },
   }));
+}
+
+/** Also answers the review's date question. */
+export function setFirstDayOffset(
+  session: ImportSession,
+  upload: UploadInReview,
+  firstDayOffset: number,
+): void {
+  updateDraft(session, upload, (draft) => ({ ...draft, firstDayOffset }));
+}
+
+/** Makes the job and the sheet both begin on `startDate`. The job keeps its length. */
+export function moveReviewedJob(
+  session: ImportSession,
+  upload: UploadInReview,
+  jobData: JobData,
+  startDate: string,
+): void {
+  const { job } = jobData;
+  const endDate = addDays(startDate, countDaysBetween(job.startDate, job.endDate));
+  void updateJob(session, jobData, { startDate, endDate });
+  setFirstDayOffset(session, upload, 0);
 }
 
 async function waitUntilReviewEnds(session: SessionContext, uploadId: string): Promise<void> {

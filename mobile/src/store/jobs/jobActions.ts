@@ -1,10 +1,14 @@
 import {
+  addDays,
   buildJobDetails,
   CLIENT_DETAILS_ID,
+  countDaysBetween,
+  countMovedDays,
   createJobCallable,
   deleteJobCallable,
   moveInstantToSchedule,
   moveItemsToSchedule,
+  rebaseDayOffsets,
   type ClientDetails,
   type JobDetails,
 } from '@cuelight/domain';
@@ -54,16 +58,19 @@ export function getChangedDetails(initial: JobDetails, edited: JobDetails): Part
   return Object.fromEntries(changedNames.map((name) => [name, edited[name]]));
 }
 
-/** One atomic write. A new start date or zone moves the items and the client reminder with it. */
+/** One atomic write. A job that moves, or changes zone, takes its items and client reminder along. */
 export function updateJob(
   session: SessionContext,
   { job, items, clientDetails }: JobData,
   { clientName, clientContactNote, ...jobFields }: Partial<JobDetails>,
 ): Promise<void> {
-  const schedule = { ...job, ...jobFields };
-  const patches: Patch[] = moveItemsToSchedule(items, job, schedule).map(({ id, ...times }) =>
-    buildUpdatePatch('items', job.id, id, times),
-  );
+  const editedJob = { ...job, ...jobFields };
+  const startDate = addDays(job.startDate, countMovedDays(job, editedJob));
+  const schedule = { startDate, timeZone: editedJob.timeZone };
+  const patches: Patch[] = [
+    ...moveItemsToSchedule(items, job, schedule),
+    ...rebaseDayOffsets(items, countDaysBetween(editedJob.startDate, startDate)),
+  ].map(({ id, ...fields }) => buildUpdatePatch('items', job.id, id, fields));
   if (Object.keys(jobFields).length > 0) {
     patches.push(buildUpdatePatch('jobs', job.id, job.id, jobFields));
   }

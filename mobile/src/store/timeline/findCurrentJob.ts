@@ -1,7 +1,7 @@
 import type { JobData } from '../../sync/AccountState';
 import { getJobSchedule } from './getJobSchedule';
 
-export interface CurrentJob {
+interface CurrentJob {
   jobData: JobData;
   isInProgress: boolean;
 }

@@ -20,7 +20,7 @@ import { buildShotPatches } from '../checklists/checklistActions';
 import type { SessionContext } from '../SessionContext';
 import { buildShiftPatch } from './writeShift';
 
-export interface ItemEdit {
+interface ItemEdit {
   scheduledItem: ScheduledItem;
   /** What the editor showed first. Only the fields of `draft` that differ from it are written. */
   initialDraft: ItemDraft;

@@ -14,13 +14,13 @@ export interface ComparedRow<Row extends SheetRow> {
 }
 
 /** An item from an earlier sheet that this sheet does not list. */
-export interface UnlistedItem {
+interface UnlistedItem {
   item: RunSheetItem;
   /** False when the sheet has no row on the item's day, as with one sheet for each day. */
   isOnSheetDay: boolean;
 }
 
-export interface SheetComparison<Row extends SheetRow> {
+interface SheetComparison<Row extends SheetRow> {
   rows: ComparedRow<Row>[];
   unlistedItems: UnlistedItem[];
 }

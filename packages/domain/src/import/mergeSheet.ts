@@ -14,7 +14,7 @@ export const confirmedSheetSchema = z.object({
 });
 export type ConfirmedSheet = z.infer<typeof confirmedSheetSchema>;
 
-export interface MergedSheet {
+interface MergedSheet {
   /** Every item of the job after the merge, in `sortKey` order. */
   items: RunSheetItem[];
   removedItems: RunSheetItem[];

@@ -10,6 +10,7 @@ import {
   type ReviewDraft,
 } from './reviewDraft';
 
+const TODAY = '2027-03-09';
 const SATURDAY = '2027-03-13';
 
 function buildRow(startTime: string | null, fields: Partial<DraftRow> = {}): DraftRow {
@@ -24,6 +25,7 @@ function reviewRows(
   rows: DraftRow[],
   sheetDate: string | null = null,
   jobFields: Partial<Job> = {},
+  firstDayOffset: number | null = null,
 ): Review {
   const runSheet: ParsedRunSheet = {
     items: rows,
@@ -42,7 +44,10 @@ function reviewRows(
     timeZone: 'Europe/Rome',
     ...jobFields,
   });
-  return deriveReview(runSheet, buildDraft(rows), job, [], true);
+  return deriveReview(runSheet, { ...buildDraft(rows), firstDayOffset }, job, [], {
+    today: TODAY,
+    uses24HourClock: true,
+  });
 }
 
 function listDates({ rows }: Review): string[] {
@@ -70,21 +75,55 @@ describe('the dates of a review', () => {
       listDates(reviewRows([buildRow('09:00')], '2027-03-14', { endDate: '2027-03-15' })),
     ).toEqual(['2027-03-14']);
   });
+});
 
-  it('report a sheet date that is not the job’s', () => {
-    expect(reviewRows([buildRow('14:00')], '2027-03-20')).toMatchObject({
-      conflictingDate: '2027-03-20',
-      rows: [{ date: SATURDAY }],
+describe('the date question of a review', () => {
+  const ROWS = [buildRow('14:00')];
+
+  it('is absent for an undated sheet on a one-day job that the user dated', () => {
+    expect(reviewRows(ROWS).dateQuestion).toBeNull();
+  });
+
+  it('is absent for a job that a dated sheet created', () => {
+    expect(reviewRows(ROWS, SATURDAY, { source: 'upload' }).dateQuestion).toBeNull();
+  });
+
+  it('asks for the date of a job that an undated sheet created', () => {
+    expect(reviewRows(ROWS, null, { source: 'upload' }).dateQuestion?.kind).toBe('jobDate');
+  });
+
+  it('asks for the date of a job that a sheet created in the past', () => {
+    const date = '2026-03-14';
+    const review = reviewRows(ROWS, date, { source: 'upload', startDate: date, endDate: date });
+
+    expect(review.dateQuestion).toEqual({ kind: 'jobDate', sheetDate: date });
+  });
+
+  it('is absent for an undated revision of a job that a sheet created', () => {
+    const review = reviewRows(ROWS, null, { source: 'upload', hasAppliedUpload: true });
+
+    expect(review.dateQuestion).toBeNull();
+  });
+
+  it('asks which day of a longer job an undated sheet begins on', () => {
+    expect(reviewRows(ROWS, null, { endDate: '2027-03-14' }).dateQuestion?.kind).toBe('firstDay');
+  });
+
+  it('reports a sheet date that is not the job’s', () => {
+    expect(reviewRows(ROWS, '2027-03-20').dateQuestion).toEqual({
+      kind: 'conflict',
+      sheetDate: '2027-03-20',
     });
   });
 
-  it('report a sheet that reaches the job’s date only after midnight', () => {
-    const review = reviewRows(
-      [buildRow('22:00'), buildRow('01:00', { dayOffset: 1 })],
-      '2027-03-12',
-    );
+  it('reports a sheet that reaches the job’s date only after midnight', () => {
+    const rows = [buildRow('22:00'), buildRow('01:00', { dayOffset: 1 })];
 
-    expect(review.conflictingDate).toBe('2027-03-12');
+    expect(reviewRows(rows, '2027-03-12').dateQuestion?.kind).toBe('conflict');
+  });
+
+  it('ends once the user has decided the first day', () => {
+    expect(reviewRows(ROWS, '2027-03-20', {}, 0).dateQuestion).toBeNull();
   });
 });
 
@@ -96,6 +135,12 @@ describe('a review', () => {
     });
 
     expect(rows[0]?.warnings).toEqual([expect.stringContaining('skip 02:30')]);
+  });
+
+  it('is not blocked at 1,000 items', () => {
+    const rows = Array.from({ length: 1000 }, () => buildRow('14:00'));
+
+    expect(reviewRows(rows).blockingMessage).toBeNull();
   });
 
   it('is blocked above 1,000 items', () => {

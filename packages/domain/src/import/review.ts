@@ -49,9 +49,9 @@ export function deriveReview(
   draft: ReviewDraft,
   job: Job,
   items: readonly RunSheetItem[],
-  uses24HourClock: boolean,
+  { today, uses24HourClock }: { today: string; uses24HourClock: boolean },
 ): Review {
-  const sheetDates = getSheetDates(runSheet, job);
+  const sheetDates = getSheetDates(runSheet, job, today);
   const firstDayOffset = draft.firstDayOffset ?? sheetDates.firstDayOffset;
   const jobRows = draft.rows.map((row) => ({ ...row, dayOffset: row.dayOffset + firstDayOffset }));
   const comparison = compareSheet(jobRows, items, job);
@@ -73,7 +73,7 @@ export function deriveReview(
 
   return {
     firstDayOffset,
-    conflictingDate: sheetDates.conflictingDate,
+    dateQuestion: draft.firstDayOffset === null ? sheetDates.dateQuestion : null,
     rows,
     unlistedItems,
     blockingMessage: getBlockingMessage(jobRows, itemCount),

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { parsedItemSchema, type ParsedRunSheet, type RowWarning } from '../schemas';
-import { formatMinuteOfDay, parseClockTime } from '../time';
-
-const MINUTES_PER_DAY = 24 * 60;
+import { changeStartTime } from '../timeline';
 
 /** A row whose `dayOffset` counts from the sheet's first day. */
 const draftRowSchema = parsedItemSchema.extend({
@@ -15,7 +13,7 @@ export type DraftRow = z.infer<typeof draftRowSchema>;
 /** The user's edits to a parsed sheet. It stays on the phone until they confirm it. */
 export const reviewDraftSchema = z.object({
   rows: z.array(draftRowSchema),
-  /** Days from the job's start date to the sheet's first day, once the user has chosen it. */
+  /** Days from the job's start date to the sheet's first day, once the user has decided it. */
   firstDayOffset: z.number().int().nullable(),
   /** The user's choice for an unlisted item, by id. */
   isRemovedByItemId: z.record(z.string(), z.boolean()),
@@ -55,18 +53,7 @@ const DAY_WARNING_CODES: RowWarning['code'][] = ['outOfOrder', 'ambiguousDay'];
 /** A row with an end keeps its duration, so a corrected am or pm corrects both times. */
 export function setRowStartTime(row: DraftRow, startTime: string): DraftRow {
   const warnings = row.warnings.filter(({ code }) => !TIME_WARNING_CODES.includes(code));
-  return { ...row, startTime, endTime: moveEndTime(row, startTime), warnings, isChecked: false };
-}
-
-/** Returns the end that keeps the duration of `times` when they start at `newStartTime`. */
-export function moveEndTime(
-  { startTime, endTime }: Pick<DraftRow, 'startTime' | 'endTime'>,
-  newStartTime: string,
-): string | null {
-  if (startTime === null || endTime === null) return endTime;
-  const endMinute =
-    parseClockTime(endTime) + parseClockTime(newStartTime) - parseClockTime(startTime);
-  return formatMinuteOfDay((endMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY, true);
+  return { ...changeStartTime(row, startTime), warnings, isChecked: false };
 }
 
 export function hasDayWarning({ warnings }: DraftRow): boolean {

@@ -2,11 +2,19 @@ import type { Job, ParsedRunSheet } from '../schemas';
 import { countDaysBetween } from '../time';
 import { getLastEventDate } from './sheetRows';
 
+/** What the user must decide before the rows get alarms, because a guess could be the wrong day. */
+export type DateQuestion =
+  /** The job's date came from an upload, and is a placeholder or has passed. */
+  | { kind: 'jobDate'; sheetDate: string | null }
+  /** The sheet states a date that is not one of the job's. */
+  | { kind: 'conflict'; sheetDate: string }
+  /** The sheet is undated and has fewer days than the job. */
+  | { kind: 'firstDay' };
+
 export interface SheetDates {
   /** Days from the job's start date to the day that the sheet's first row goes on. */
   firstDayOffset: number;
-  /** The date that the sheet states, when it is not one of the job's days. */
-  conflictingDate: string | null;
+  dateQuestion: DateQuestion | null;
 }
 
 /**
@@ -14,13 +22,21 @@ export interface SheetDates {
  * a Saturday ceremony to Sunday. Any other sheet begins on the job's first day.
  */
 export function getSheetDates(
-  { startDate, items }: Pick<ParsedRunSheet, 'startDate' | 'items'>,
-  job: Pick<Job, 'startDate' | 'endDate'>,
+  { startDate: sheetDate, items }: ParsedRunSheet,
+  job: Job,
+  today: string,
 ): SheetDates {
-  if (startDate === null) return { firstDayOffset: 0, conflictingDate: null };
+  const isDatedByUpload = job.source === 'upload' && !job.hasAppliedUpload;
+  if (isDatedByUpload && (sheetDate === null || job.endDate < today)) {
+    return { firstDayOffset: 0, dateQuestion: { kind: 'jobDate', sheetDate } };
+  }
+  if (sheetDate === null) {
+    const isShorterThanJob = getLastEventDate(items, job.startDate) < job.endDate;
+    return { firstDayOffset: 0, dateQuestion: isShorterThanJob ? { kind: 'firstDay' } : null };
+  }
   const isOverlapping =
-    startDate <= job.endDate && getLastEventDate(items, startDate) >= job.startDate;
+    sheetDate <= job.endDate && getLastEventDate(items, sheetDate) >= job.startDate;
   return isOverlapping
-    ? { firstDayOffset: countDaysBetween(job.startDate, startDate), conflictingDate: null }
-    : { firstDayOffset: 0, conflictingDate: startDate };
+    ? { firstDayOffset: countDaysBetween(job.startDate, sheetDate), dateQuestion: null }
+    : { firstDayOffset: 0, dateQuestion: { kind: 'conflict', sheetDate } };
 }

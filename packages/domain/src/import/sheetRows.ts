@@ -3,16 +3,13 @@ import { LIMITS } from '../limits';
 import { parsedItemSchema, type RunSheetItem } from '../schemas';
 import type { JobSchedule } from '../jobs';
 import { addDays, countDaysBetween, getLocalTime, parseClockTime } from '../time';
-import { buildItemTimes, type ItemTimes } from '../timeline';
+import { buildItemTimes, EVENT_DAY_START_MINUTE, type ItemTimes } from '../timeline';
 
 /** A row whose `dayOffset` counts from the job's start date. */
 export const sheetRowSchema = parsedItemSchema
   .omit({ sourceText: true, warnings: true })
   .extend({ dayOffset: z.number().int().min(-LIMITS.daysPerJob).max(LIMITS.daysPerJob) });
 export type SheetRow = z.infer<typeof sheetRowSchema>;
-
-/** A time before 05:00 continues the previous evening's event. */
-const EVENT_DAY_START_MINUTE = 5 * 60;
 
 export function getRowTimes(row: SheetRow, schedule: JobSchedule): ItemTimes {
   const { dayOffset, startTime, endTime } = row;

@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildItem, type RunSheetItem } from '../schemas';
 import { addDays, countDaysBetween, getInstant, getLocalTime } from '../time';
-import { moveInstantToSchedule, moveItemsToSchedule } from './jobSchedule';
+import {
+  countMovedDays,
+  moveInstantToSchedule,
+  moveItemsToSchedule,
+  rebaseDayOffsets,
+} from './jobSchedule';
 
 const ROME = { startDate: '2027-10-30', timeZone: 'Europe/Rome' };
 
@@ -51,6 +56,25 @@ describe('moveItemsToSchedule', () => {
     const [moved] = moveItemsToSchedule([item], ROME, { ...ROME, startDate: '2027-03-28' });
 
     expect(moved?.originalEnd).toBe(moved?.originalStart);
+  });
+});
+
+describe('countMovedDays', () => {
+  const WEEKEND = { startDate: '2027-03-13', endDate: '2027-03-14' };
+
+  it.each([
+    ['moves by a week', '2027-03-20', '2027-03-21', 7],
+    ['moves back by a day', '2027-03-12', '2027-03-13', -1],
+    ['gains a day at its start', '2027-03-12', '2027-03-14', 0],
+    ['loses its first day', '2027-03-14', '2027-03-14', 0],
+  ])('counts a job that %s', (_name, startDate, endDate, expectedDayCount) => {
+    expect(countMovedDays(WEEKEND, { startDate, endDate })).toBe(expectedDayCount);
+  });
+});
+
+describe('rebaseDayOffsets', () => {
+  it('keeps the date of an untimed item when a day is added before the job', () => {
+    expect(rebaseDayOffsets([buildTimedItem(null)], 1)).toEqual([{ id: 'item', dayOffset: 1 }]);
   });
 });
 

@@ -6,7 +6,7 @@ import { getScopeItems, shiftScope, type ShiftScope } from './shiftScope';
 import {
   findShiftConflicts,
   findSunsetWarnings,
-  getMovedInterval,
+  moveInterval,
   type ItemMove,
   type ShiftConflict,
   type ShiftWarning,
@@ -44,7 +44,7 @@ export function findAppliedShiftConflicts(timedItems: readonly TimedItem[]): Shi
     return [];
   const moves = timedItems
     .map((timedItem) => {
-      const original = getMovedInterval({ timedItem, minutes: -timedItem.shiftMinutes });
+      const original = moveInterval(timedItem, -timedItem.shiftMinutes);
       return { timedItem: { ...timedItem, ...original }, minutes: timedItem.shiftMinutes };
     })
     .sort((first, second) => first.timedItem.start - second.timedItem.start);

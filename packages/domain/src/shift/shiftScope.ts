@@ -1,18 +1,16 @@
 import { addDays, getLocalTime, MINUTE_MS } from '../time';
 import type { ScheduleSettings } from '../timeline/scheduledItems';
+import { EVENT_DAY_START_MINUTE } from '../timeline/typedTimes';
 import type { TimedItem } from '../timeline/types';
 import { clampShiftMinutes, setItemShifts, type JobShift } from './jobShift';
 
 export const SHIFT_STEP_MINUTES = 5;
 
-/** An item that starts before 04:00 continues the previous date's event day. */
-const EVENT_DAY_BOUNDARY_MINUTE = 4 * 60;
-
 export type ShiftScope =
   { kind: 'job' } | { kind: 'day'; date: string } | { kind: 'from'; itemId: string };
 
 /** One date's items, with those that follow them after midnight. */
-export interface EventDay {
+interface EventDay {
   date: string;
   items: TimedItem[];
 }
@@ -22,8 +20,7 @@ export function getEventDays(timedItems: readonly TimedItem[], timeZone: string)
   for (const timedItem of timedItems) {
     const day = days.at(-1);
     const { date, minuteOfDay } = getLocalTime(timedItem.start, timeZone);
-    const isContinuation =
-      minuteOfDay < EVENT_DAY_BOUNDARY_MINUTE && day?.date === addDays(date, -1);
+    const isContinuation = minuteOfDay < EVENT_DAY_START_MINUTE && day?.date === addDays(date, -1);
     if (day && (day.date === date || isContinuation)) day.items.push(timedItem);
     else days.push({ date, items: [timedItem] });
   }

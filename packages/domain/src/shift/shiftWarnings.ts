@@ -13,7 +13,7 @@ export type ShiftConflict =
   | { kind: 'overlap'; earlier: TimedItem; later: TimedItem; minutes: number }
   | { kind: 'reordered'; earlier: TimedItem; later: TimedItem };
 
-export interface SunsetWarning {
+interface SunsetWarning {
   kind: 'startsAfterSunset' | 'endsAfterSunset';
   timedItem: TimedItem;
   sunset: number;
@@ -21,12 +21,12 @@ export interface SunsetWarning {
 
 export type ShiftWarning = ShiftConflict | SunsetWarning;
 
-export interface Interval {
+interface Interval {
   start: number;
   end: number | null;
 }
 
-export function getMovedInterval({ timedItem: { start, end }, minutes }: ItemMove): Interval {
+export function moveInterval({ start, end }: Interval, minutes: number): Interval {
   const moveMs = minutes * MINUTE_MS;
   return { start: start + moveMs, end: end === null ? null : end + moveMs };
 }
@@ -42,13 +42,13 @@ function findConflict(earlierMove: ItemMove, laterMove: ItemMove): ShiftConflict
   if (earlierMove.minutes <= laterMove.minutes) return null;
   const earlier = earlierMove.timedItem;
   const later = laterMove.timedItem;
-  const movedEarlier = getMovedInterval(earlierMove);
-  const movedLater = getMovedInterval(laterMove);
-  const overlapMs = getOverlapMs(movedEarlier, movedLater);
+  // Only the difference between the two moves matters, so `later` is the frame of reference.
+  const movedEarlier = moveInterval(earlier, earlierMove.minutes - laterMove.minutes);
+  const overlapMs = getOverlapMs(movedEarlier, later);
   if (overlapMs > getOverlapMs(earlier, later)) {
     return { kind: 'overlap', earlier, later, minutes: Math.round(overlapMs / MINUTE_MS) };
   }
-  const isReordered = earlier.start < later.start && movedEarlier.start >= movedLater.start;
+  const isReordered = earlier.start < later.start && movedEarlier.start >= later.start;
   return isReordered ? { kind: 'reordered', earlier, later } : null;
 }
 
@@ -58,8 +58,8 @@ function findFirstConflict(
   startIndex: number,
   smallestMove: number,
 ): ShiftConflict | null {
-  const { start, end } = getMovedInterval(move);
-  const latestAffectedStart = (end ?? start) - smallestMove * MINUTE_MS;
+  const { start, end } = move.timedItem;
+  const latestAffectedStart = (end ?? start) + (move.minutes - smallestMove) * MINUTE_MS;
   for (let index = startIndex; ; index += 1) {
     const laterMove = moves[index];
     if (!laterMove || laterMove.timedItem.start > latestAffectedStart) return null;
@@ -78,15 +78,15 @@ export function findShiftConflicts(moves: readonly ItemMove[]): ShiftConflict[] 
   // Consecutive items that move equally cannot conflict, so each search starts after their run.
   let runEndIndex = 0;
 
-  for (const [index, move] of moves.entries()) {
-    if (move.minutes === smallestMove) continue;
+  moves.forEach((move, index) => {
+    if (move.minutes === smallestMove) return;
     if (runEndIndex <= index) {
       runEndIndex = index + 1;
       while (moves[runEndIndex]?.minutes === move.minutes) runEndIndex += 1;
     }
     const conflict = findFirstConflict(move, moves, runEndIndex, smallestMove);
     if (conflict) conflicts.push(conflict);
-  }
+  });
   return conflicts;
 }
 
@@ -106,7 +106,7 @@ export function findSunsetWarnings(job: SunSettings, moves: readonly ItemMove[])
     const { timedItem } = move;
     const ownSunset = move.minutes === 0 ? null : getSunset(timedItem.date);
     if (ownSunset === null || timedItem.start > ownSunset) return [];
-    const { start, end } = getMovedInterval(move);
+    const { start, end } = moveInterval(timedItem, move.minutes);
     const sunset = getSunset(getLocalDate(start, job.timeZone));
     if (sunset === null) return [];
     if (start > sunset) return [{ kind: 'startsAfterSunset', timedItem, sunset }];

@@ -14,7 +14,7 @@ export interface Evening extends Coordinates {
 }
 
 /** Epoch milliseconds. A value is `null` when the sun does not cross that elevation. */
-export interface EveningSunTimes {
+interface EveningSunTimes {
   /** The sun descends through 6°. */
   goldenHourStart: number | null;
   sunset: number | null;

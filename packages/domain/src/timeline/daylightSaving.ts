@@ -1,13 +1,12 @@
 import moment from 'moment';
 import {
-  formatMinuteOfDay,
   formatTime,
   getUtcOffsetMs,
   MINUTE_MS,
-  parseClockTime,
   type ResolvedLocalTime,
   type TimeFormat,
 } from '../time';
+import { formatClockTime } from './formatTimeline';
 import { resolveTypedTimes, type TypedTimes } from './typedTimes';
 
 function describeTime(
@@ -16,7 +15,7 @@ function describeTime(
   format: TimeFormat,
 ): string[] {
   if (clockTime === null || resolved === null || resolved.status === 'exact') return [];
-  const typed = formatMinuteOfDay(parseClockTime(clockTime), format.uses24HourClock);
+  const typed = formatClockTime(clockTime, format);
   const offsetMinutes = getUtcOffsetMs(resolved.instant, format.timeZone) / MINUTE_MS;
   const offset = moment.utc(resolved.instant).utcOffset(offsetMinutes).format('Z');
   const chosen = `${formatTime(resolved.instant, format)} (UTC${offset})`;

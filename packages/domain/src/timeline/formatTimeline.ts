@@ -8,6 +8,7 @@ import {
   getLocalDate,
   getLocalTime,
   HOUR_MS,
+  parseClockTime,
   SECOND_MS,
   type TimeFormat,
 } from '../time';
@@ -21,6 +22,11 @@ export function formatTimeFromDate(
   const { date, minuteOfDay } = getLocalTime(instant, format.timeZone);
   const time = formatMinuteOfDay(minuteOfDay, format.uses24HourClock);
   return date === referenceDate ? time : `${formatDate(date, 'weekday')} ${time}`;
+}
+
+/** Formats an `HH:mm` clock time in the phone's 12 or 24-hour setting. */
+export function formatClockTime(clockTime: string, { uses24HourClock }: TimeFormat): string {
+  return formatMinuteOfDay(parseClockTime(clockTime), uses24HourClock);
 }
 
 /** "37:12", "2:05:09", or a count of calendar days from 24 hours up. */

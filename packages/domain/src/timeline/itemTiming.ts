@@ -14,9 +14,13 @@ export interface ItemTiming extends TypedTimes {
 }
 
 /** Both parts must be written together. */
-export interface TimingChange {
+interface TimingChange {
   itemFields: ItemTimes & Pick<RunSheetItem, 'isFixed'>;
   shift: JobShift;
+}
+
+export function clampDayOffset(dayOffset: number): number {
+  return Math.max(-LIMITS.daysPerJob, Math.min(LIMITS.daysPerJob, dayOffset));
 }
 
 export function getItemTiming(scheduledItem: ScheduledItem, timeZone: string): ItemTiming {
@@ -45,7 +49,7 @@ export function changeItemTiming(
     itemFields: {
       originalStart,
       originalEnd: originalStart !== null && end !== null && end > originalStart ? end : null,
-      dayOffset: Math.max(-LIMITS.daysPerJob, Math.min(LIMITS.daysPerJob, typed.dayOffset)),
+      dayOffset: clampDayOffset(typed.dayOffset),
       isFixed: timing.isFixed,
     },
     shift: cancelItemShifts(job, [scheduledItem.item.id]),
@@ -59,7 +63,7 @@ export function addClockMinutes(clockTime: string, minutes: number): string {
 }
 
 /** Sets the start and moves the end with it, so that the duration is kept. */
-export function changeStartTime<Times extends TypedTimes>(
+export function changeStartTime<Times extends Omit<TypedTimes, 'date'>>(
   times: Times,
   startTime: string | null,
 ): Times {

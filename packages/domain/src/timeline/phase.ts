@@ -1,7 +1,7 @@
 import type { TravelLeg } from '../travel/types';
 import type { TimedItem } from './types';
 
-export type PhaseKind = 'unscheduled' | 'before' | 'leaveNow' | 'inProgress' | 'gap' | 'finished';
+type PhaseKind = 'unscheduled' | 'before' | 'leaveNow' | 'inProgress' | 'gap' | 'finished';
 
 export interface TimelinePhase {
   kind: PhaseKind;

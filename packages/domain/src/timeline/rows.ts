@@ -49,6 +49,10 @@ function getOverlapLabels(timedItems: readonly TimedItem[]): Map<string, string>
   return labelsByItemId;
 }
 
+function isEventBefore(event: SunEvent, { start, date }: ScheduledItem): boolean {
+  return start === null ? event.date < date : event.start < start;
+}
+
 /** The items and the sun events in order, with a day row before each date's first row. */
 export function buildTimelineRows(
   job: SunSettings & Pick<Job, 'startDate' | 'endDate'>,
@@ -58,10 +62,11 @@ export function buildTimelineRows(
   const { scheduledItems, timedItems } = schedule;
   const spansSeveralDates =
     job.startDate !== job.endDate || scheduledItems.some(({ date }) => date !== job.startDate);
-  const timedItemsById = new Map(timedItems.map((timedItem) => [timedItem.item.id, timedItem]));
   const overlapLabels = getOverlapLabels(timedItems);
   const pendingSunEvents = getSunEvents(job, timedItems);
   const rows: TimelineRow[] = [];
+  // `timedItems` are the scheduled items that have a start, in the same order.
+  let timedIndex = 0;
   let currentDate: string | null = null;
   let dayLabel: string | null = null;
 
@@ -76,8 +81,10 @@ export function buildTimelineRows(
     return instant === null ? null : formatTimeFromDate(instant, currentDate, format);
   }
 
-  function addSunRows(isDue: (event: SunEvent) => boolean): void {
-    for (let event = pendingSunEvents[0]; event && isDue(event); event = pendingSunEvents[0]) {
+  /** `null` adds all that remain. */
+  function addSunRowsBefore(nextItem: ScheduledItem | null): void {
+    for (let event = pendingSunEvents[0]; event; event = pendingSunEvents[0]) {
+      if (nextItem && !isEventBefore(event, nextItem)) return;
       pendingSunEvents.shift();
       addDayRow(event.date);
       rows.push({
@@ -93,13 +100,13 @@ export function buildTimelineRows(
 
   for (const scheduledItem of scheduledItems) {
     const { item, start, end, shiftMinutes, date } = scheduledItem;
-    addSunRows((event) => (start === null ? event.date < date : event.start < start));
+    addSunRowsBefore(scheduledItem);
     addDayRow(date);
     rows.push({
       kind: 'item',
       key: item.id,
       scheduledItem,
-      timedItem: timedItemsById.get(item.id) ?? null,
+      timedItem: start === null ? null : (timedItems[timedIndex++] ?? null),
       startLabel: formatOptionalTime(start),
       originalStartLabel: shiftMinutes === 0 ? null : formatOptionalTime(item.originalStart),
       endLabel: formatOptionalTime(end),
@@ -107,7 +114,7 @@ export function buildTimelineRows(
       overlapLabel: overlapLabels.get(item.id) ?? null,
     });
   }
-  addSunRows(() => true);
+  addSunRowsBefore(null);
   return rows;
 }
 

@@ -10,6 +10,12 @@ import {
 } from '../time';
 import type { ScheduledItem } from './types';
 
+/** A time before 05:00 continues the previous date's event day. */
+export const EVENT_DAY_START_MINUTE = 5 * 60;
+
+/** Where a time picker opens when no nearby item suggests a time. */
+export const DEFAULT_START_TIME = '12:00';
+
 /** A day and `HH:mm` clock times in the job's zone, as a user types them. */
 export interface TypedTimes {
   date: string;
@@ -17,7 +23,7 @@ export interface TypedTimes {
   endTime: string | null;
 }
 
-export interface ResolvedTimes {
+interface ResolvedTimes {
   start: ResolvedLocalTime | null;
   end: ResolvedLocalTime | null;
 }

@@ -9,6 +9,8 @@ import { createStyles } from '../../../ui/theme';
 /** Times scale less than titles, so that a title keeps most of a narrow screen. */
 const MAXIMUM_TIME_SCALE = 1.5;
 const TIME_COLUMN_WIDTH = { twentyFourHour: 52, twelveHour: 72 };
+/** At a font scale of 1. In less, long words break, so the time goes above the content. */
+const MINIMUM_CONTENT_WIDTH = 140;
 const RAIL_WIDTH = 30;
 const MARKER_SIZE = 12;
 const MARKER_TOP = 19;
@@ -26,11 +28,14 @@ interface RowFrameProps {
 export function RowFrame({ time, marker, children }: RowFrameProps): ReactElement {
   const styles = useStyles();
   const uses24HourClock = useDevice((state) => state.uses24HourClock);
-  const scale = Math.min(useWindowDimensions().fontScale, MAXIMUM_TIME_SCALE);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, MAXIMUM_TIME_SCALE);
   const width = TIME_COLUMN_WIDTH[uses24HourClock ? 'twentyFourHour' : 'twelveHour'] * scale;
+  const contentWidth = windowWidth - 2 * SCREEN_MARGIN - RAIL_WIDTH - width;
+  const hasTimeColumn = contentWidth / fontScale >= MINIMUM_CONTENT_WIDTH;
   return (
     <View style={styles.frame}>
-      <View style={[styles.time, { width }]}>{time}</View>
+      {hasTimeColumn && <View style={[styles.time, { width }]}>{time}</View>}
       <View style={styles.rail}>
         {marker ? (
           <>
@@ -45,7 +50,10 @@ export function RowFrame({ time, marker, children }: RowFrameProps): ReactElemen
           </View>
         )}
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {!hasTimeColumn && time && <View style={styles.timeAbove}>{time}</View>}
+        {children}
+      </View>
     </View>
   );
 }
@@ -86,6 +94,14 @@ export function RowTime({ label, color, originalLabel, dayLabel }: RowTimeProps)
 const useStyles = createStyles((colors) => ({
   frame: { flexDirection: 'row', paddingHorizontal: SCREEN_MARGIN },
   time: { alignItems: 'flex-end', paddingTop: 14 },
+  timeAbove: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.md,
+  },
   rail: { width: RAIL_WIDTH, alignItems: 'center' },
   line: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.border },
   dashes: { flex: 1, justifyContent: 'space-evenly' },

@@ -4,12 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Lock from 'lucide-react-native/icons/lock';
+import TextIcon from 'lucide-react-native/icons/text-align-start';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useClockSelector } from '../../../hooks/useNow';
 import { Chip } from '../../../ui/Chip';
+import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
@@ -102,6 +104,19 @@ function ItemRowView(props: ItemRowContent): ReactElement {
               {item.isFixed && <Chip icon={Lock} label="Fixed" />}
             </View>
           </View>
+          {item.notes !== '' && status !== 'past' && (
+            <Row gap="xs" align="flex-start">
+              <Icon source={TextIcon} size={16} color="textSecondary" />
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={status === 'current' ? 3 : 1}
+                style={styles.notes}
+              >
+                {item.notes}
+              </Text>
+            </Row>
+          )}
           {row.overlapLabel && status !== 'past' && (
             <Row>
               <Chip icon={TriangleAlert} tone="warning" label={row.overlapLabel} />
@@ -133,6 +148,7 @@ const useStyles = createStyles((colors) => ({
   sideBySide: { flexDirection: 'row', gap: spacing.sm },
   stacked: { gap: 2 },
   text: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 2 },
+  notes: { flex: 1 },
   chipColumn: { alignItems: 'flex-end', gap: spacing.xs },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   missingTime: { alignSelf: 'stretch', marginTop: -spacing.sm, paddingVertical: 2 },

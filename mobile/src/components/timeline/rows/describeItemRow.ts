@@ -35,6 +35,7 @@ export function describeItemRow(content: ItemRowContent, status: ItemStatus): st
     row.overlapLabel,
     checklist && `${checklist.takenCount} of ${formatCount(checklist.shots.length, 'shot')}`,
     status === 'upcoming' && describeAlarm(alarmLead),
+    status !== 'past' && item.notes !== '' && 'has notes',
   ]
     .filter(Boolean)
     .join(', ');

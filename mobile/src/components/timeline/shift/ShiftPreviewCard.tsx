@@ -2,7 +2,7 @@ import {
   formatShiftWarning,
   formatTime,
   formatTimeFromDate,
-  getMovedInterval,
+  moveInterval,
   type ItemMove,
   type ShiftPreview,
   type TimeFormat,
@@ -33,7 +33,7 @@ function MoveRow({ label, move, format }: MoveRowProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
   const { item, start } = move.timedItem;
-  const movedStart = getMovedInterval(move).start;
+  const movedStart = moveInterval(move.timedItem, move.minutes).start;
   const newTime = formatTimeFromDate(movedStart, null, format);
   const originalStart = item.originalStart ?? start;
   return (

@@ -90,7 +90,8 @@ export function ShiftWheel({ minutes, isCompact, onChange }: ShiftWheelProps): R
       />
       <View
         accessible
-        role="slider"
+        // `role="slider"` gives no adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label="Total shift"
         aria-valuemin={-LIMITS.shiftMinutes}
         aria-valuemax={LIMITS.shiftMinutes}

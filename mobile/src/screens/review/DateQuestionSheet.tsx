@@ -1,0 +1,86 @@
+import {
+  addDays,
+  countDaysBetween,
+  formatDate,
+  formatDateRange,
+  type DateQuestion,
+  type UploadInReview,
+} from '@cuelight/domain';
+import type { ReactElement } from 'react';
+import { DateTimeSheet } from '../../components/DateTimeSheet';
+import { useSession } from '../../hooks/useSession';
+import { moveReviewedJob, setFirstDayOffset } from '../../store/imports/importActions';
+import type { JobData } from '../../sync/AccountState';
+import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+
+interface DateQuestionSheetProps {
+  question: DateQuestion;
+  upload: UploadInReview;
+  jobData: JobData;
+  /** `null` until the user has decided it. */
+  firstDayOffset: number | null;
+  /** Also called after an answer. */
+  onClose(): void;
+}
+
+export function DateQuestionSheet(props: DateQuestionSheetProps): ReactElement {
+  const { question, upload, jobData, firstDayOffset, onClose } = props;
+  const session = useSession();
+  const { startDate, endDate } = jobData.job;
+
+  switch (question.kind) {
+    case 'jobDate':
+      return (
+        <DateTimeSheet
+          title="When is this job?"
+          mode="date"
+          initialValue={startDate}
+          onPick={(date) => moveReviewedJob(session, upload, jobData, date)}
+          onClose={onClose}
+        />
+      );
+    case 'conflict':
+      return (
+        <Sheet title="Which date is right?" onClose={onClose}>
+          <ListGroup>
+            <ListRow
+              title={`The job’s: ${formatDateRange(startDate, endDate)}`}
+              subtitle="The sheet’s times go on this date"
+              onPress={() => {
+                setFirstDayOffset(session, upload, 0);
+                onClose();
+              }}
+            />
+            <ListRow
+              title={`The sheet’s: ${formatDate(question.sheetDate, 'shortWithYear')}`}
+              subtitle="The job moves, with its items and reminders"
+              onPress={() => {
+                moveReviewedJob(session, upload, jobData, question.sheetDate);
+                onClose();
+              }}
+            />
+          </ListGroup>
+        </Sheet>
+      );
+    case 'firstDay': {
+      const jobDayOffsets = Array(countDaysBetween(startDate, endDate) + 1).keys();
+      // A dated sheet can begin before the job.
+      const offsets = new Set([Math.min(firstDayOffset ?? 0, 0), ...jobDayOffsets]);
+      return (
+        <ChoiceSheet<number>
+          title="First day of this sheet"
+          choices={[...offsets].map((offset) => ({
+            value: offset,
+            label: formatDate(addDays(startDate, offset), 'long'),
+          }))}
+          value={firstDayOffset}
+          onChange={(offset) => setFirstDayOffset(session, upload, offset)}
+          onClose={onClose}
+        />
+      );
+    }
+  }
+}
