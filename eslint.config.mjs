@@ -12,6 +12,7 @@ const NATIVE_ONLY_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
+  '@react-native-community/image-editor',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@react-native-google-signin/google-signin',
@@ -28,6 +29,23 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-permissions',
   'react-native-share',
 ];
+
+// The shared tsconfig declares these for the preview and the server.
+const NON_HERMES_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'Intl',
+  'localStorage',
+  'navigator',
+  'process',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+  'window',
+];
+const HERMES_MESSAGE = 'Missing or incomplete in Hermes and React Native.';
 
 /** Matches a relative import that leaves its directory for one of `directories`. */
 function forbidDirectories(directories, message) {
@@ -99,6 +117,21 @@ export default typescript.config(
   {
     files: ['**/*.{js,cjs}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['mobile/src/**/*.{ts,tsx}', 'packages/{domain,theme}/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NON_HERMES_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: HERMES_MESSAGE },
+        { object: 'AbortSignal', message: HERMES_MESSAGE },
+      ],
+    },
   },
   restrictImports(['mobile/**'], [...SHIPPED_PATTERNS, noServerCode]),
   restrictImports(['mobile/src/**'], APP_PATTERNS),

@@ -16,6 +16,7 @@ import {
 } from '@cuelight/domain';
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import { getDatabase } from '../backend/admin';
+import { commitBatch } from './commitBatch';
 import { createId } from './createId';
 import { getClockInstant, SAMPLE_DATE, SAMPLE_TIME_ZONE } from './sampleTime';
 
@@ -98,7 +99,7 @@ export async function seedJob(owner: Pick<User, 'id'>, seed: JobSeed = {}): Prom
   addDocuments(batch, COLLECTION_PATHS.clientDetails(job.id), [buildClientDetails(clientDetails)]);
   addDocuments(batch, COLLECTION_PATHS.items(job.id), items);
   addDocuments(batch, COLLECTION_PATHS.checklistEntries(job.id), checklistEntries);
-  await batch.commit();
+  await commitBatch(batch);
   return { job, items, checklistEntries };
 }
 
@@ -126,7 +127,7 @@ export async function seedCrewMember(
     memberIds: FieldValue.arrayUnion(id),
     shareToken: shareToken ?? createId(),
   });
-  await batch.commit();
+  await commitBatch(batch);
   return member;
 }
 
