@@ -6,10 +6,11 @@ import {
   LIMITS,
   previewSharedJobCallable,
   revokeShareLinkCallable,
+  updateCrewProfileCallable,
 } from '@cuelight/domain';
 import { collection, doc, getDocs, setDoc } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
-import { getJobReference, readJob } from '../../functions/src/common/documents';
+import { getJobReference, getUserReference, readJob } from '../../functions/src/common/documents';
 import { enforceRateLimit } from '../../functions/src/common/rateLimit';
 import { JOIN_RATE_LIMIT } from '../../functions/src/sharing/joinSharedJob';
 import { revokeShareLink } from '../../functions/src/sharing/revokeShareLink';
@@ -171,6 +172,39 @@ describe('joinSharedJob', () => {
     await expect(guest.call(previewSharedJobCallable, { token })).rejects.toMatchObject(
       refusal('rateLimited'),
     );
+  });
+});
+
+describe('updateCrewProfile', () => {
+  it('copies the caller’s name and profession to their crew document', async () => {
+    const { guest, jobId } = await createJoinedJob();
+    const profile = { displayName: 'Jonah Reyes', profession: 'DJ' };
+    await getUserReference(guest.id).update(profile);
+    await guest.call(updateCrewProfileCallable, { jobId });
+    expect(await readCollection(COLLECTION_PATHS.crew(jobId))).toContainEqual(
+      expect.objectContaining({ id: guest.id, role: 'crew', ...profile }),
+    );
+  });
+
+  it('creates no crew document for a user who has not joined', async () => {
+    const { guest, jobId } = await createSharedJob();
+    await guest.call(updateCrewProfileCallable, { jobId });
+    expect(await readCollection(COLLECTION_PATHS.crew(jobId))).toMatchObject([{ role: 'owner' }]);
+  });
+});
+
+describe('revoking the link of a full crew', () => {
+  it('gives every member a former job', async () => {
+    const { owner, jobId } = await createSharedJob();
+    const crewIds = Array.from({ length: LIMITS.crewPerJob }, createId);
+    await getJobReference(jobId).update({ memberIds: [owner.id, ...crewIds] });
+    await owner.call(revokeShareLinkCallable, { jobId });
+    const formerJobs = await getDatabase().getAll(
+      ...crewIds.map((uid) =>
+        getDatabase().collection(COLLECTION_PATHS.formerJobs(uid)).doc(jobId),
+      ),
+    );
+    expect(formerJobs.filter(({ exists }) => exists)).toHaveLength(LIMITS.crewPerJob);
   });
 });
 

@@ -4,6 +4,7 @@ import {
   leaveSharedJobCallable,
   previewSharedJobCallable,
   revokeShareLinkCallable,
+  updateCrewProfileCallable,
 } from '@cuelight/domain';
 import { serveCallable, type FunctionExports } from '../common/callables';
 import { readOwnedJob } from '../common/documents';
@@ -13,6 +14,7 @@ import { joinSharedJob, previewSharedJob } from './joinSharedJob';
 import { serveSharePage } from './page/serveSharePage';
 import { removeCrewMember } from './removeCrewMember';
 import { revokeShareLink } from './revokeShareLink';
+import { updateCrewProfile } from './updateCrewProfile';
 
 export function createSharingFunctions(services: FunctionServices): FunctionExports {
   return {
@@ -25,6 +27,10 @@ export function createSharingFunctions(services: FunctionServices): FunctionExpo
     ...serveCallable(joinSharedJobCallable, ({ token }, uid) => joinSharedJob(token, uid)),
     ...serveCallable(leaveSharedJobCallable, async ({ jobId }, uid) => {
       await removeCrewMember(jobId, uid);
+      return {};
+    }),
+    ...serveCallable(updateCrewProfileCallable, async ({ jobId }, uid) => {
+      await updateCrewProfile(jobId, uid);
       return {};
     }),
     sharePage: serveSharePage(services.sharing),

@@ -1,53 +1,27 @@
-import { formatDateRange, getMemberName, LIMITS, type SharedJobPreview } from '@cuelight/domain';
-import { spacing } from '@cuelight/theme';
+import { LIMITS, nameSchema, type SharedJobPreview } from '@cuelight/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Mic from 'lucide-react-native/icons/mic';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar } from '../../components/crew/Avatar';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormTextField } from '../../components/FormTextField';
 import { useRequest } from '../../hooks/useRequest';
 import { useAccount, useSession } from '../../hooks/useSession';
 import { joinSharedJob } from '../../store/sharing/shareActions';
 import { Button } from '../../ui/Button';
-import { HeroCard } from '../../ui/HeroCard';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { ScreenFooter, ScreenScroll } from '../../ui/Screen';
-import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { SharedJobCard } from './SharedJobCard';
 
-const ROLE_HEADINGS = { crew: 'You’re already on this job', owner: 'This is your own job' };
-
-function JobCard({ preview }: { preview: SharedJobPreview }): ReactElement {
-  const { job, role, ownerProfession } = preview;
-  const ownerName = getMemberName({ displayName: preview.ownerName, role: 'owner' });
-  return (
-    <HeroCard>
-      <Text variant="overline" color="primary">
-        {role === null ? 'You’re invited to the crew' : ROLE_HEADINGS[role]}
-      </Text>
-      <Column gap="xs">
-        <Text role="heading" variant="display">
-          {job.title}
-        </Text>
-        <Text color="textSecondary">{formatDateRange(job.startDate, job.endDate)}</Text>
-      </Column>
-      <Row gap="md" style={styles.owner}>
-        <Avatar name={ownerName} />
-        <Column fills>
-          <Text weight="semibold">{ownerName}</Text>
-          <Text variant="caption" color="textSecondary">
-            {[ownerProfession, 'Owner'].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-      </Row>
-    </HeroCard>
-  );
-}
+const nameFormSchema = z.object({
+  displayName: nameSchema.trim().min(1, 'Enter your name, so the owner knows who joined.'),
+});
 
 const CREW_FEATURES = (
   <ListGroup>
@@ -67,34 +41,69 @@ interface InvitationProps {
   onOpenJob(): void;
 }
 
-export function Invitation({ token, preview, onOpenJob }: InvitationProps): ReactElement {
+function JoinForm({ token, preview, onOpenJob }: InvitationProps): ReactElement {
   const session = useSession();
   const request = useRequest();
-  const [name, setName] = useState('');
-  const hasNoName = useAccount(({ user }) => user?.displayName === '');
-  const canJoin = preview.role === null;
+  // Straight after a first sign-in, this is `null` while the server creates the user's document.
+  const user = useAccount((state) => state.user);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(nameFormSchema),
+    defaultValues: { displayName: '' },
+  });
+  // The field stays after the name is saved, because the join can still fail.
+  const hasNameField = formState.isDirty || user?.displayName === '';
 
-  async function joinJob(): Promise<void> {
-    await joinSharedJob(session, token, name.trim());
-    session.services.haptics.trigger('success');
-    onOpenJob();
+  function joinJob(displayName?: string): Promise<void> {
+    return request.run(async () => {
+      await joinSharedJob(session, token, displayName);
+      session.services.haptics.trigger('success');
+      onOpenJob();
+    });
   }
+
+  const submitName = handleSubmit(({ displayName }) => joinJob(displayName));
 
   return (
     <>
       <ScreenScroll>
-        <JobCard preview={preview} />
-        {canJoin && (hasNoName || name !== '') && (
-          <TextField
+        <SharedJobCard preview={preview} />
+        {hasNameField && (
+          <FormTextField
+            control={control}
+            name="displayName"
             label="Your name"
-            hint="So that the owner knows who joined."
-            value={name}
-            onChangeText={setName}
+            hint="The owner and the crew see it."
             maxLength={LIMITS.nameCharacters}
             autoComplete="name"
             autoCapitalize="words"
+            onSubmitEditing={() => void submitName()}
           />
         )}
+        {CREW_FEATURES}
+      </ScreenScroll>
+      <ScreenFooter>
+        <ErrorNotice message={request.errorMessage} />
+        <Button
+          label="Join"
+          isLoading={request.isPending || user === null}
+          isDisabled={user === null}
+          onPress={hasNameField ? submitName : joinJob}
+        />
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          Free for crew. You don’t need a plan.
+        </Text>
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function Invitation(props: InvitationProps): ReactElement {
+  const { preview, onOpenJob } = props;
+  if (preview.role === null) return <JoinForm {...props} />;
+  return (
+    <>
+      <ScreenScroll>
+        <SharedJobCard preview={preview} />
         {preview.role === 'owner' ? (
           <Notice
             tone="primary"
@@ -106,24 +115,8 @@ export function Invitation({ token, preview, onOpenJob }: InvitationProps): Reac
         )}
       </ScreenScroll>
       <ScreenFooter>
-        <ErrorNotice message={request.errorMessage} />
-        {canJoin ? (
-          <>
-            <Button
-              label="Join"
-              isLoading={request.isPending}
-              onPress={() => request.run(joinJob)}
-            />
-            <Text variant="caption" color="textSecondary" align="center">
-              Free for crew. You don’t need a plan.
-            </Text>
-          </>
-        ) : (
-          <Button label="Open job" onPress={onOpenJob} />
-        )}
+        <Button label="Open job" onPress={onOpenJob} />
       </ScreenFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({ owner: { marginTop: spacing.md } });

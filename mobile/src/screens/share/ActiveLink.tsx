@@ -19,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/ToastProvider';
 import { CrewList } from './CrewList';
 import { LinkCard } from './LinkCard';
+import { MissingNameNotice } from './MissingNameNotice';
 
 function RevokeButton({ jobId, crewCount }: { jobId: string; crewCount: number }): ReactElement {
   const session = useSession();
@@ -70,6 +71,7 @@ export function ActiveLink({
   return (
     <ScreenScroll>
       <SyncStatus />
+      <MissingNameNotice />
       <LinkCard job={jobData.job} shareUrl={shareUrl} />
       <Notice
         icon={Eye}

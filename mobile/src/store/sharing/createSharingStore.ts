@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import type { AccountState, JobData } from '../../sync/AccountState';
 import type { SessionContext } from '../SessionContext';
 import { getJobSchedule } from '../timeline/getJobSchedule';
+import { startCrewProfileUpdates } from './startCrewProfileUpdates';
 import { startScheduleReports } from './startScheduleReports';
 
 const seenScheduleSchema = z.object({
@@ -46,6 +47,7 @@ export function createSharingStore(context: SessionContext): SharingStore {
   trackSharedJobs(context.account.getState());
   context.onStop(context.account.subscribe(trackSharedJobs));
   context.onStop(startScheduleReports(context));
+  context.onStop(startCrewProfileUpdates(context));
 
   return {
     seenSchedules,

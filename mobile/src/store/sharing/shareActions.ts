@@ -66,14 +66,12 @@ export async function previewSharedJob(
   };
 }
 
-/** A non-empty `displayName` is saved first, so that the owner sees who joined. */
+/** `displayName` is saved first, so that the owner sees who joined. */
 export async function joinSharedJob(
   session: SessionContext,
   token: string,
-  displayName: string,
+  displayName?: string,
 ): Promise<void> {
-  // Straight after a first sign-in, the server is still creating the user's document.
-  await waitForState(session.account, ({ user }) => user !== null, LISTENER_TIMEOUT_MS);
   if (displayName) {
     await session.write('Your name', [buildPreferencesPatch(session.uid, { displayName })]);
     await session.waitUntilWritesSent();

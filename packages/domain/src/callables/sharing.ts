@@ -48,3 +48,10 @@ export const leaveSharedJobCallable = defineCallable({
   request: jobRequestSchema,
   response: emptySchema,
 });
+
+/** Copies the caller's name and profession to their crew document on the job, if they have one. */
+export const updateCrewProfileCallable = defineCallable({
+  name: 'updateCrewProfile',
+  request: jobRequestSchema,
+  response: emptySchema,
+});
