@@ -17,7 +17,7 @@ export function Chip({ label, icon, tone = 'neutral' }: ChipProps): ReactElement
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon source={icon} size={14} color={foreground} />}
-      <Text variant="label" color={foreground} style={styles.label}>
+      <Text maxFontSizeMultiplier={1.5} variant="label" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

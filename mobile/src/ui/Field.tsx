@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { createStyles } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -20,6 +21,7 @@ export function Field({
   errorMessage,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(errorMessage);
   return (
     <Column gap="xs">
       {!isLabelHidden && (

@@ -8,6 +8,7 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import type { Tone } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -15,6 +16,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
+  /** Hidden with large text, when the subtitle shows a `warning` tone instead. */
   icon?: IconSource;
   tone?: Tone;
   leading?: ReactNode;
@@ -33,16 +35,21 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const chevron = onPress && <Icon source={ChevronRight} size={18} color="textSecondary" />;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
+      {leading}
       <Column fills>
         <Text weight="semibold" color={tone === 'error' ? 'error' : 'text'}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color={hasLargeText && tone === 'warning' ? 'warning' : 'textSecondary'}
+          >
             {subtitle}
           </Text>
         ) : null}

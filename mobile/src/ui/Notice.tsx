@@ -7,6 +7,8 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { TONES, useColors, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface Action {
   label: string;
@@ -28,13 +30,15 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon source={icon} size={16} color={foreground} />
+      {!hasLargeText && <Icon source={icon} size={16} color={foreground} />}
       <Text
         variant="caption"
         weight="medium"
@@ -51,7 +55,7 @@ export function Notice({
             weight="bold"
             color={foreground}
             align="right"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
           >
             {action.label}
           </Text>

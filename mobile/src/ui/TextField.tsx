@@ -68,7 +68,7 @@ const useStyles = createStyles((colors) => ({
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: 0,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     fontFamily: fontFamilies.regular,
     fontSize: textVariants.headline.fontSize,
     color: colors.text,
@@ -76,5 +76,5 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -26,11 +26,11 @@ interface Toast {
   actions?: Action[];
 }
 
-type ShowToast = (toast: Toast) => void;
+type ShowToast = (toast: Toast | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-/** A new toast replaces the one that is showing. */
+/** A new toast replaces the one that is showing, and `null` dismisses it. */
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
   if (!showToast) throw new Error('useToast was called outside ToastProvider');

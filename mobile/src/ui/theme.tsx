@@ -3,7 +3,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { StyleSheet } from 'react-native';
 
 const PALETTES = { light: lightColors, dark: darkColors, hero: heroColors };
-export type PaletteName = keyof typeof PALETTES;
+type PaletteName = keyof typeof PALETTES;
 
 const PaletteContext = createContext<PaletteName>('light');
 

@@ -12,6 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useNow } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
 import { useAccount, useSession } from '../../hooks/useSession';
@@ -40,6 +41,8 @@ function LastSync({ jobData }: { jobData: JobData }): ReactElement {
   const now = useNow(MINUTE_MS);
   const ownerName = findOwner(jobData)?.displayName || 'the owner';
   const age = lastSyncedAt === null ? 'Not synced yet' : `Synced ${formatAge(now - lastSyncedAt)}`;
+  const status = isOnline && isLive ? 'Up to date' : age;
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row justify="center">
       <Icon source={Users} size={14} color="textSecondary" />
@@ -49,7 +52,7 @@ function LastSync({ jobData }: { jobData: JobData }): ReactElement {
         maxFontSizeMultiplier={1.3}
         style={styles.lastSync}
       >
-        Shared by {ownerName} · {isOnline && isLive ? 'Up to date' : age}
+        {isNarrow ? status : `Shared by ${ownerName} · ${status}`}
       </Text>
     </Row>
   );

@@ -5,7 +5,8 @@ import {
   type TimeFormat,
 } from '@cuelight/domain';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../ui/ListRow';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { ListRow, type ListRowProps } from '../../ui/ListRow';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
@@ -13,7 +14,7 @@ function formatInstant(instant: number | null, format: TimeFormat): string {
   return instant === null ? 'No time' : formatTimeFromDate(instant, null, format);
 }
 
-/** Describes everything but the start, which has its own column. */
+/** Describes everything but the start, which `ChangeRow` shows. */
 function describeEdit(entry: ScheduleEntry, previous: ScheduleEntry, format: TimeFormat): string {
   const endText = entry.end === null ? 'No end time' : `Ends ${formatInstant(entry.end, format)}`;
   const locationText = entry.location ? `Now at ${entry.location}` : 'Location removed';
@@ -26,34 +27,32 @@ function describeEdit(entry: ScheduleEntry, previous: ScheduleEntry, format: Tim
     .join('\n');
 }
 
-function StartTimes({
-  time,
-  oldTime,
-}: {
+interface ChangeRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tone'> {
   time: string | null;
   oldTime: string | null;
-}): ReactElement {
+}
+
+/** In a narrow layout, the times move under the title, which would otherwise break inside words. */
+function ChangeRow({ time, oldTime, subtitle, ...row }: ChangeRowProps): ReactElement {
   const label = [time, oldTime && `was ${oldTime}`].filter(Boolean).join(', ');
-  return (
+  if (useIsNarrowLayout()) {
+    return <ListRow {...row} subtitle={[label, subtitle].filter(Boolean).join('\n')} />;
+  }
+  const times = (
     <Column accessible role="group" aria-label={label} align="flex-end">
       {time && (
-        <Text weight="bold" color="primary" isTabular maxFontSizeMultiplier={1.3}>
+        <Text weight="bold" color="primary" isTabular>
           {time}
         </Text>
       )}
       {oldTime && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          isTabular
-          isStruck
-          maxFontSizeMultiplier={1.3}
-        >
+        <Text variant="caption" color="textSecondary" isTabular isStruck>
           {oldTime}
         </Text>
       )}
     </Column>
   );
+  return <ListRow {...row} subtitle={subtitle} trailing={times} />;
 }
 
 interface ScheduleChangeRowProps {
@@ -66,32 +65,14 @@ export function ScheduleChangeRow({ change, timeFormat }: ScheduleChangeRowProps
   const time = formatInstant(start, timeFormat);
   switch (change.kind) {
     case 'added':
-      return (
-        <ListRow
-          title={title}
-          subtitle="Added"
-          trailing={<StartTimes time={time} oldTime={null} />}
-        />
-      );
+      return <ChangeRow title={title} subtitle="Added" time={time} oldTime={null} />;
     case 'removed':
-      return (
-        <ListRow
-          title={title}
-          subtitle="Removed"
-          tone="error"
-          trailing={<StartTimes time={null} oldTime={time} />}
-        />
-      );
+      return <ChangeRow title={title} subtitle="Removed" tone="error" time={null} oldTime={time} />;
     case 'edited': {
       const { entry, previous } = change;
       const oldTime = previous.start === start ? null : formatInstant(previous.start, timeFormat);
-      return (
-        <ListRow
-          title={title}
-          subtitle={describeEdit(entry, previous, timeFormat)}
-          trailing={<StartTimes time={time} oldTime={oldTime} />}
-        />
-      );
+      const subtitle = describeEdit(entry, previous, timeFormat);
+      return <ChangeRow title={title} subtitle={subtitle} time={time} oldTime={oldTime} />;
     }
   }
 }

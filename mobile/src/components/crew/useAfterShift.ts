@@ -8,7 +8,7 @@ import { useToast } from '../../ui/ToastProvider';
 import { useAskToMoveNotes } from '../notes/useAskToMoveNotes';
 import { useMessageCrew } from './useMessageCrew';
 
-export interface AppliedShift {
+interface AppliedShift {
   /** The job before the shift was written. */
   previous: JobData;
   message: string;

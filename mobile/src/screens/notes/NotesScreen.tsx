@@ -18,6 +18,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen, SCREEN_MARGIN } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useToast } from '../../ui/ToastProvider';
 import { ComposerPanel } from './ComposerPanel';
 import { NoteList } from './NoteList';
 
@@ -73,6 +74,10 @@ function Notes(noteJob: NoteJob): ReactElement {
 
 export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactElement {
   const { composer } = useSession().notes;
+  const showToast = useToast();
+
+  // An earlier screen's toast would put its Undo over the record button.
+  useEffect(() => showToast(null), [showToast]);
 
   useEffect(() => {
     const subscriptions = [

@@ -46,7 +46,7 @@ export function VoiceComposer({ draft, stamp, onDiscard }: DraftComposerProps): 
         color={isListening ? 'error' : 'textSecondary'}
         align="center"
         isTabular
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
       >
         {isListening ? `Listening · stamped ${stamp}` : `Stamped ${stamp}`}
       </Text>

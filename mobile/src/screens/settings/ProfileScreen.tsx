@@ -44,11 +44,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Your profile"
-        subtitle="Shown on the jobs you share or join"
-        exit="close"
-      />
+      <ScreenHeader title="Your profile" subtitle="Shown to your crew" exit="close" />
       <ScreenScroll>
         <FormTextField
           control={control}

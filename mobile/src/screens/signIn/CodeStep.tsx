@@ -48,7 +48,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
           <Text role="heading" variant="title">
             Check your email
           </Text>
-          <Text color="textSecondary">
+          <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
             We sent a {SIGN_IN_CODE_LENGTH}-digit code to {email}.
           </Text>
         </Column>

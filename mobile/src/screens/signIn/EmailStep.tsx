@@ -42,7 +42,9 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
           <Text role="heading" variant="title">
             What’s your email?
           </Text>
-          <Text color="textSecondary">We’ll send you a code. There’s no password to remember.</Text>
+          <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
+            We’ll send you a code. There’s no password to remember.
+          </Text>
         </Column>
         <FormTextField
           control={control}

@@ -5,35 +5,52 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { Chip } from '../../ui/Chip';
 import { HeroBackground } from '../../ui/HeroBackground';
 import { Logo } from '../../ui/Logo';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ThemeProvider } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
+/** Shortens itself on a small phone and with large text, to keep the sign-in buttons in view. */
 export function SignInHero(): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const hasLargeText = useHasLargeText();
   const { top } = useSafeAreaInsets();
   return (
     <ThemeProvider palette="hero">
-      <Column gap="xxl" style={[styles.hero, { paddingTop: top + spacing.xxl }]}>
+      <Column
+        gap={isNarrow ? 'lg' : 'xxl'}
+        style={[styles.hero, { paddingTop: top + (isNarrow ? spacing.md : spacing.xxl) }]}
+      >
         <HeroBackground endColor={darkColors.background} />
         <Row gap="md">
           <Logo />
           <Text variant="heading">Cuelight</Text>
         </Row>
         <Column gap="md">
-          <Text role="heading" variant="display" style={styles.headline}>
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={1}
+            style={isNarrow ? undefined : styles.headline}
+          >
             Be there before the moment.
           </Text>
-          <Text variant="headline" weight="regular" color="textSecondary">
-            Your run sheet as a live timeline, with alarms, leave times and golden hour.
-          </Text>
-          <Row wraps style={styles.chips}>
-            <Chip icon={Bell} tone="primary" label="Alarm in 10 min" />
-            <Chip icon={Car} tone="travel" label="Leave 13:40 · 35 min" />
-            <Chip icon={Sun} tone="warning" label="Golden hour 18:44" />
-          </Row>
+          {!hasLargeText && (
+            <Text variant="headline" weight="regular" color="textSecondary">
+              Your run sheet as a live timeline, with alarms, leave times and golden hour.
+            </Text>
+          )}
+          {!isNarrow && (
+            <Row wraps style={styles.chips}>
+              <Chip icon={Bell} tone="primary" label="Alarm in 10 min" />
+              <Chip icon={Car} tone="travel" label="Leave 13:40 · 35 min" />
+              <Chip icon={Sun} tone="warning" label="Golden hour 18:44" />
+            </Row>
+          )}
         </Column>
       </Column>
     </ThemeProvider>

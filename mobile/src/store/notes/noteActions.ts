@@ -6,7 +6,7 @@ type NoteSession = Pick<SessionContext, 'account' | 'write'>;
 
 const WRITE_DESCRIPTION = 'Your note';
 
-export function findSavedNote({ account }: NoteSession, note: FieldNote): FieldNote | undefined {
+function findSavedNote({ account }: NoteSession, note: FieldNote): FieldNote | undefined {
   return account.getState().notesByJobId[note.jobId]?.find(({ id }) => id === note.id);
 }
 
