@@ -67,7 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           weight={isSelected ? 'bold' : 'semibold'}
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={1}
         >
           {route.name}
         </Text>
