@@ -25,8 +25,8 @@ small { display: block; color: var(--secondary); font-size: .85rem; font-weight:
 .time { color: var(--primary); font-weight: 700; font-variant-numeric: tabular-nums; }
 footer, .empty { padding: 1.5rem .25rem; color: var(--secondary); font-size: .9rem; text-align: center; }
 footer p { text-wrap: balance; }
-footer a { display: inline-block; padding: .8rem .6rem; color: var(--primary); font-weight: 600; }
-.install { margin-top: .75rem; }
+.install { margin: .9rem 0 -.75rem; font-size: .9rem; text-align: center; }
+.install a { display: inline-block; padding: .8rem .6rem; color: ${heroColors.primary}; font-weight: 600; }
 @media print {
   body { max-width: none; background: none; font-size: 11pt; }
   header { padding: 0; background: none; color: inherit; }

@@ -70,8 +70,7 @@ function renderStoreLinks({ appStoreUrl, playStoreUrl }: AppListing): string {
     appStoreUrl && `<a href="${escapeHtml(appStoreUrl)}">App Store</a>`,
     playStoreUrl && `<a href="${escapeHtml(playStoreUrl)}">Google Play</a>`,
   ].join('');
-  const message =
-    'For live times and your own alarms, get Cuelight and open this link again. It’s free for crew.';
+  const message = 'No app yet? It’s free for crew. Install it, then open this link again.';
   return links && `<p class="install">${message}<br>${links}</p>`;
 }
 
@@ -80,9 +79,9 @@ export function renderRunSheetPage(page: RunSheetPage): string {
   const renderedAt = formatDateAndTime(page.now, page.timeFormat);
   return renderDocument(
     page.title,
-    `<p>All times are ${city} time.</p><a class="open" href="cuelight://join/${escapeHtml(page.token)}">Open in Cuelight</a>`,
+    `<p>All times are ${city} time.</p><a class="open" href="cuelight://join/${escapeHtml(page.token)}">Open in Cuelight</a>${renderStoreLinks(page.appListing)}`,
     `<main>${renderDays(page)}</main>
-<footer><p>Times as of ${renderedAt}. <span class="screen-only">Reload for changes.</span></p>${renderStoreLinks(page.appListing)}</footer>`,
+<footer><p>Times as of ${renderedAt}. <span class="screen-only">Reload for changes.</span></p></footer>`,
   );
 }
 
