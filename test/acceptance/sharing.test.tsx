@@ -108,6 +108,15 @@ describe('opening a link', () => {
     expect(member.get('displayName')).toBe('Tess');
   });
 
+  it('does not join without a name', async () => {
+    const [{ job }, guest] = await Promise.all([seedSharedJob(), seedUser({ displayName: '' })]);
+    const app = await launchApp({ user: guest, now: NOW });
+    await app.openLink(getLink(job));
+    await app.type('Your name', '  ');
+    await app.press('Join');
+    expect(await app.screen.findByText(/^Enter your name/)).toBeTruthy();
+  });
+
   it('waits offline and loads when the connection returns', async () => {
     const { guest, job } = await seedSharedJob();
     const app = await launchApp({ user: guest, now: NOW });
@@ -191,6 +200,29 @@ describe('the owner', () => {
     await ownerApp.screen.findByText(/^Has old times/);
     await crewApp.setOnline(true);
     expect(await ownerApp.screen.findByText('Has the latest times')).toBeTruthy();
+  });
+
+  it('sees the name that a crew member changed offline once they reconnect', async () => {
+    const { owner, guest } = await seedJoinedJob();
+    const ownerApp = await launchOnToday(owner);
+    await ownerApp.press('Crew');
+    const crewApp = await launchOnToday(guest);
+    await crewApp.setOnline(false);
+    await crewApp.press('Settings', 'tab');
+    await crewApp.press(/^Jonah/);
+    await crewApp.type('Name', 'Jonah Reyes');
+    await crewApp.press('Save');
+    await crewApp.setOnline(true);
+    expect(await ownerApp.screen.findByText('Jonah Reyes')).toBeTruthy();
+  });
+
+  it('dismisses the shift’s Undo when a note starts', async () => {
+    const { owner } = await seedJoinedJob();
+    const app = await launchOnToday(owner);
+    await shiftFiveMinutes(app);
+    await app.screen.findByRole('button', { name: 'Undo' });
+    await app.press('Take a note');
+    expect(app.screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('sees who ticked a shot', async () => {
