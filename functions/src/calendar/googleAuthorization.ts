@@ -1,7 +1,7 @@
 import type { AuthPlus } from '@googleapis/calendar';
 import type { CalendarSettings } from './CalendarServices';
 
-export type OAuthClient = InstanceType<AuthPlus['OAuth2']>;
+type OAuthClient = InstanceType<AuthPlus['OAuth2']>;
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -28,8 +28,7 @@ export async function createOAuthClient(
   });
 }
 
-export type CodeExchange =
-  { refreshToken: string } | { failure: 'partialConsent' | 'noRefreshToken' };
+type CodeExchange = { refreshToken: string } | { failure: 'partialConsent' | 'noRefreshToken' };
 
 export async function exchangeAuthCode(
   authCode: string,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** `unauthorized` needs new consent, `transient` passes by itself, and `missing` is a deletion. */
-export type GoogleErrorKind = 'unauthorized' | 'transient' | 'missing' | 'unexpected';
+type GoogleErrorKind = 'unauthorized' | 'transient' | 'missing' | 'unexpected';
 
 const RATE_LIMIT_REASONS = ['rateLimitExceeded', 'userRateLimitExceeded', 'quotaExceeded'];
 const UNAUTHORIZED_REASONS = ['invalid_grant', 'authError', 'insufficientPermissions'];

@@ -19,7 +19,7 @@ import {
 } from './transactionRecords';
 
 /** What the server has learnt about a purchase of the user `uid`. */
-export type Observation = Pick<TransactionRecord, 'uid' | 'purchase' | 'fetchedAt' | 'isRevoked'>;
+type Observation = Pick<TransactionRecord, 'uid' | 'purchase' | 'fetchedAt' | 'isRevoked'>;
 
 /** A refund takes back no more than the balance: a job that was paid for keeps working. */
 function adjustBalance(

@@ -26,7 +26,7 @@ const LEAD_DAY_COUNTS = [...new Set([...RUN_SHEET_REMINDER_DAYS, CLIENT_REMINDER
 /** Firestore allows 30 disjunctions in a query, and two `in` filters multiply. */
 const ZONES_PER_QUERY = Math.floor(30 / LEAD_DAY_COUNTS.length);
 
-export interface DueReminder extends Reminder {
+interface DueReminder extends Reminder {
   ownerId: string;
 }
 

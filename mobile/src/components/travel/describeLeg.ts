@@ -18,7 +18,7 @@ export const ORIGIN_LABELS: Record<TravelLeg['origin'], string> = {
   venue: 'From the venue',
 };
 
-export interface LegConditions {
+interface LegConditions {
   now: number;
   isOnline: boolean;
   isLocationAllowed: boolean;

@@ -23,7 +23,7 @@ import { getAlarmSource } from './getAlarmSource';
 /** Long enough to lock the phone, which is how a real alarm finds it. */
 export const TEST_ALARM_DELAY_SECONDS = 10;
 
-export interface AlarmStatus {
+interface AlarmStatus {
   /** `null` until the first reconciliation. */
   plan: AlarmPlan | null;
   hasSchedulingFailed: boolean;

@@ -1,4 +1,4 @@
-export interface ListPublisher<Entry> {
+interface ListPublisher<Entry> {
   /** Sends `list` unless it equals the last one that was accepted. Resolves to false on failure. */
   publish(list: readonly Entry[]): Promise<boolean>;
   /** Makes the next `publish` send its list, because the system's copy may have changed. */

@@ -27,7 +27,7 @@ const billingStateSchema = z.object({
     })
     .nullable(),
 });
-export type BillingState = z.infer<typeof billingStateSchema>;
+type BillingState = z.infer<typeof billingStateSchema>;
 
 /** `deferred` is a plan change that begins at the next renewal. */
 export type PurchaseOutcome = 'granted' | 'deferred' | 'cancelled' | 'incomplete';

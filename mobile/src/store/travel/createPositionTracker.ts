@@ -10,7 +10,7 @@ import type { Unsubscribe } from '../../services/Unsubscribe';
 
 const READ_INTERVAL_MS = POSITION_LIFETIME_MS - MINUTE_MS;
 
-export interface PositionTracker {
+interface PositionTracker {
   /** Stores the phone's position, unless it was read recently. Without a fix the last one stays. */
   read(): Promise<void>;
   /** Makes the next `read` ask the phone. */

@@ -12,7 +12,7 @@ import type { SessionContext } from '../SessionContext';
 export type EstimateResult = Pick<RouteLookup, 'itemId' | 'kind'> & { estimate: RouteEstimate };
 
 /** Looks up as many routes as one request holds. Resolves to `null` if the request fails. */
-export type EstimateRoutes = (lookups: readonly RouteLookup[]) => Promise<EstimateResult[] | null>;
+type EstimateRoutes = (lookups: readonly RouteLookup[]) => Promise<EstimateResult[] | null>;
 
 export function createRouteEstimator({
   callFunction,

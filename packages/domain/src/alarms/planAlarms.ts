@@ -24,7 +24,7 @@ export const alarmHistorySchema = z.object({
   /** Item and leave alarms, by alarm id. */
   records: z.record(z.string(), alarmRecordSchema),
 });
-export type AlarmHistory = z.infer<typeof alarmHistorySchema>;
+type AlarmHistory = z.infer<typeof alarmHistorySchema>;
 
 export const EMPTY_ALARM_HISTORY: AlarmHistory = { jobIds: [], records: {} };
 

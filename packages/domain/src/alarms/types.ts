@@ -9,7 +9,7 @@ import type {
 import type { TimedItem } from '../timeline';
 import type { TravelLeg } from '../travel';
 
-export type AlarmKind = 'item' | 'leave' | 'runSheetReminder' | 'clientReminder' | 'test';
+type AlarmKind = 'item' | 'leave' | 'runSheetReminder' | 'clientReminder' | 'test';
 
 export interface Alarm {
   /** Stable across derivations, so that scheduling it again replaces the pending alarm. */

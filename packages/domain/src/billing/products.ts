@@ -25,7 +25,7 @@ export const receiptSchema = z.object({
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const PAID_TIERS = ['mini', 'solo', 'co'] as const satisfies PlanTier[];
-export type PaidTier = (typeof PAID_TIERS)[number];
+type PaidTier = (typeof PAID_TIERS)[number];
 export type BillingPeriod = Exclude<PlanPeriod, 'none'>;
 
 export type SubscriptionId = `${PaidTier}_${BillingPeriod}`;

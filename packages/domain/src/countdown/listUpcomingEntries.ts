@@ -5,7 +5,7 @@ import { formatDuration } from '../time';
 import type { CountdownEntry } from './types';
 
 /** The label depends on the day on which the entry is displayed, so each segment adds it. */
-export type UnlabeledEntry = Omit<CountdownEntry, 'timeLabel'>;
+type UnlabeledEntry = Omit<CountdownEntry, 'timeLabel'>;
 
 const SUN_TITLES = { goldenHour: 'Golden hour', sunset: 'Sunset' };
 

@@ -11,7 +11,7 @@ const RECOMPUTE_DISTANCE_METERS = 2000;
 /** Includes a night at the venue, and excludes a rehearsal on the afternoon before. */
 const ARRIVAL_WINDOW_MS = 14 * HOUR_MS;
 
-export interface LegContext {
+interface LegContext {
   job: Pick<Job, 'timeZone'>;
   role: 'owner' | 'crew';
   travel: TravelState;
