@@ -38,7 +38,10 @@ export function NoUpcomingJobs(): ReactElement {
         title="Nothing coming up"
         message="Add your next job when it’s booked."
       />
-      <AddOptions onChoose={openGatedAction} />
+      <Column gap="xl">
+        <AddOptions onChoose={openGatedAction} />
+        <FormerJobList />
+      </Column>
     </>
   );
 }

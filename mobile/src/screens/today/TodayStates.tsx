@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { FormerJobNotice } from '../../components/crew/FormerJobNotice';
 import { SyncStatus } from '../../components/SyncStatus';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import { useDevice } from '../../hooks/useRuntime';
@@ -36,6 +37,7 @@ export function NoCurrentJob(): ReactElement {
   return (
     <ScreenScroll>
       <SyncStatus />
+      <FormerJobNotice />
       <MessageState
         icon={CalendarClock}
         title="Nothing coming up"

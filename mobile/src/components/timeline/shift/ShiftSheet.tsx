@@ -8,7 +8,7 @@ import {
   previewShift,
   type ShiftScope,
 } from '@cuelight/domain';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDevice } from '../../../hooks/useRuntime';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
@@ -16,6 +16,7 @@ import { getJobSchedule } from '../../../store/timeline/getJobSchedule';
 import type { JobData } from '../../../sync/AccountState';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
+import { useToast } from '../../../ui/ToastProvider';
 import { getScopeKey, ScopePicker } from './ScopePicker';
 import { ShiftPreviewCard } from './ShiftPreviewCard';
 import { ShiftWheel } from './ShiftWheel';
@@ -85,6 +86,10 @@ function ShiftForm({
 }
 
 export function ShiftSheet({ onApply, onClose, ...props }: ShiftSheetProps): ReactElement {
+  const showToast = useToast();
+  // The toast of an earlier shift would cover the preview's warnings.
+  useEffect(() => showToast(null), [showToast]);
+
   const applyAndClose: ApplyShift = (shift, message) => {
     onClose();
     onApply(shift, message);
