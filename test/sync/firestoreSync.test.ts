@@ -78,6 +78,13 @@ it.each([
   await expect.poll(() => getState(phone).jobs, POLL_OPTIONS).toEqual({});
 });
 
+it('is live after a reconnect only once the server has answered', async () => {
+  const phone = await launchSyncedPhone((await seedOwnedJob(1)).owner);
+  await phone.engine.reconnect();
+  expect(getState(phone).listenerStatus).toBe('connecting');
+  await phone.waitUntilSynced();
+});
+
 const stepArbitrary = fc.record({
   action: fc.constantFrom('edit', 'edit', 'edit', 'disconnect', 'connect', 'restart'),
   phoneIndex: fc.nat(1),

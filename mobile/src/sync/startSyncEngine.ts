@@ -165,7 +165,11 @@ export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncE
       queue.setEnabled(isOnline);
     },
 
-    reconnect: connection.reconnect,
+    reconnect() {
+      // The listeners report the disconnection only in a later task.
+      store.setState({ listenerStatus: 'connecting' });
+      return connection.reconnect();
+    },
 
     stop() {
       connection.stop();
