@@ -68,7 +68,7 @@ export function Button({
         weight={background ? 'bold' : 'semibold'}
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={isCompact ? 1.3 : 1.5}
+        maxFontSizeMultiplier={isCompact && background ? 1.3 : 1.5}
         style={styles.label}
       >
         {label}

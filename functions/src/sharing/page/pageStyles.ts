@@ -24,7 +24,7 @@ strong { font-weight: 600; }
 small { display: block; color: var(--secondary); font-size: .85rem; font-weight: 400; }
 .time { color: var(--primary); font-weight: 700; font-variant-numeric: tabular-nums; }
 footer, .empty { padding: 1.5rem .25rem; color: var(--secondary); font-size: .9rem; text-align: center; }
-footer p { text-wrap: balance; }
+footer span { display: inline-block; }
 .install { margin: .9rem 0 -.75rem; font-size: .9rem; text-align: center; }
 .install a { display: inline-block; padding: .8rem .6rem; color: ${heroColors.primary}; font-weight: 600; }
 @media print {

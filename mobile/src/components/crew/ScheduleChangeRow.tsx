@@ -34,12 +34,12 @@ interface ChangeRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tone
 
 /** In a narrow layout, the times move under the title, which would otherwise break inside words. */
 function ChangeRow({ time, oldTime, subtitle, ...row }: ChangeRowProps): ReactElement {
-  const label = [time, oldTime && `was ${oldTime}`].filter(Boolean).join(', ');
+  const timeTexts = [time, oldTime && `was ${oldTime}`].filter(Boolean);
   if (useIsNarrowLayout()) {
-    return <ListRow {...row} subtitle={[label, subtitle].filter(Boolean).join('\n')} />;
+    return <ListRow {...row} subtitle={[...timeTexts, subtitle].filter(Boolean).join('\n')} />;
   }
   const times = (
-    <Column accessible role="group" aria-label={label} align="flex-end">
+    <Column accessible role="group" aria-label={timeTexts.join(', ')} align="flex-end">
       {time && (
         <Text weight="bold" color="primary" isTabular>
           {time}

@@ -1,4 +1,4 @@
-import { LIMITS, nameSchema, type SharedJobPreview } from '@cuelight/domain';
+import { LIMITS, type SharedJobPreview } from '@cuelight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -6,10 +6,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { FormTextField } from '../../components/FormTextField';
 import { useRequest } from '../../hooks/useRequest';
 import { useAccount, useSession } from '../../hooks/useSession';
+import { profileFormSchema } from '../../store/account/profileFormSchema';
 import { joinSharedJob } from '../../store/sharing/shareActions';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
@@ -19,9 +19,7 @@ import { ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SharedJobCard } from './SharedJobCard';
 
-const nameFormSchema = z.object({
-  displayName: nameSchema.trim().min(1, 'Enter your name, so the owner knows who joined.'),
-});
+const nameFormSchema = profileFormSchema.pick({ displayName: true });
 
 const CREW_FEATURES = (
   <ListGroup>

@@ -21,7 +21,9 @@ export function SharedJobCard({ preview }: { preview: SharedJobPreview }): React
         <Text role="heading" variant="display">
           {job.title}
         </Text>
-        <Text color="textSecondary">{formatDateRange(job.startDate, job.endDate)}</Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
+          {formatDateRange(job.startDate, job.endDate)}
+        </Text>
       </Column>
       <Row gap="md" style={styles.owner}>
         <Avatar name={ownerName} />

@@ -1,4 +1,5 @@
 import { LIMITS } from '@cuelight/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePreferences, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { updatePreferences } from '../../store/account/accountActions';
+import { profileFormSchema } from '../../store/account/profileFormSchema';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
@@ -29,15 +31,13 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
   const session = useSession();
   const { displayName, profession } = usePreferences();
   const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName, profession },
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   const save = handleSubmit((values) => {
-    void updatePreferences(session, {
-      displayName: values.displayName.trim(),
-      profession: values.profession.trim(),
-    });
+    void updatePreferences(session, values);
     allowLeaving();
     navigation.goBack();
   });
