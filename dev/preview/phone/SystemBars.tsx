@@ -6,9 +6,11 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import type { PreviewServices } from '../createPreviewServices';
 import { useRefresh } from '../useRefresh';
+import { useIsTopDark } from './useIsTopDark';
 
 export function SystemBars({ services }: { services: PreviewServices }): ReactElement {
   useRefresh();
+  const colorScheme = useIsTopDark() ? 'dark' : 'light';
   const { clock, connectivity } = services;
   const time = formatTime(clock.now(), {
     timeZone: clock.getTimeZone(),
@@ -17,7 +19,7 @@ export function SystemBars({ services }: { services: PreviewServices }): ReactEl
   const icons = connectivity.isOnline() ? [Signal, Wifi, BatteryFull] : [Plane, BatteryFull];
   return (
     <>
-      <div className="status-bar">
+      <div className="status-bar" style={{ colorScheme }}>
         <span>{time.replace(/ [ap]m$/, '')}</span>
         <span className="status-icons">
           {icons.map((Icon, index) => (

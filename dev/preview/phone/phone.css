@@ -38,9 +38,12 @@ body > div[style*='safe-area-inset-top'] {
   position: fixed;
   inset: 0;
   z-index: 10000;
-  color: light-dark(#0e1b22, #e9f3f3);
   font: 16px Figtree-Bold;
   pointer-events: none;
+}
+
+#system-bars > * {
+  color: light-dark(#0e1b22, #e9f3f3);
 }
 
 .status-bar {
