@@ -63,4 +63,24 @@ export const scenes: Scene[] = [
       await capture('sign-out-unsynced');
     },
   },
+  {
+    name: 'crash',
+    async run({ page, open, press, capture, control }) {
+      await open({ user: await seedUser() });
+      await control((services) => {
+        // React logs the error that the boundary catches, which would fail the scene.
+        console.error = () => undefined;
+        Object.defineProperty(services.appInfo, 'version', {
+          get() {
+            throw new Error('appInfo.version is unavailable');
+          },
+        });
+      });
+      await press('Settings', 'tab');
+      await page.getByText('Something went wrong').waitFor();
+      await capture();
+      await press('Reopen Cuelight');
+      await page.getByText('Your first job starts here').waitFor();
+    },
+  },
 ];

@@ -44,6 +44,13 @@ export const scenes: Scene[] = [
       await capture('typing');
       await press('Delete note');
       await capture('empty');
+      await press('Back');
+      await press('Jobs', 'tab');
+      await press(/^Amara & Theo/);
+      await press('Overview', 'tab');
+      await press('Export');
+      await page.getByText('No notes to export').waitFor();
+      await capture('export-empty');
     },
   },
   {

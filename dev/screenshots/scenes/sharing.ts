@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
   {
     name: 'create-link',
     async run({ page, open, press, capture, control }) {
-      const owner = await seedUser({ displayName: 'Maya Lindqvist' });
+      const owner = await seedUser({ displayName: '' });
       const { job } = await seedJob(owner, { title: 'Amara & Theo' });
       await open({ user: owner, link: `cuelight://timeline/${job.id}` });
       await press('Overview', 'tab');
@@ -85,6 +85,9 @@ export const scenes: Scene[] = [
       await control((services) => services.connectivity.setOnline(true));
       await page.getByLabel('Your name').waitFor();
       await capture();
+      await press('Join');
+      await page.getByText('Enter your name').waitFor();
+      await capture('name-missing');
     },
   },
   {
@@ -136,6 +139,13 @@ export const scenes: Scene[] = [
       await page.emulateMedia({ media: 'print' });
       await page.getByRole('banner').scrollIntoViewIfNeeded();
       await capture('print');
+      await page.emulateMedia({ media: 'screen' });
+      await revokeShareLink(job);
+      const revokedResponse = await page.request.get(page.url());
+      // Loading the URL itself would log its 410 status as a console error.
+      await page.goto('about:blank');
+      await page.setContent(await revokedResponse.text());
+      await capture('revoked');
     },
   },
 ];
