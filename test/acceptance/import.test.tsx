@@ -219,6 +219,18 @@ describe('Review', () => {
     expect(app.screen.queryByRole('button', { name: 'Add to timeline' })).toBeNull();
   });
 
+  it('asks before it moves a job that has a timeline to the sheet’s date', async () => {
+    const { owner, job } = await seedWedding();
+    await seedUpload(job, { rows: [CEREMONY], startDate: '2027-03-20' });
+    const app = await launchApp({ user: owner, now: NOW });
+    await app.press(/^Run sheet ready to check/);
+
+    await app.press('Choose the date');
+    await app.press(/^The sheet’s/);
+
+    expect(await app.screen.findByText('Move the job to Sat 20 Mar 2027?')).toBeOnTheScreen();
+  });
+
   it('clears an active shift when the user chooses the sheet’s times', async () => {
     const { owner, job } = await seedWedding();
     await seedUpload(job, { rows: [CEREMONY] });

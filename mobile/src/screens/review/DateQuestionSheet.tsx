@@ -12,6 +12,7 @@ import { useSession } from '../../hooks/useSession';
 import { moveReviewedJob, setFirstDayOffset } from '../../store/imports/importActions';
 import type { JobData } from '../../sync/AccountState';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { useConfirm } from '../../ui/ConfirmProvider';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
@@ -29,7 +30,20 @@ interface DateQuestionSheetProps {
 export function DateQuestionSheet(props: DateQuestionSheetProps): ReactElement {
   const { question, upload, jobData, firstDayOffset, onClose } = props;
   const session = useSession();
+  const confirm = useConfirm();
   const { startDate, endDate } = jobData.job;
+
+  async function moveJob(date: string): Promise<void> {
+    onClose();
+    const isConfirmed =
+      jobData.items.length === 0 ||
+      (await confirm({
+        title: `Move the job to ${formatDate(date, 'shortWithYear')}?`,
+        message: 'Its timeline and alarms move now, for your crew too.',
+        confirmLabel: 'Move the job',
+      }));
+    if (isConfirmed) moveReviewedJob(session, upload, jobData, date);
+  }
 
   switch (question.kind) {
     case 'jobDate':
@@ -48,7 +62,7 @@ export function DateQuestionSheet(props: DateQuestionSheetProps): ReactElement {
           <ListGroup>
             <ListRow
               title={`The job’s: ${formatDateRange(startDate, endDate)}`}
-              subtitle="The sheet’s times go on this date"
+              subtitle="The new times go on this date"
               onPress={() => {
                 setFirstDayOffset(session, upload, 0);
                 onClose();
@@ -57,10 +71,7 @@ export function DateQuestionSheet(props: DateQuestionSheetProps): ReactElement {
             <ListRow
               title={`The sheet’s: ${formatDate(question.sheetDate, 'shortWithYear')}`}
               subtitle="The job moves, with its items and reminders"
-              onPress={() => {
-                moveReviewedJob(session, upload, jobData, question.sheetDate);
-                onClose();
-              }}
+              onPress={() => void moveJob(question.sheetDate)}
             />
           </ListGroup>
         </Sheet>

@@ -34,11 +34,12 @@ export function isMarked({ warnings }: ReviewRow): boolean {
 }
 
 /** Each day's rows stay in sheet order, so that they can be read beside the source. */
-function listDayEntries(rows: readonly ReviewRow[]): ReviewEntry[] {
-  const dates = [...new Set(rows.map(({ date }) => date))].sort();
-  return dates.flatMap((date) =>
+function listDayEntries(review: Review, rows: readonly ReviewRow[]): ReviewEntry[] {
+  const dates = [...new Set(review.rows.map(({ date }) => date))].sort();
+  return dates.flatMap((date, index) =>
     buildSection(
-      formatDate(date, 'long'),
+      // Until the date is decided, it must not read as one that the sheet states.
+      review.dateQuestion ? `Day ${index + 1}` : formatDate(date, 'long'),
       rows
         .filter((reviewRow) => reviewRow.date === date)
         .map((reviewRow) => ({ kind: 'row', key: `row/${reviewRow.row.id}`, reviewRow })),
@@ -62,13 +63,13 @@ export function listReviewEntries(
   unassignedLines: readonly string[],
   filter: RowFilter,
 ): ReviewEntry[] {
-  if (filter === 'marked') return listDayEntries(review.rows.filter(isMarked));
+  if (filter === 'marked') return listDayEntries(review, review.rows.filter(isMarked));
   if (filter === 'changed') {
     const changedRows = review.rows.filter(({ change }) => change !== 'unchanged');
-    return [...listDayEntries(changedRows), ...listUnlistedEntries(review)];
+    return [...listDayEntries(review, changedRows), ...listUnlistedEntries(review)];
   }
   return [
-    ...listDayEntries(review.rows),
+    ...listDayEntries(review, review.rows),
     { kind: 'addRow', key: 'addRow' },
     ...listUnlistedEntries(review),
     ...buildSection(

@@ -137,6 +137,14 @@ describe('a review', () => {
     expect(rows[0]?.warnings).toEqual([expect.stringContaining('skip 02:30')]);
   });
 
+  it('is not blocked by the night after a job’s 31st day', () => {
+    expect(reviewRows([buildRow('01:00', { dayOffset: 31 })]).blockingMessage).toBeNull();
+  });
+
+  it('is blocked by a row 32 days after the job’s start', () => {
+    expect(reviewRows([buildRow('14:00', { dayOffset: 32 })]).blockingMessage).toContain('31 days');
+  });
+
   it('is not blocked at 1,000 items', () => {
     const rows = Array.from({ length: 1000 }, () => buildRow('14:00'));
 
