@@ -6,6 +6,9 @@ import { findMaximum, getShare } from '../statistics';
 const TWO_SPACED_LETTERS = /^\S \S$/;
 /** The height of the middle of a line above its baseline, in font sizes. */
 const MIDDLE_ABOVE_BASELINE = 0.35;
+/** In font sizes. */
+const WORD_GAP = 0.3;
+const WIDEST_SPACED_WORD_GAP = 1.4;
 const ROTATIONS = [0, 90, 180, 270];
 const ANGLE_TOLERANCE_DEGREES = 5;
 /** pdf.js reports wide letter spacing as spaces: "2 : 3 0 P M". */
@@ -16,16 +19,26 @@ function isLetterSpaced(text: string): boolean {
   return LETTER_SPACED.test(text) && getShare(tokens, (token) => token.length === 1) >= 0.7;
 }
 
+/** Letter spacing widens the space after a word until it passes for a gap between columns. */
+function narrowWordSpace(run: TextRun, next: TextRun | undefined): TextRun {
+  if (next?.middle !== run.middle || next.left - run.right > run.size * WIDEST_SPACED_WORD_GAP)
+    return run;
+  return { ...run, right: Math.max(run.right, next.left - run.size * WORD_GAP) };
+}
+
 /** A run too short to judge, such as "I N", follows the other runs of its style. */
 function removeLetterSpacing(runs: TextRun[]): TextRun[] {
   const spacedStyles = new Set(
     runs.filter((run) => isLetterSpaced(run.text)).map((run) => run.style),
   );
-  return runs.map((run) => {
+  return runs.map((run, index) => {
     const isSpaced =
       isLetterSpaced(run.text) ||
       (spacedStyles.has(run.style) && TWO_SPACED_LETTERS.test(run.text));
-    return isSpaced ? { ...run, text: run.text.replaceAll(' ', '') } : run;
+    return {
+      ...(spacedStyles.has(run.style) ? narrowWordSpace(run, runs[index + 1]) : run),
+      text: isSpaced ? run.text.replaceAll(' ', '') : run.text,
+    };
   });
 }
 

@@ -1,3 +1,5 @@
+import { findSpokenClocks } from './spokenClocks';
+
 /** From the most to the least certain to be a time: `2pm`, `2:30`, `2.30`, `1430`, `2`. */
 export type Notation = 'explicit' | 'colon' | 'dot' | 'digits' | 'bare';
 
@@ -20,24 +22,27 @@ export const MINUTES_PER_DAY = 1440;
 export const NOON = 720;
 
 const NOT_INSIDE_WORD_OR_NUMBER = String.raw`(?<![\p{L}\d$£€#]|\d[:.,/])`;
-const NAMED_HOUR = String.raw`(?:12(?:[:.]00)? ?)?(?<name>noon|midday|midnight|minuit)`;
-const DIGITS = String.raw`(?<hour>\d{1,2})(?:(?<separator> ?: ?|[.;h])(?<minute>\d\d)(?::\d\d)?|(?<packedMinute>\d\d))?`;
+const NAMED_HOUR = String.raw`(?:12(?:[:.]00)? ?)?(?<name>noon|midday|midnight|minuit|(?<=12(?:[:.]00)? ?)(?:nn|mn))`;
+const DIGITS = String.raw`(?<prefix>kl\.? ?|ore )?(?<hour>\d{1,2})(?:(?<separator> ?: ?|[.;h]| h )(?<minute>\d\d)(?::\d\d)?|(?<packedMinute>\d\d))?`;
 const MERIDIEM = String.raw`\.? ?(?<meridiem>[ap])\.? ?m\.?|(?<letter>[ap])`;
-const UNIT = String.raw` ?(?<unit>h|uhr|uur|o['’]?clock)|(?<=\d\d[:.]?\d\d) ?(?<hours>hrs?|hours)`;
+const UNIT = String.raw` ?(?<unit>hs|(?<=h\d\d)min|h(?! \d\d? ?m(?:ins?)?\b)|uhr|uur|o['’]?clock)|(?<=\d\d[:.]?\d\d) ?(?<hours>hrs?|hours)`;
 const END_OF_TOKEN = String.raw`(?=ish\b|(?![\p{L}\d%°]|(?<=\d)[.:/,]\d))`;
 const CLOCK = new RegExp(
   `${NOT_INSIDE_WORD_OR_NUMBER}(?:${NAMED_HOUR}|${DIGITS}(?:${MERIDIEM}|${UNIT})?)${END_OF_TOKEN}`,
   'giu',
 );
-const MIDNIGHT = /^(midnight|minuit)$/i;
+/** One plain search rules out most titles. */
+const MAY_HAVE_CLOCK = /\d|noon|mid|minuit/i;
+const MIDNIGHT = /^(midnight|minuit|mn)$/i;
 /** Broadcast and club sheets count on past midnight: 25:30 is 01:30. */
 const LAST_HOUR = 27;
 
 type ClockGroups = Record<string, string | undefined>;
 
 function getNotation(groups: ClockGroups): Notation {
-  if (groups.meridiem ?? groups.letter ?? groups.unit ?? groups.hours) return 'explicit';
-  if (groups.separator === 'h') return 'explicit';
+  if (groups.meridiem ?? groups.letter ?? groups.unit ?? groups.hours ?? groups.prefix)
+    return 'explicit';
+  if (groups.separator?.includes('h')) return 'explicit';
   if (groups.separator) return groups.separator === '.' ? 'dot' : 'colon';
   return groups.packedMinute ? 'digits' : 'bare';
 }
@@ -58,14 +63,15 @@ function createClock(groups: ClockGroups): Clock | null {
 
 /** Finds everything in `text` that could be a time of day, plain numbers included. */
 export function findClocks(text: string): ClockMatch[] {
-  const matches: ClockMatch[] = [];
+  const matches = findSpokenClocks(text);
+  if (!MAY_HAVE_CLOCK.test(text)) return matches;
   for (const match of text.matchAll(CLOCK)) {
     const clock = createClock(match.groups ?? {});
     if (clock) {
       matches.push({ clock, startIndex: match.index, endIndex: match.index + match[0].length });
     }
   }
-  return matches;
+  return matches.sort((left, right) => left.startIndex - right.startIndex);
 }
 
 /** Returns the minutes after midnight that `clock` can mean: one, or morning and afternoon. */

@@ -1,4 +1,4 @@
-import { countWords, isUpperCase } from './phrases';
+import { countWords, hasLetterOrDigit, isUpperCase } from './phrases';
 import { METADATA } from './vocabulary';
 
 export interface DateParts {
@@ -83,7 +83,6 @@ const MAY_MENTION_DAY = new RegExp(
 const JOINER = /^[\s,.:|/()–—-]*(?:the |le |den )?$/i;
 const STARTS_WITH_SEPARATOR = /^\s*(?:[-–—:|·•/(,]|\t|$)|^ (?:morning|afternoon|evening|night)$/i;
 const ENDS_WITH_SEPARATOR = /(?:[-–—:|·•/(,]\s*|\t)$/;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const LONGEST_HEADING_WORDS = 12;
 
 function listDateReadings(groups: Record<string, string | undefined>): DateParts[] {
@@ -155,14 +154,14 @@ export function findDayHeading(text: string): DayMention | null {
   const before = text.slice(0, day.startIndex);
   const after = text.slice(day.endIndex);
   const isFullDate = day.dates.length > 0 && day.weekday !== null;
-  if (!LETTER_OR_DIGIT.test(before)) {
-    const isSetApart = STARTS_WITH_SEPARATOR.test(after) || !LETTER_OR_DIGIT.test(after);
+  if (!hasLetterOrDigit(before)) {
+    const isSetApart = STARTS_WITH_SEPARATOR.test(after) || !hasLetterOrDigit(after);
     const isNumbered = day.dates.length > 0 || day.dayNumber !== null;
     const isShortTitle =
       countWords(text) <= 3 && text.slice(day.startIndex, day.endIndex).length > 5;
     return isSetApart || isNumbered || isShortTitle || isUpperCase(text) ? day : null;
   }
-  if (LETTER_OR_DIGIT.test(after) && !STARTS_WITH_SEPARATOR.test(after)) return null;
+  if (hasLetterOrDigit(after) && !STARTS_WITH_SEPARATOR.test(after)) return null;
   const isShortLabel = countWords(before) <= 2 && (isFullDate || day.dayNumber !== null);
   return ENDS_WITH_SEPARATOR.test(before) || isShortLabel || isUpperCase(text) ? day : null;
 }

@@ -30,11 +30,11 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ['day', /^(?:(?:start|event) )?(?:day|date|datum|jour|tag|fecha|día)(?: (?:day|date))?$/],
   [
     'end',
-    /^(?:(?:time|est|planned) )?(?:ends?|finish(?:es)?|to|until|till|out|off|stop|fin|ende|bis)(?: (?:time|at|stage))?$/,
+    /^(?:(?:time|est|planned) )?(?:(?:dt)?ends?|finish(?:es)?|to|until|till|out|off|stop|fin|ende|bis)(?: (?:time|at|stage))?$/,
   ],
   [
     'start',
-    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start) (?:and )?)?(?:times?|timings?|starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
+    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
   ],
   ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
   [
@@ -77,17 +77,18 @@ export function classifyFieldName(name: string): Field | null {
 
 export interface LabelledValue {
   field: Field;
+  label: string;
   value: string;
 }
 
 /** Reads a text such as "Location: Ballroom". */
 export function parseLabelledValue(text: string): LabelledValue | null {
   const place = LOCATION_MARKER.exec(text)?.groups?.value;
-  if (place) return { field: 'location', value: place };
-  const { label, value } =
+  if (place) return { field: 'location', label: '', value: place };
+  const { label = '', value } =
     LABELLED_VALUE.exec(text.replace(IN_BRACKETS, '$1').replace(LEADING_SYMBOLS, ''))?.groups ?? {};
   const field = label ? classifyFieldName(label) : null;
-  return field && value ? { field, value } : null;
+  return field && value ? { field, label, value } : null;
 }
 
 const CLOCK_DIGITS = /\d[:.]\d\d|\d ?[ap]m\b|^tb[acd]$|^\d{4}$/i;

@@ -1,4 +1,5 @@
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const REAL_WORD = /\p{L}{2}|\p{L}&\p{L}|\p{Lo}/u;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const HYPHEN = /[\u2010-\u2012\u2212]/g;
@@ -39,6 +40,10 @@ export function getBullet(text: string): string {
 
 export function countWords(text: string): number {
   return text.match(WORD)?.length ?? 0;
+}
+
+export function hasLetterOrDigit(text: string): boolean {
+  return LETTER_OR_DIGIT.test(text);
 }
 
 export function hasWord(text: string): boolean {

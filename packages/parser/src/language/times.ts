@@ -1,4 +1,5 @@
 import { type Clock, type ClockMatch, findClocks } from './clocks';
+import { hasLetterOrDigit } from './phrases';
 
 /** A time, a range or a placeholder such as TBC, with the words that qualify it. */
 export interface TimeMention {
@@ -19,16 +20,17 @@ const MALFORMED_TIME =
   /^(?:\d\d?[:;]\w{1,3}(?: ?[ap]m)?|(?:\S{0,5}\d\S{0,4}|[^\s\p{L}]{0,3})[ap]m|\S{1,2}pm)(?=\s+[-–—|]\s|\t|:? \p{Lu}|$)/u;
 const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|A[ECW][SD]T|NZ[SD]T|GMT|BST|UTC|CES?T|IST)\b`;
 const RANGE_CONNECTOR = new RegExp(
-  String.raw`^(?:ish)?\s*(?:[-–—~→>]{1,2}|to|until|till?|'til|thru|through|bis|à|a|[|,]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
+  String.raw`^(?:ish)?\s*(?:[-–—~〜→>]{1,2}|to|until|till?|'til|thru|through|bis|tot|alle|às|à|a|[|,]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
   'i',
 );
+const BETWEEN_BEFORE = /\bbetween $/i;
 const ONLY_WHITESPACE = /^\s+$/;
 const TIGHT_DASH = /^[-–—]$/;
 const FIELD_END = /^(?:\s*$|\t|\s*[-–—:|)\]]\s)/;
 const LOWERCASE_WORD = /^ \p{Ll}/u;
 const STARTS_WITH_CAPITAL = /^\p{Lu}/u;
 const QUALIFIER_BEFORE =
-  /(?:(?:\b(?:at|from|by|between|ab|um|de|à)|@) ?)?(?<approximate>(?:[~≈±]|\b(?:approx(?:imately)?\.?|around|about|circa|ca?\.|est\.?|roughly|vers)) ?)?$/i;
+  /(?:(?:\b(?:at|from|by|between|ab|um|von|van|dalle|das|de|à)|@) ?)?(?<approximate>(?:[~≈±]|\b(?:approx(?:imately)?\.?|around|about|circa|ca?\.|est\.?|roughly|vers|^after|^no later than)) ?)?$/i;
 const QUALIFIER_AFTER = new RegExp(
   String.raw`^(?:(?<approximate>[- ]?ish\b|\?| ?\((?:approx\.?|approximately|ish|est\.?|tbc)\)| approx\b\.?)| (?:sharp|prompt|onwards?)\b| ?(?:[-–—]|to|till?|until) ?(?:late|close|end|finish|onwards?)(?=\s*$|\t|\s*[-–—:|]|(?<=late) (?!night|lunch|check|bar|snack|arrival|show|supper))|\+(?!\d))*`,
   'i',
@@ -39,6 +41,9 @@ const ZONE_AFTER = new RegExp(
 );
 const UNIT_AFTER =
   /^[ -]?(?:min(?:ute)?s?|hours?|hrs?|sec(?:ond)?s?|guests|pax|people|courses?|piece|km|miles?|x|€)(?![\p{L}])/iu;
+/** The words before a time that a revision has replaced. */
+const SUPERSEDED_BEFORE =
+  /\b(?:was|previously|originally|instead of|not|(?:moved|changed) from):? $/i;
 const QUALIFIER_LENGTH = 24;
 
 function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
@@ -48,6 +53,7 @@ function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
   if (ONLY_WHITESPACE.test(connector)) {
     return notation !== 'bare' && notation === start.clock.notation && !isNamedTitle(text, end);
   }
+  if (connector === ' and ') return BETWEEN_BEFORE.test(getTextBefore(text, start));
   if (!RANGE_CONNECTOR.test(connector)) return false;
   if (TIGHT_DASH.test(connector)) return true;
   // "3 - 4:30pm Drinks" is a range, "2pm - 3 course meal" and "11pm - Midnight snack" are not.
@@ -63,10 +69,20 @@ function isNamedTitle(text: string, match: ClockMatch): boolean {
   );
 }
 
-function createMention(text: string, start: ClockMatch, end: ClockMatch | null): TimeMention {
-  const before = QUALIFIER_BEFORE.exec(
-    text.slice(Math.max(0, start.startIndex - QUALIFIER_LENGTH), start.startIndex),
+function getTextBefore(text: string, { startIndex }: ClockMatch): string {
+  return text.slice(Math.max(0, startIndex - QUALIFIER_LENGTH), startIndex);
+}
+
+function isTimeOfDay(text: string, match: ClockMatch): boolean {
+  if (SUPERSEDED_BEFORE.test(getTextBefore(text, match))) return false;
+  const { notation } = match.clock;
+  return (
+    notation === 'explicit' || notation === 'colon' || !UNIT_AFTER.test(text.slice(match.endIndex))
   );
+}
+
+function createMention(text: string, start: ClockMatch, end: ClockMatch | null): TimeMention {
+  const before = QUALIFIER_BEFORE.exec(getTextBefore(text, start));
   const clockEndIndex = (end ?? start).endIndex;
   const zoneEndIndex =
     clockEndIndex + (ZONE_AFTER.exec(text.slice(clockEndIndex))?.[0].length ?? 0);
@@ -97,12 +113,7 @@ function createPlaceholder(match: RegExpExecArray): TimeMention {
 
 /** Finds the time mentions of `text` in order. Callers judge the doubtful notations by context. */
 export function findTimes(text: string): TimeMention[] {
-  const clocks = findClocks(text).filter(
-    ({ clock, endIndex }) =>
-      clock.notation === 'explicit' ||
-      clock.notation === 'colon' ||
-      !UNIT_AFTER.test(text.slice(endIndex)),
-  );
+  const clocks = findClocks(text).filter((match) => isTimeOfDay(text, match));
   const mentions: TimeMention[] = [];
 
   for (const [index, start] of clocks.entries()) {
@@ -117,6 +128,7 @@ export function findTimes(text: string): TimeMention[] {
   ) {
     return [createPlaceholder(malformed)];
   }
+  if (text.search(PLACEHOLDER) === -1) return mentions;
   const placeholders = [...text.matchAll(PLACEHOLDER)].map(createPlaceholder);
   return [...mentions, ...placeholders].sort((a, b) => a.startIndex - b.startIndex);
 }
@@ -132,11 +144,9 @@ export function isBareNumber(time: TimeMention): boolean {
   return time.start?.notation === 'bare' && (time.end?.notation ?? 'bare') === 'bare';
 }
 
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
-
 /** Returns the time that `text` starts with, ignoring punctuation. A bare number is not one. */
 export function findLeadingTime(text: string): TimeMention | null {
   const [time] = findTimes(text);
   if (!time || isBareNumber(time)) return null;
-  return LETTER_OR_DIGIT.test(text.slice(0, time.startIndex)) ? null : time;
+  return hasLetterOrDigit(text.slice(0, time.startIndex)) ? null : time;
 }

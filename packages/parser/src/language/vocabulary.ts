@@ -47,3 +47,7 @@ export const EVENING = matchAnyWord(`
 export const TEAM = matchAnyWord(
   'bride groom partner photographer shooter camera team group unit stream',
 );
+
+/** A row that is struck out, called off or given a second time, so that its first may be stale. */
+export const REVISION =
+  /~~|\b(?:cancell?ed|postponed|rescheduled)\b|\b(?:now|(?:moved|changed|pushed(?: back)?|brought forward|delayed) (?:to|until)) (?:at )?\d/i;

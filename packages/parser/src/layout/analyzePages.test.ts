@@ -115,3 +115,48 @@ it('ignores the time at which a page was printed', async () => {
   ]);
   expect(items).toEqual(['14:00 Vows']);
 });
+
+it('reads a range whose dash wraps onto a line of its own', async () => {
+  const items = await parsePages([
+    ...layOutTable(COLUMNS, [HEADER, ['2pm', 'Vows', 'Elms']]),
+    ...layOutTable(COLUMNS, [['-'], ['3pm']], 132, 12),
+    ...layOutTable(COLUMNS, [['6pm', 'Dinner', 'Oaks']], 164),
+  ]);
+  expect(items).toEqual(['14:00-15:00 Vows @ Elms', '18:00 Dinner @ Oaks']);
+});
+
+it('joins a title in capitals that wraps above its time', async () => {
+  const items = await parsePages([
+    ...layOutTable([50], [['GARDEN'], ['CEREMONY'], ['2pm']], 100, 12),
+    ...layOutTable([50], [['DINNER'], ['6pm']], 180, 12),
+  ]);
+  expect(items).toEqual(['14:00 GARDEN CEREMONY', '18:00 DINNER']);
+});
+
+it('does not take the heading above a single time for its title', async () => {
+  const items = await parsePages([
+    [50, 60, 'The plan', 24],
+    ...layOutTable([50], [['2pm'], ['Vows']], 100, 12),
+  ]);
+  expect(items).toEqual(['14:00 Vows']);
+});
+
+it('reads letter-spaced words as one title', async () => {
+  const rows = [['2 : 3 0', 'P M', 'F I R S T', 'L O O K']];
+  expect(await parsePages(layOutTable([50, 87, 114, 162], rows))).toEqual(['14:30 FIRST LOOK']);
+});
+
+it('reads a timeline whose times and titles change sides', async () => {
+  const rows = [
+    ['2pm', 'Vows'],
+    ['Drinks', '3pm'],
+    ['6pm', 'Dinner'],
+    ['Band', '8pm'],
+  ];
+  expect(await parsePages(layOutTable([200, 300], rows))).toEqual([
+    '14:00 Vows',
+    '15:00 Drinks',
+    '18:00 Dinner',
+    '20:00 Band',
+  ]);
+});

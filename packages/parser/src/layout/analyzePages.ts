@@ -1,6 +1,7 @@
 import { splitWhere } from '../statistics';
 import { findHeaderSpans, joinHeaderLines } from './headers';
 import { groupLines } from './lines';
+import { alignMirroredLines } from './mirroredLines';
 import { findPageFurniture } from './pageFurniture';
 import { findPanelSplit } from './panels';
 import { findSidebarSplit } from './sidebars';
@@ -28,6 +29,8 @@ function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
   const continued =
     earlierHeader && !lines.some(findHeaderSpans) && analyzeContinuedTable(earlierHeader, lines);
   if (continued) return continued;
+  const aligned = alignMirroredLines(lines);
+  if (aligned) return [{ kind: 'list', lines: aligned }];
   const split = findPanelSplit(lines) ?? findSidebarSplit(lines);
   if (!split) {
     return analyzeSections(

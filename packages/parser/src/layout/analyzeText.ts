@@ -18,6 +18,8 @@ const WORDS_WITH_SINGLE_SPACES = /\S+(?: \S+)*/g;
 const QUOTE_MARKERS = /^(?:> ?)+/;
 const CHAT_TIMESTAMP =
   /^(?:\[(?=[^\]]*\d[/.-]\d+[/.-]\d|[^\]]*\d\/\d)(?=[^\]]*\d:\d\d)[^\]]{8,30}\]|\d\d?\/\d\d?\/\d{2,4}, \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
+/** Copying from a web page can lose the space in "2:30pmCeremony". */
+const TIME_BEFORE_TITLE = /(\d ?(?:[ap]m|[AP]M)|\d:\d\d)(?![AP]m\b)(?=\p{Lu}\p{Ll})/u;
 const RULE = /^[\s\-=_*+|:~─-╿]*$/;
 const VERTICAL_BAR = /[│┃║]/g;
 
@@ -63,10 +65,9 @@ function analyzeTextLines(lines: Line[]): Block[] {
 }
 
 function cleanLine(text: string): string {
-  return removeEmphasis(text.replace(QUOTE_MARKERS, '').replace(CHAT_TIMESTAMP, '')).replace(
-    VERTICAL_BAR,
-    '|',
-  );
+  return removeEmphasis(text.replace(QUOTE_MARKERS, '').replace(CHAT_TIMESTAMP, ''))
+    .replace(TIME_BEFORE_TITLE, '$1 ')
+    .replace(VERTICAL_BAR, '|');
 }
 
 function isBoxedRow(text: string): boolean {

@@ -4,6 +4,7 @@ import { startsInLowerCase } from '../language/phrases';
 import { findTimes, isBareNumber } from '../language/times';
 import { findMaximum, getMedian, getPairs, getShare, splitWhere } from '../statistics';
 import { crossesBoundary, splitIntoColumns } from './columns';
+import { getLineGap } from './lines';
 import type { Line, TableRow, TextRun } from './types';
 import { joinCellLines } from './wrapping';
 
@@ -18,6 +19,7 @@ const RANGE_START = /^\d/;
 const FRENCH_TIME = /^\d\d?h(?:\d\d)?$/;
 const OPEN_RANGE = /(?:[-–—]|\bto|\buntil|\bapprox\.?|\baround)$/i;
 const RANGE_END = /^[-–—]./;
+const LONE_DASH = /^[-–—]$/;
 const TIME_CONTINUATION = /^(?:\(|to\b|until\b|[ap]\.?m\.?$|approx\.?$|onwards?$|sharp$)/i;
 /** Distances between lines, as multiples of the font size. */
 const WIDEST_PARAGRAPH_PITCH = 1.5;
@@ -52,6 +54,9 @@ function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
     const continuesTime =
       OPEN_RANGE.test(previousTime) ||
       TIME_CONTINUATION.test(time.text) ||
+      (LONE_DASH.test(time.text) &&
+        getLineGap(lines[index - 1], line) < WIDEST_PARAGRAPH_PITCH &&
+        isAlone) ||
       (RANGE_END.test(time.text) && RANGE_START.test(previousTime)) ||
       (parseDuration(time.text) !== null && !FRENCH_TIME.test(time.text));
     previousTime = isAlone || time.text.length > 1 ? time.text : '';

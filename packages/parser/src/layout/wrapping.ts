@@ -1,11 +1,13 @@
 import { parseLabelledValue } from '../language/fieldNames';
-import { getBullet, startsInLowerCase } from '../language/phrases';
+import { getBullet, isUpperCase, startsInLowerCase } from '../language/phrases';
+import { getLineGap } from './lines';
 import type { TextRun } from './types';
 
 const HYPHENATED_ENDING = /\p{L}-$/u;
 const OPEN_ENDING = /(?:[,&+/–-]|\b(?:and|or|the|an?|of|to|for|with|by|at|from|into|their))$/;
 const SENTENCE_END = /[.!?:]$/;
 const WIDEST_LINE_PITCH = 2.3;
+const WIDEST_HEADLINE_PITCH = 1.5;
 /** A column narrower than this many characters is the extent of short texts, not a margin. */
 const NARROWEST_WRAPPING_TEXT = 8;
 
@@ -30,6 +32,17 @@ export function isWrappedLine(previous: TextRun, next: TextRun, wrapWidth: numbe
     next.text.length > 12 &&
     characterWidth < ((previous.right - previous.left) / previous.text.length) * 0.88;
   return !isSmaller && requiredWidth > wrapWidth && previous.text.length >= NARROWEST_WRAPPING_TEXT;
+}
+
+/** True for two close lines of capitals in one font, as a title on a narrow card has. */
+export function isWrappedHeadline(previous: TextRun, next: TextRun): boolean {
+  return (
+    previous.style !== '' &&
+    previous.style === next.style &&
+    isUpperCase(previous.text) &&
+    isUpperCase(next.text) &&
+    getLineGap(previous, next) < WIDEST_HEADLINE_PITCH
+  );
 }
 
 /** Joins the lines of a cell, with a newline between paragraphs. */

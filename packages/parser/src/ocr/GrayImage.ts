@@ -25,7 +25,8 @@ export function encodePgm({ pixels, width, height }: GrayImage): Buffer {
 /** Interpolates the level between pixels. Outside the image it is white. */
 export function sampleLevel({ pixels, width, height }: GrayImage, x: number, y: number): number {
   if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) return WHITE;
-  const [column, row] = [Math.floor(x), Math.floor(y)];
+  const column = Math.trunc(x);
+  const row = Math.trunc(y);
   const index = row * width + column;
   const weight = x - column;
   const upper = (pixels[index] ?? 0) * (1 - weight) + (pixels[index + 1] ?? 0) * weight;

@@ -42,7 +42,8 @@ export function measureSharpness(
   }
   let sharpness = 0;
   for (let index = 1; index < bins.length; index += 1) {
-    sharpness += ((bins[index - 1] ?? 0) + (bins[index] ?? 0)) ** 2;
+    const count = (bins[index - 1] ?? 0) + (bins[index] ?? 0);
+    sharpness += count * count;
   }
   return sharpness;
 }

@@ -49,19 +49,15 @@ function measureCells({ pixels, width, height }: GrayImage): GrayImage {
   return cells;
 }
 
-/** Applies `select` along each row and transposes, so that two calls filter a square window. */
-function filterRows(
-  { pixels, width, height }: GrayImage,
-  select: typeof Math.max,
-  radius: number,
-): GrayImage {
+/** Takes the maximum along each row and transposes, so that two calls filter a square window. */
+function dilateRows({ pixels, width, height }: GrayImage, radius: number): GrayImage {
   const result = createImage(height, width);
   for (let y = 0; y < height; y += 1) {
     for (let x = 0; x < width; x += 1) {
-      let value = pixels[y * width + x] ?? 0;
+      let value = 0;
       const last = Math.min(width - 1, x + radius);
       for (let other = Math.max(0, x - radius); other <= last; other += 1) {
-        value = select(value, pixels[y * width + other] ?? 0);
+        value = Math.max(value, pixels[y * width + other] ?? 0);
       }
       result.pixels[x * height + y] = value;
     }
@@ -69,10 +65,18 @@ function filterRows(
   return result;
 }
 
+function dilateImage(image: GrayImage, radius: number): GrayImage {
+  return dilateRows(dilateRows(image, radius), radius);
+}
+
+function invertImage(image: GrayImage): GrayImage {
+  return { ...image, pixels: image.pixels.map((level) => WHITE - level) };
+}
+
 /** A morphological closing, which removes text and keeps the edges of shadows in place. */
 function estimatePaper(image: GrayImage, radius: number): GrayImage {
-  const passes = [Math.max, Math.max, Math.min, Math.min];
-  return passes.reduce((cells, select) => filterRows(cells, select, radius), measureCells(image));
+  const dilated = dilateImage(measureCells(image), radius);
+  return invertImage(dilateImage(invertImage(dilated), radius));
 }
 
 /** Returns the factor that makes the paper white, for each cell along the pixel row `y`. */
@@ -111,9 +115,7 @@ function divideByPaper({ pixels, width, height }: GrayImage, paper: GrayImage): 
 
 /** Returns `photo` as dark text on white, without shadows or the colour of the paper. */
 export function evenLighting(photo: GrayImage): EvenImage {
-  const positive = hasLightText(photo)
-    ? { ...photo, pixels: photo.pixels.map((value) => WHITE - value) }
-    : photo;
+  const positive = hasLightText(photo) ? invertImage(photo) : photo;
   const paper = estimatePaper(positive, PHOTO_RADIUS);
   return {
     image: divideByPaper(positive, paper),

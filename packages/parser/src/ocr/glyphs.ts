@@ -1,4 +1,4 @@
-import { clamp, getMedian, getQuantile } from '../statistics';
+import { clamp, getQuantile, getSum } from '../statistics';
 import { type Blob, getHeight, getWidth, visitBlobs } from './blobs';
 import type { EvenImage } from './evenLighting';
 import { type GrayImage, WHITE } from './GrayImage';
@@ -101,9 +101,19 @@ export function findNeighborPairs(blobs: Blob[]): [Blob, Blob][] {
   });
 }
 
+/** The median height by area of ink, since the dots of leaders can outnumber the letters. */
+function measureMedianHeight(blobs: Blob[]): number {
+  let remainingPixels = getSum(blobs.map((blob) => blob.pixelCount)) / 2;
+  for (const blob of blobs.toSorted((a, b) => getHeight(a) - getHeight(b))) {
+    remainingPixels -= blob.pixelCount;
+    if (remainingPixels <= 0) return getHeight(blob);
+  }
+  return 0;
+}
+
 /** The height of a typical letter, between the x-height and the cap height. */
 export function measureGlyphHeight(blobs: Blob[]): number {
-  const median = getMedian(blobs.map(getHeight));
+  const median = measureMedianHeight(blobs);
   const heights = blobs
     .map(getHeight)
     .filter((height) => height > median / 2 && height < median * 2);

@@ -1,4 +1,4 @@
-import { hasDigit } from '../language/phrases';
+import { hasDigit, hasLetterOrDigit } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import type { TextRun } from '../layout/types';
 import { findMaximum } from '../statistics';
@@ -30,7 +30,6 @@ const PADDING = 6;
 const EDGE = 3;
 const TRUSTED_CONFIDENCE = 0.85;
 const LOWEST_SHORT_WORD_CONFIDENCE = 0.3;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const MEANINGFUL_SYMBOL = /^[-–—&+@~•*/:?|]$/;
 const IMPOSSIBLE_HOUR = /^(?:0|1[3-9]|2\d)(?:[:.]\d\d)? ?[ap]/i;
 /** Tesseract merges two narrow digits, and reads 11:15 as 1:15 with full confidence. */
@@ -63,7 +62,7 @@ function drawSegment(
 }
 
 function isNoise({ text, confidence }: TextRun): boolean {
-  if (!LETTER_OR_DIGIT.test(text)) return !MEANINGFUL_SYMBOL.test(text);
+  if (!hasLetterOrDigit(text)) return !MEANINGFUL_SYMBOL.test(text);
   return text.length <= 2 && confidence < LOWEST_SHORT_WORD_CONFIDENCE && !PART_OF_TIME.test(text);
 }
 

@@ -1,7 +1,7 @@
 import { findDay } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { areTrackNames, classifyFieldName, type Field } from '../language/fieldNames';
-import { countWords, hasWord } from '../language/phrases';
+import { countWords, hasLetterOrDigit, hasWord } from '../language/phrases';
 import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
 import { PLACE } from '../language/vocabulary';
 import { findMaximum, getMedian, getShare } from '../statistics';
@@ -27,7 +27,7 @@ function isTime(value: string): boolean {
 
 function isDay(value: string): boolean {
   const day = findDay(value);
-  return day?.startIndex === 0 && countWords(value.slice(day.endIndex)) === 0;
+  return day?.startIndex === 0 && !hasLetterOrDigit(value.slice(day.endIndex));
 }
 
 function isDurationColumn({ values }: Column): boolean {

@@ -1,18 +1,26 @@
 import { findDayHeading } from '../language/days';
 import { extractDuration, parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { countWords, getBullet, hasWord, trimDecoration } from '../language/phrases';
+import {
+  countWords,
+  getBullet,
+  hasLetterOrDigit,
+  hasWord,
+  trimDecoration,
+} from '../language/phrases';
 import { findTimes, isCertainTime } from '../language/times';
 import type { Draft, Entry } from './types';
 
 const NUMBERED_NAME = /^\p{L}+\.? ?\d+\w?$/u;
 const LOCATION_IN_TITLE =
   /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|venue|where|room|place): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
-const END_IN_TITLE = /[(,]? ?\b(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
+const END_IN_TITLE = /[(,]? ?\b(?:and )?(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
 const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
+const LEADING_BRACKETS = /^\s*\((?<remark>[^()]+ [^()]+)\)(?=.*\p{L})/u;
 const REMARK_SEPARATOR =
   /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft))[.!]\s|\s(?=(?:notes?|nb):)/iu;
-const BEFORE_NEXT_LABEL = /(?:\s[·•|–—-]\s|\t)(?=\s*\p{L}+:)/u;
+const BEFORE_NEXT_LABEL =
+  /(?:\s[·•|–—-]\s|\t)(?=\s*\p{L}+:)|\s(?=(?:Who|Lead|Contact|Duration|Notes?): )/u;
 const FEWEST_REMARK_WORDS = 4;
 
 export function createDraft(values: Partial<Draft>): Draft {
@@ -55,13 +63,13 @@ function addField(draft: Draft, text: string): void {
   else if (minutes !== null && draft.durationMinutes === null) draft.durationMinutes = minutes;
   else if (field === 'notes') draft.notes.push(value);
   else if (field === 'end' && setEndTime(draft, value)) return;
-  else if (countWords(text) > 0) draft.notes.push(text.slice(getBullet(text).length).trim());
+  else if (hasLetterOrDigit(text)) draft.notes.push(text.slice(getBullet(text).length).trim());
 }
 
 function moveEndTime(draft: Draft): void {
   if (!draft.time || draft.time.end) return;
   const end = findTimes(draft.title).findLast(isCertainTime);
-  if (!end || countWords(draft.title.slice(end.endIndex)) > 0) return;
+  if (!end || hasLetterOrDigit(draft.title.slice(end.endIndex))) return;
   const connector = END_IN_TITLE.exec(draft.title.slice(0, end.startIndex));
   if (connector && setEndTime(draft, end.text)) draft.title = draft.title.slice(0, connector.index);
 }
@@ -72,6 +80,13 @@ function moveLocation(draft: Draft): void {
   draft.location = trimDecoration(match.groups?.location ?? '');
   addDetail(draft, trimDecoration(draft.title.slice(match.index + match[0].length)));
   draft.title = draft.title.slice(0, match.index);
+}
+
+function moveLeadingRemark(draft: Draft): void {
+  const brackets = LEADING_BRACKETS.exec(draft.title);
+  if (!brackets) return;
+  draft.notes.unshift(brackets.groups?.remark ?? '');
+  draft.title = draft.title.slice(brackets[0].length);
 }
 
 /** One word in brackets, as in "Soundcheck (band)", tells rows apart and stays in the title. */
@@ -102,6 +117,7 @@ export function refineTitle(draft: Draft, { hasRemarks }: { hasRemarks: boolean 
   draft.durationMinutes ??= minutes;
   moveLocation(draft);
   moveEndTime(draft);
+  moveLeadingRemark(draft);
   draft.title = trimDecoration(draft.title);
   if (hasRemarks) moveRemarks(draft);
   draft.title = trimDecoration(draft.title);

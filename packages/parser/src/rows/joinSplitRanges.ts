@@ -1,4 +1,4 @@
-import { countWords } from '../language/phrases';
+import { hasLetterOrDigit } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import type { Line } from '../layout/types';
@@ -10,7 +10,9 @@ const LONGEST_LONE_TIME = 16;
 function isLoneStart({ text }: Line): boolean {
   const time = text.length <= LONGEST_LONE_TIME ? findLeadingTime(text) : null;
   return Boolean(
-    time?.start && !time.end && countWords(text.slice(time.endIndex).replace(OPEN_RANGE, '')) === 0,
+    time?.start &&
+    !time.end &&
+    !hasLetterOrDigit(text.slice(time.endIndex).replace(OPEN_RANGE, '')),
   );
 }
 

@@ -1,5 +1,5 @@
 import { type DayMention, findDay, mayBeFraction } from '../language/days';
-import { countWords } from '../language/phrases';
+import { hasLetterOrDigit } from '../language/phrases';
 
 /** A day that a row names for itself, and the text without it. */
 export interface DayInText {
@@ -15,7 +15,7 @@ const LONGEST_ABBREVIATION = 4;
 /** Removes the day from "Sat 2pm Vows". */
 export function extractLeadingDay(text: string): DayInText {
   const day = findDay(text);
-  if (!day || countWords(text.slice(0, day.startIndex)) > 0) return { day: null, text };
+  if (!day || hasLetterOrDigit(text.slice(0, day.startIndex))) return { day: null, text };
   const rest = text.slice(day.endIndex);
   const isWord =
     day.endIndex - day.startIndex <= LONGEST_ABBREVIATION &&
@@ -31,8 +31,8 @@ export function extractDayField(text: string): DayInText {
   const [before, after] = [text.slice(0, day.startIndex), text.slice(day.endIndex)];
   const isOwnField =
     FIELD_SEPARATOR.test(before) &&
-    countWords(before.split(FIELD_SEPARATOR).at(-1) ?? '') === 0 &&
-    countWords(after.split(FIELD_SEPARATOR)[0] ?? '') === 0 &&
+    !hasLetterOrDigit(before.split(FIELD_SEPARATOR).at(-1) ?? '') &&
+    !hasLetterOrDigit(after.split(FIELD_SEPARATOR)[0] ?? '') &&
     !mayBeFraction(text, day);
   return isOwnField
     ? { day, text: `${before.replace(/\($/, '')}\t${after.replace(/^\)/, '')}` }

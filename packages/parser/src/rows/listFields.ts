@@ -1,6 +1,6 @@
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { countWords, trimDecoration } from '../language/phrases';
+import { countWords, hasLetterOrDigit, hasWord, trimDecoration } from '../language/phrases';
 import { getShare } from '../statistics';
 import { isPlaceList } from './columnRoles';
 import { addDetail, refineTitle } from './drafts';
@@ -21,7 +21,7 @@ const TITLE_LABEL = /^\W*(?:event|activity|item|what|title|task|session|segment)
 const USUAL_SHARE = 0.6;
 
 function splitFields(text: string, separator: RegExp): string[] {
-  return text.split(separator).filter((field) => countWords(field) > 0);
+  return text.split(separator).filter((field) => hasLetterOrDigit(field));
 }
 
 function findUsualSeparator(titles: string[]): RegExp | undefined {
@@ -41,7 +41,8 @@ function splitTitle(draft: Draft, separator: RegExp | undefined): void {
       separator && !parseLabelledValue(field) ? splitFields(field, separator) : field,
     )
     .map((field) => field.trim());
-  const title = fields.find((field) => parseDuration(field) === null) ?? '';
+  const candidates = fields.filter((field) => parseDuration(field) === null);
+  const title = candidates.find(hasWord) ?? candidates[0] ?? '';
   const laterNotes = draft.notes.splice(0);
   draft.title = title;
   for (const field of fields) {

@@ -1,7 +1,13 @@
 import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { countWords, endsMidSentence, getBullet, hasDigit, hasWord } from '../language/phrases';
+import {
+  endsMidSentence,
+  getBullet,
+  hasDigit,
+  hasLetterOrDigit,
+  hasWord,
+} from '../language/phrases';
 import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
 import { CONTACT_DETAILS, METADATA, STREET_ADDRESS } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
@@ -37,6 +43,7 @@ const TIME_PREPOSITION = /^(?:at|from|around) /i;
 const DETAIL_LABEL =
   /^\W*(?:notes?|nb|comments?|details?|description|location|where|venue|address|duration|length|ends?|end time|finish|until)\b ?:/i;
 const TIME_LABEL_BEFORE = /\b(?:start time|time|when|starts?): ?$/i;
+const AUXILIARY_AT_END = / (?:is|are|will be)(?= $)/;
 const BRACKET_BEFORE = /[([]\s*$/;
 const BRACKET_AFTER = /^[)\]]/;
 /** A time this far into a line is part of a paragraph. */
@@ -50,7 +57,7 @@ function isAddress(text: string, time: TimeMention): boolean {
 function chooseTime(text: string): TimeMention | undefined {
   const times = findTimes(text).filter((time) => !isAddress(text, time));
   const [first, second] = times;
-  if (first && countWords(text.slice(0, first.startIndex)) === 0) {
+  if (first && !hasLetterOrDigit(text.slice(0, first.startIndex))) {
     const isRowNumber =
       second && !isBareNumber(second) && ROW_NUMBER.test(text.slice(0, second.startIndex));
     if (isRowNumber && !isCertainTime(first)) return second;
@@ -70,7 +77,7 @@ function chooseTime(text: string): TimeMention | undefined {
 }
 
 function getPosition(before: string, after: string): TimePosition {
-  const hasTitleAfter = countWords(after) > 0 && parseDuration(after) === null;
+  const hasTitleAfter = hasLetterOrDigit(after) && parseDuration(after) === null;
   if (before === '') return hasTitleAfter ? 'leading' : 'alone';
   return !hasTitleAfter || FIELD_SEPARATOR.test(after) ? 'trailing' : 'inline';
 }
@@ -102,7 +109,9 @@ function findTimedText(lineText: string): TimedText | null {
         CONTACT_DETAILS.test(before) ||
         (isBareNumber(time) && position === 'alone');
   if (isRejected) return null;
-  const rest = [before, after].join(position === 'trailing' ? '\t' : ' ').trim();
+  const rest = [before.replace(AUXILIARY_AT_END, ''), after]
+    .join(position === 'trailing' ? '\t' : ' ')
+    .trim();
   const field = dated.day ? { day: dated.day, text: rest } : extractDayField(rest);
   return { time, position, day: field.day, rest: field.text };
 }

@@ -5,15 +5,16 @@ import { isBareNumber, isCertainTime } from '../language/times';
 import { ALMANAC } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import { findMaximum, getMedian, getPairs, getShare } from '../statistics';
+import { findNestedLines, fitsBetween } from './lineOrder';
 import type { ListLine } from './listLines';
 
 /** Where most rows of a sheet have their time. A `trailing` sheet includes times inside titles. */
 export type ListStyle = 'leading' | 'trailing' | 'alone';
 
 const FIELD_SEPARATOR = /[\t/|]/;
+const FULL_STOP = /(?<![ap]\.m)\.\W?$/i;
 const LONGEST_STRAY_ITEM_WORDS = 9;
 const LONGEST_SENTENCE_ITEM_WORDS = 22;
-const LONGEST_GAP_AT_EDGE = 4 * 60;
 const REMARK =
   /^\W*(?:\(|please\b|note\b|nb\b|ps\b|remember\b|if\b)|\b(?:must|should|no later than|by \d)/i;
 
@@ -37,19 +38,6 @@ export function detectListStyle(lines: ListLine[], tableRowCount: number): ListS
   };
   return (
     findMaximum<ListStyle>(['leading', 'alone', 'trailing'], (style) => weights[style]) ?? 'leading'
-  );
-}
-
-function fitsBetween(line: ListLine, above?: ListLine, below?: ListLine): boolean {
-  const [before, clock, after] = [above, line, below].map((each) => each?.timed?.time.start);
-  if (!clock) return true;
-  if (before && after) {
-    const interval = getShortestInterval(before, clock) + getShortestInterval(clock, after);
-    return interval <= getShortestInterval(before, after);
-  }
-  return (
-    Boolean(before ?? after) &&
-    getShortestInterval(before ?? clock, after ?? clock) <= LONGEST_GAP_AT_EDGE
   );
 }
 
@@ -95,8 +83,9 @@ function selectTrailingLines(timedLines: ListLine[]): ListLine[] {
     const isIndented = isLeftAligned && line.left - usualLeft >= line.size * 0.9;
     const isRemark =
       line.timed?.position !== 'leading' && REMARK.test(line.text) && countWords(line.text) > 5;
+    const isPreamble = index === 0 && !isProse && countWords(line.text) > LONGEST_STRAY_ITEM_WORDS;
     const isHeaderFact =
-      isAlmanacLine(line) && !fitsBetween(line, lines[index - 1], lines[index + 1]);
+      (isAlmanacLine(line) || isPreamble) && !fitsBetween(line, lines[index - 1], lines[index + 1]);
     return !isIndented && !isRemark && !isHeaderFact;
   });
 }
@@ -156,8 +145,17 @@ function isStrayItem(
     return false;
   if (countWords(timed.rest) > LONGEST_STRAY_ITEM_WORDS || REMARK.test(line.text)) return false;
   if (timed.time.start?.notation === 'digits' && timed.position !== 'leading') return false;
-  if (startsInLowerCase(line.text) && !startsInLowerCase(item.timed?.rest ?? '')) return false;
-  if (isSectionHeading(line, below)) return false;
+  const isClauseOfItemLine = line.middle === item.middle;
+  if (
+    !isClauseOfItemLine &&
+    startsInLowerCase(line.text) &&
+    !startsInLowerCase(item.timed?.rest ?? '')
+  )
+    return false;
+  if (timed.position !== 'leading' && FULL_STOP.test(line.text) && !FULL_STOP.test(item.text))
+    return false;
+  if (isSectionHeading(line, below) || (timed.position === 'inline' && line.text.endsWith(':')))
+    return false;
   // "Sunday brunch 10am" is on a day of its own. "Tue-Sat 10am-6pm" gives office hours.
   if (timed.day && above && isCertainTime(timed.time)) return findDay(timed.rest) === null;
   const gap = above ? getLineGap(previous, line) : getLineGap(line, below);
@@ -167,7 +165,9 @@ function isStrayItem(
 
 /** Marks the lines that start an item, as opposed to those that only mention a time. */
 export function markItemLines(lines: ListLine[], style: ListStyle): ListLine[] {
-  const regularLines = selectRegularLines(lines, style);
+  const candidates = selectRegularLines(lines, style);
+  const nested = findNestedLines(style === 'leading' ? candidates : []);
+  const regularLines = candidates.filter((line) => !nested.has(line));
   const regular = new Set(regularLines);
   // Where unindented notes are common, a line with a time inside it is one of them.
   const plainNotes = getPairs(lines).filter(
@@ -186,7 +186,7 @@ export function markItemLines(lines: ListLine[], style: ListStyle): ListLine[] {
       return { ...line, startsItem: true };
     }
     const [above, below] = [regularLines[regularCount - 1], regularLines[regularCount]];
-    const mayBeItem = !hasPlainNotes || line.timed?.position === 'leading';
+    const mayBeItem = !nested.has(line) && (!hasPlainNotes || line.timed?.position === 'leading');
     return { ...line, startsItem: mayBeItem && isStrayItem(line, lines[index - 1], above, below) };
   });
 }

@@ -15,6 +15,17 @@ describe('layouts', () => {
     ],
     ['one paragraph', 'The plan: 2pm Ceremony, 3pm Drinks, 6pm Dinner'],
     ['sentences', 'Ceremony at 2pm. Drinks at 3pm. Dinner at 6pm.'],
+    ['clauses joined by "and"', 'Ceremony is at 2pm, Drinks at 3pm and Dinner at 6pm'],
+    ['titles with no space after the time', '2pmCeremony\n3:00pmDrinks\n18:00Dinner'],
+    ['lengths before titles', '2pm   30:00   Ceremony\n3pm   45:00   Drinks\n6pm   50:00   Dinner'],
+    [
+      'an introduction with a time',
+      'We start at 2pm so here goes:\n2pm Ceremony\n3pm Drinks\n6pm Dinner',
+    ],
+    [
+      'a letter',
+      'Further to our meeting on the third of May at 4pm, here is the plan\n\nCeremony 2pm\nDrinks 3pm\nDinner 6pm',
+    ],
     ['a quoted e-mail', 'Sent: 1 March 2027 9:14 AM\n> 2pm Ceremony\n> 3pm Drinks\n> 6pm Dinner'],
     ['a chat message', '[01/03/2027, 09:14] Ada: 💍 *2pm* Ceremony\n🥂 3pm Drinks\n🍽️ 6 Dinner'],
     ['a numbered list with times last', '1. Ceremony 2pm\n2. Drinks 3pm\n3. Dinner 6pm'],
@@ -63,6 +74,26 @@ describe('fields', () => {
     ]);
   });
 
+  it('makes an item of each time in an enumeration', async () => {
+    expect((await parseLines('11am, 1pm and 3pm Tour')).items).toHaveLength(3);
+  });
+
+  it('ends a location at the next label', async () => {
+    expect(await formatItems(parseLines('2pm Vows', 'Where: Elms Who: Sam'))).toEqual([
+      '14:00 Vows @ Elms',
+    ]);
+  });
+
+  it('takes the label of a time as the title when there is no other', async () => {
+    const sheet = parseLines('Toasts: 7pm', 'Cake: 7:30pm', 'Dessert: 7:45pm', 'Hora: 8pm');
+    expect(await formatItems(sheet)).toContain('20:00 Hora');
+  });
+
+  it('reads a bare hour in a series of times', async () => {
+    const sheet = parseLines('2pm vows / 3pm drinks / 6 dinner / 8pm band');
+    expect(await formatItems(sheet)).toContain('18:00 dinner');
+  });
+
   it('joins a wrapped title', async () => {
     const { items } = await parseLines('2pm  Photos with the', '     grandparents', '3pm  Drinks');
     expect(items[0]?.title).toBe('Photos with the grandparents');
@@ -78,6 +109,20 @@ describe('text that is not an item', () => {
   it('makes a sub-bullet with a time a note', async () => {
     const { items } = await parseLines('• 2pm Vows', '    ◦ Seated by 1:45pm', '• 3pm Drinks');
     expect(items.map((item) => item.notes)).toEqual(['Seated by 1:45pm', '']);
+  });
+
+  it.each([
+    ['a sub-bullet that starts with a time', '    - 2:15 Readings'],
+    ['an indented length', '    1:30 each'],
+    ['a sentence among titles', 'The gate shuts at 2:45pm.'],
+  ])('does not make an item of %s', async (_, line) => {
+    const sheet = parseLines('2pm Ceremony', line, '3pm Drinks', '6pm Dinner');
+    expect(await formatItems(sheet)).toEqual(EXPECTED);
+  });
+
+  it('keeps sub-bullets as items under a row that is a range', async () => {
+    const sheet = parseLines('2-3pm Photos', '    - 2:15pm Family', '3pm Drinks', '6pm Dinner');
+    expect(await formatItems(sheet)).toContain('14:15 Family');
   });
 
   it('returns the header and the footer as unassigned lines', async () => {

@@ -3,6 +3,7 @@ import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, getBullet, isUpperCase } from '../language/phrases';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
+import { isWrappedHeadline } from '../layout/wrapping';
 import { getPairs, getQuantile, splitWhere } from '../statistics';
 import { createLooseEntry } from './drafts';
 import { distributeFields } from './listFields';
@@ -33,7 +34,9 @@ function countDetailLines(
     const field = parseLabelledValue(line.text)?.field;
     if (findDayHeading(line.text) && field !== 'notes' && !(isIndented && hasBullet)) return true;
     if (needsTitle && index === 0) return false;
-    const isApart = getLineGap(following[index - 1] ?? itemLine, line) > widestGap;
+    const above = following[index - 1] ?? itemLine;
+    if (needsTitle && isWrappedHeadline(above, line)) return false;
+    const isApart = getLineGap(above, line) > widestGap;
     if (field || hasBullet || isIndented) return isLast && isApart;
     const isFooter = isLast && (METADATA.test(line.text) || CONTACT_DETAILS.test(line.text));
     return isApart || isFooter || isHeading(line);

@@ -1,11 +1,12 @@
 import { parseLabelledValue } from '../language/fieldNames';
 import { getBullet, hasWord } from '../language/phrases';
-import { isWrappedLine } from '../layout/wrapping';
+import { isWrappedHeadline, isWrappedLine } from '../layout/wrapping';
 import { splitWhere } from '../statistics';
 import { addDetail, createDraft } from './drafts';
 import type { ListLine } from './listLines';
 import type { Draft } from './types';
 
+const GENERIC_TIME_LABEL = /^(?:time|when|start|from)/i;
 const PART_OF_TIME = /\d|^[ap]\.?m/i;
 /** Text that reaches this many characters may have been wrapped by a margin. */
 const SHORTEST_WRAPPED_LINE = 40;
@@ -25,6 +26,12 @@ function canBeTitle(text: string): boolean {
   return field === undefined || field === 'title' || field === 'description';
 }
 
+/** A label of a time that also names the item, such as "Call time" or "Hora", or an empty string. */
+function getTimeLabel(text: string): string {
+  const { field, label = '' } = parseLabelledValue(text) ?? {};
+  return field === 'start' && !GENERIC_TIME_LABEL.test(label) ? label : '';
+}
+
 /** Reads the line that has an item's time and the lines under it. Text wraps at `wrapRight`. */
 export function readListItem(itemLine: ListLine, details: ListLine[], wrapRight: number): Draft {
   const { timed } = itemLine;
@@ -37,6 +44,7 @@ export function readListItem(itemLine: ListLine, details: ListLine[], wrapRight:
     middle: itemLine.middle,
   });
   const paragraphs = splitWhere([itemLine, ...details], (previous, next) => {
+    if (isTimeAlone && previous !== itemLine && isWrappedHeadline(previous, next)) return false;
     const mayWrap = previous.text.length >= SHORTEST_WRAPPED_LINE;
     const wrapWidth = mayWrap ? wrapRight - previous.left : Infinity;
     return (previous === itemLine && isTimeAlone) || !isWrappedLine(previous, next, wrapWidth);
@@ -49,5 +57,6 @@ export function readListItem(itemLine: ListLine, details: ListLine[], wrapRight:
     if (isTitle) draft.title = index === 0 ? text : text.slice(getBullet(text).length);
     else addDetail(draft, text);
   }
+  draft.title ||= getTimeLabel(itemLine.text);
   return draft;
 }

@@ -67,3 +67,8 @@ it('does not read the cast list of a call sheet as items', async () => {
   );
   expect(await formatItems(sheet)).toEqual(['08:00 Scene 4']);
 });
+
+it('reads the columns of a calendar export', async () => {
+  const sheet = parseLines('summary,dtstart,dtend', 'Vows,2027-03-13T14:00:00,2027-03-13T14:30:00');
+  expect(await formatItems(sheet)).toEqual(['14:00-14:30 Vows']);
+});

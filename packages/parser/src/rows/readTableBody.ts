@@ -1,5 +1,5 @@
 import { findDayHeading } from '../language/days';
-import { countWords, hasWord, isUpperCase, startsInLowerCase } from '../language/phrases';
+import { hasLetterOrDigit, hasWord, isUpperCase, startsInLowerCase } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { createTextLines } from '../layout/analyzeText';
@@ -24,7 +24,7 @@ const MISREAD_TIME = /^\S{0,2}\d\S{0,7}(?: [ap]m)?$/i;
 const SUMMARY_ROW = /^(?:notes?|nb|total)\b/i;
 
 export function countCells(row: TableRow): number {
-  return row.cells.filter((cell) => countWords(cell) > 0).length;
+  return row.cells.filter((cell) => hasLetterOrDigit(cell)).length;
 }
 
 /** Reads rows whose times and titles have no columns of their own. */

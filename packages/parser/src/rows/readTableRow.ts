@@ -1,6 +1,11 @@
 import { findDay } from '../language/days';
 import { type DurationUnit, parseDuration, parseDurationCell } from '../language/durations';
-import { collapseWhitespace, countWords, trimDecoration } from '../language/phrases';
+import {
+  collapseWhitespace,
+  countWords,
+  hasLetterOrDigit,
+  trimDecoration,
+} from '../language/phrases';
 import { findTimes, isBareNumber } from '../language/times';
 import { PLACE } from '../language/vocabulary';
 import type { TableRow } from '../layout/types';
@@ -37,7 +42,7 @@ export function findRowTime(row: TableRow, table: Table): Draft['time'] {
   const times = findTimes(text);
   const time = times.find((candidate) => !isBareNumber(candidate)) ?? times[0];
   if (!time) return null;
-  const hasOtherWords = countWords(text.replace(time.text, '')) > 0;
+  const hasOtherWords = hasLetterOrDigit(text.replace(time.text, ''));
   if (hasOtherWords && (isBareNumber(time) || countWords(text.slice(0, time.startIndex)) > 1)) {
     return null;
   }
@@ -59,7 +64,7 @@ function readTimeCell(draft: Draft, row: TableRow, table: Table): void {
     const rest = text.replace(draft.time.text, '').trim();
     draft.durationMinutes = parseDuration(trimDecoration(rest)) ?? parseDuration(rest);
     if (draft.durationMinutes === null) addDetail(draft, trimDecoration(rest));
-  } else if (countWords(text) === 0 || DITTO.test(text)) {
+  } else if (!hasLetterOrDigit(text) || DITTO.test(text)) {
     draft.followsPrevious = true;
   } else {
     draft.warnings.push({ code: 'missingTime', message: `Sheet says “${text.slice(0, 40)}”` });
@@ -91,7 +96,7 @@ function createRowDraft(row: TableRow, table: Table, titleColumn: Column | undef
   });
   readTimeCell(draft, row, table);
   const dayCell = collapseWhitespace(getCell(row, table, 'day'));
-  if (countWords(dayCell) > 0 && !findRowDay(row, table)) {
+  if (hasLetterOrDigit(dayCell) && !findRowDay(row, table)) {
     draft.warnings.push({
       code: 'ambiguousDay',
       message: `Sheet says “${dayCell.slice(0, 40)}”. Which day?`,

@@ -3,12 +3,13 @@ import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
 import type { Line } from '../layout/types';
 import { splitWhere } from '../statistics';
 
-const CONJUNCTION = /^ ?(?:&|and) ?$/;
+const CONJUNCTION = /^(?:,|,? ?(?:&|and)) ?$/;
 const TIME_PREPOSITION = /^(?:at|around) /i;
 const CLAUSE_BOUNDARY =
   /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
-const CONJUNCTION_BEFORE_DIGIT = /(?:&|and) ?\d/;
+const CONJUNCTION_BEFORE_DIGIT = /(?:[,&]|and) ?\d/;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
+const BARE_HOUR_FIRST = /^(?:1[0-2]|[1-9]) \p{L}/u;
 const INTRODUCTION = /(?<=\D):\s(.*)/;
 const FEWEST_CLAUSES = 3;
 
@@ -19,11 +20,21 @@ function hasTimedTitle(text: string): boolean {
   return time !== undefined && hasWord(text.replace(time.text, ''));
 }
 
+/** Splits "dinner at 6 and speeches at 7", and not "hair and makeup at 9". */
+function splitAtConjunction(text: string): string[] {
+  const index = text.lastIndexOf(' and ');
+  const halves = [text.slice(0, index), text.slice(index + 1)];
+  return index > 0 && halves.every(hasTimedTitle) ? halves : [text];
+}
+
 /** Splits `text` into clauses with a time each. A clause without one stays with the one before. */
 function splitClauses(text: string): string[] {
-  const parts = text
-    .split(CLAUSE_BOUNDARY)
-    .map((part) => ({ text: part.replace(CLAUSE_OPENER, ''), isTimed: hasTimedTitle(part) }));
+  const texts = text.split(CLAUSE_BOUNDARY).flatMap(splitAtConjunction);
+  const isSeries = texts.filter(hasTimedTitle).length >= FEWEST_CLAUSES;
+  const parts = texts.map((part) => ({
+    text: part.replace(CLAUSE_OPENER, ''),
+    isTimed: hasTimedTitle(part) || (isSeries && BARE_HOUR_FIRST.test(part)),
+  }));
   const clauses = splitWhere(parts, (_, next) => next.isTimed).map((group) =>
     group.map((part) => part.text).join('\t'),
   );
@@ -60,13 +71,20 @@ export function splitRunOnLines(lines: Line[]): Line[] {
   });
 }
 
-/** Gives "10:30 & 11:30pm Shuttle" a line for each of its times. */
+/** Gives "10pm, 10:30 & 11:30pm Shuttle" a line for each of its times. */
 export function splitRepeatedItems(lines: Line[]): Line[] {
   return lines.flatMap((line) => {
-    const [first, second] = CONJUNCTION_BEFORE_DIGIT.test(line.text) ? findTimes(line.text) : [];
-    if (!first || !second || first.startIndex > 2 || isBareNumber(second)) return line;
-    if (!CONJUNCTION.test(line.text.slice(first.endIndex, second.startIndex))) return line;
-    const title = line.text.slice(second.endIndex);
-    return [first, second].map((time) => ({ ...line, text: time.text + title }));
+    const [times = []] = splitWhere(
+      CONJUNCTION_BEFORE_DIGIT.test(line.text) ? findTimes(line.text) : [],
+      (previous, next) =>
+        isBareNumber(next) ||
+        !CONJUNCTION.test(line.text.slice(previous.endIndex, next.startIndex)),
+    );
+    const [first] = times;
+    // "2pm,3pm,Vows" has a start and an end, and "1, 2pm" a row number.
+    const isEnumeration = /&|and/.test(line.text.slice(0, times.at(-1)?.startIndex));
+    if (!first || first.startIndex > 2 || !isEnumeration) return line;
+    const title = line.text.slice(times.at(-1)?.endIndex);
+    return times.map((time) => ({ ...line, text: time.text + title }));
   });
 }

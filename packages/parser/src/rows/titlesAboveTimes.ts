@@ -2,6 +2,7 @@ import { findDayHeading } from '../language/days';
 import { parseLabelledValue } from '../language/fieldNames';
 import { startsInLowerCase } from '../language/phrases';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
+import { isWrappedHeadline } from '../layout/wrapping';
 import { getShare } from '../statistics';
 import type { ListLine } from './listLines';
 
@@ -14,7 +15,8 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   const indexes = lines.flatMap((line, index) => (isLoneTime(line) ? [index] : []));
   const gapRatios = indexes.map((index) => {
     const [twoAbove, above, line] = [lines[index - 2], lines[index - 1], lines[index]];
-    return above && !above.startsItem ? getLineGap(twoAbove, above) / getLineGap(above, line) : 0;
+    const outerGap = twoAbove ? getLineGap(twoAbove, above) : getLineGap(line, lines[index + 1]);
+    return above && !above.startsItem ? outerGap / getLineGap(above, line) : 0;
   });
   if (getShare(gapRatios, (ratio) => ratio > 1.15) > 0.6) return true;
   if (getShare(gapRatios, (ratio) => ratio < 0.87) > 0.4) return false;
@@ -25,7 +27,7 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
 
 function isPartOfItem(line: ListLine | undefined, below: ListLine | undefined): boolean {
   if (!line || line.startsItem) return false;
-  if (!below) return true;
+  if (!below || isWrappedHeadline(line, below)) return true;
   const field = parseLabelledValue(below.text)?.field;
   const isDetail =
     (field !== undefined && field !== 'title') || findDayHeading(below.text) !== null;

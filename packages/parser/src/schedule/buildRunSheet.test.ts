@@ -95,6 +95,10 @@ describe('warnings', () => {
     ['3:75pm Photos', 'Sheet says “3:75pm”'],
     ['Fpm - Photos', 'Sheet says “Fpm”'],
     ['1pm Photos', 'Earlier than the row above'],
+    ['3pm Photos (moved to 4pm)', 'The sheet mentions a change. Check the time.'],
+    ['3pm Photos CANCELLED', 'The sheet mentions a change. Check the time.'],
+    ['3pm → 4pm Photos', 'Read as a start and an end. Is it a new time?'],
+    ['3pm Photos\n    - 3:15pm Family', 'Times in the notes get no alarm. Add them as rows?'],
   ])('marks the row "%s"', async (line, message) => {
     const { items } = await parseLines('2pm Vows', line, '6pm Dinner');
     expect(items.map((item) => item.warnings.map((warning) => warning.message))).toEqual([
@@ -107,6 +111,26 @@ describe('warnings', () => {
   it('marks a morning that follows the night with no heading', async () => {
     const { items } = await parseLines('11pm Last dance', '10am Brunch');
     expect(items[1]).toMatchObject({ dayOffset: 1, warnings: [{ code: 'ambiguousDay' }] });
+  });
+});
+
+describe('other documents', () => {
+  it.each([
+    ['song lengths', 'Harvest Moon 5:03\nDreams 4:17\nBanana Pancakes 3:12'],
+    ['video chapters', '0:00 Intro\n1:42 Lenses\n4:18 Lighting'],
+    ['opening hours', 'Monday 9:00 - 17:00\nTuesday 9:00 - 17:00\nFriday 9:00 - 19:00'],
+  ])('refuses %s', async (_, text) => {
+    await expect(parseLines(text)).rejects.toMatchObject({ reason: 'notRunSheet' });
+  });
+
+  it('accepts dotted times that are far apart under day headings', async () => {
+    expect(await listDays('Friday', '7.00 Dock', '13.00 Build', 'Saturday', '9.00 Expo')).toEqual([
+      0, 0, 1,
+    ]);
+  });
+
+  it('accepts four-digit times that are far apart when one has a leading zero', async () => {
+    expect(await listDays('0600 Unload', '1300 Rig', '2200 Load out')).toEqual([0, 0, 0]);
   });
 });
 

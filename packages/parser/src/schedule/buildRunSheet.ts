@@ -1,5 +1,5 @@
 import { LIMITS, type ParsedRunSheet } from '@cuelight/domain';
-import { collapseWhitespace, countWords } from '../language/phrases';
+import { collapseWhitespace, hasLetterOrDigit } from '../language/phrases';
 import { type Draft, type Entry, isDraft } from '../rows/types';
 import { RunSheetError } from '../RunSheetError';
 import { getShare } from '../statistics';
@@ -8,6 +8,8 @@ import { describeEvent } from './describeEvent';
 import { isRunSheet } from './isRunSheet';
 import { resolveDays } from './resolveDays';
 import { scheduleDay } from './scheduleDay';
+
+const ARROW = /[→>]/;
 
 /** A sheet uses the 24-hour clock when it has an hour past 12, or pads hours and has no am or pm. */
 function uses24HourClock(drafts: Draft[]): boolean {
@@ -18,11 +20,24 @@ function uses24HourClock(drafts: Draft[]): boolean {
   );
 }
 
+/** An arrow between two times is a range on a sheet that uses it throughout, and else may be a change. */
+function warnAboutArrows(drafts: Draft[]): void {
+  const arrowDrafts = drafts.filter(({ time }) => time?.end && ARROW.test(time.text));
+  if (arrowDrafts.length >= drafts.length / 2) return;
+  for (const draft of arrowDrafts) {
+    draft.warnings.push({
+      code: 'lowConfidence',
+      message: 'Read as a start and an end. Is it a new time?',
+    });
+  }
+}
+
 function isBareDay(entry: Entry): boolean {
   return (
     entry.kind === 'day' &&
-    countWords(entry.text.slice(0, entry.day.startIndex) + entry.text.slice(entry.day.endIndex)) ===
-      0
+    !hasLetterOrDigit(
+      entry.text.slice(0, entry.day.startIndex) + entry.text.slice(entry.day.endIndex),
+    )
   );
 }
 
@@ -32,6 +47,7 @@ export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRu
   if (!isRunSheet(entries)) throw new RunSheetError('notRunSheet');
   if (drafts.length > LIMITS.itemsPerJob) throw new RunSheetError('tooManyItems');
 
+  warnAboutArrows(drafts);
   const is24Hour = uses24HourClock(drafts);
   const { sections, startDate } = resolveDays(entries, referenceDate);
   const items = sections
@@ -42,6 +58,6 @@ export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRu
   }
   const unassignedLines = entries
     .flatMap((entry) => (isDraft(entry) || isBareDay(entry) ? [] : collapseWhitespace(entry.text)))
-    .filter((text) => countWords(text) > 0);
+    .filter((text) => hasLetterOrDigit(text));
   return { items, startDate, ...describeEvent(entries), unassignedLines };
 }

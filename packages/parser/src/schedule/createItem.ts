@@ -1,6 +1,8 @@
 import { LIMITS, type ParsedItem, type RowWarning } from '@cuelight/domain';
 import { formatMinutes, listReadings, MINUTES_PER_DAY } from '../language/clocks';
-import { collapseWhitespace } from '../language/phrases';
+import { collapseWhitespace, getBullet } from '../language/phrases';
+import { findLeadingTime, isCertainTime } from '../language/times';
+import { REVISION } from '../language/vocabulary';
 import type { ScheduledRow } from './scheduleDay';
 
 const LONE_HIGH_SURROGATE = /[\ud800-\udbff]$/;
@@ -42,10 +44,21 @@ function warnAboutTime({ draft, start, end }: ScheduledRow, is24Hour: boolean): 
   if (draft.timeConfidence < LOWEST_TRUSTED_TIME_CONFIDENCE) {
     warnings.push({ code: 'lowConfidence', message: 'The time was hard to read. Check it.' });
   }
+  if (draft.sourceLines.some((line) => REVISION.test(line))) {
+    warnings.push({
+      code: 'lowConfidence',
+      message: 'The sheet mentions a change. Check the time.',
+    });
+  }
   if (end !== null && end - start > LONGEST_USUAL_MINUTES) {
     warnings.push({ code: 'lowConfidence', message: 'Runs unusually long. Check the end time.' });
   }
   return warnings;
+}
+
+function isTimedBullet(line: string): boolean {
+  const time = getBullet(line) ? findLeadingTime(line) : null;
+  return time !== null && isCertainTime(time);
 }
 
 function warnAboutText({ draft }: ScheduledRow, notes: string): RowWarning[] {
@@ -55,6 +68,11 @@ function warnAboutText({ draft }: ScheduledRow, notes: string): RowWarning[] {
     draft.title.includes(UNDECODED_CHARACTER)
   ) {
     return [{ code: 'lowConfidence', message: 'The title was hard to read. Check it.' }];
+  }
+  if (draft.sourceLines.slice(1).some(isTimedBullet)) {
+    return [
+      { code: 'lowConfidence', message: 'Times in the notes get no alarm. Add them as rows?' },
+    ];
   }
   return notes.length > LIMITS.notesCharacters
     ? [{ code: 'lowConfidence', message: 'The notes were too long and have been cut short.' }]
