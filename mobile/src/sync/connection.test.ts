@@ -16,7 +16,8 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
-it('replaces a connection whose listeners do not become live', () => {
+it.each(['connecting', 'failed'])('replaces a connection whose listeners stay %s', (status) => {
+  connection.setListenerStatus(status);
   vi.advanceTimersByTime(firstDelayMs);
   expect(networkChanges).toEqual([false, true]);
 });

@@ -27,7 +27,7 @@ export function createConnection(remote: Pick<RemoteDatabase, 'setNetworkEnabled
   }, RECONNECT_DELAYS);
 
   function updateTimer(): void {
-    if (isEnabled && listenerStatus === 'connecting') retryTimer.schedule();
+    if (isEnabled && listenerStatus !== 'live') retryTimer.schedule();
     else retryTimer.reset();
   }
 
