@@ -1,4 +1,4 @@
-import { clamp, getQuantile, getSum } from '../statistics';
+import { clamp, getMedian, getQuantile } from '../statistics';
 import { type Blob, getHeight, getWidth, visitBlobs } from './blobs';
 import type { EvenImage } from './evenLighting';
 import { type GrayImage, WHITE } from './GrayImage';
@@ -101,14 +101,19 @@ export function findNeighborPairs(blobs: Blob[]): [Blob, Blob][] {
   });
 }
 
-/** The median height by area of ink, since the dots of leaders can outnumber the letters. */
+function isDot(blob: Blob): boolean {
+  const [width, height] = [getWidth(blob), getHeight(blob)];
+  return (
+    Math.max(width, height) < Math.min(width, height) * 1.6 &&
+    blob.pixelCount > width * height * 0.68
+  );
+}
+
+/** The dots of leaders can outnumber the letters, and `isDot` misses some, so height is the weight. */
 function measureMedianHeight(blobs: Blob[]): number {
-  let remainingPixels = getSum(blobs.map((blob) => blob.pixelCount)) / 2;
-  for (const blob of blobs.toSorted((a, b) => getHeight(a) - getHeight(b))) {
-    remainingPixels -= blob.pixelCount;
-    if (remainingPixels <= 0) return getHeight(blob);
-  }
-  return 0;
+  const letters = blobs.filter((blob) => !isDot(blob));
+  const heights = (letters.length > 0 ? letters : blobs).map(getHeight);
+  return getMedian(heights.flatMap((height) => Array<number>(height).fill(height)));
 }
 
 /** The height of a typical letter, between the x-height and the cap height. */

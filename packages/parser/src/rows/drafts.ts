@@ -20,7 +20,7 @@ const LEADING_BRACKETS = /^\s*\((?<remark>[^()]+ [^()]+)\)(?=.*\p{L})/u;
 const REMARK_SEPARATOR =
   /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft))[.!]\s|\s(?=(?:notes?|nb):)/iu;
 const BEFORE_NEXT_LABEL =
-  /(?:\s[·•|–—-]\s|\t)(?=\s*\p{L}+:)|\s(?=(?:Who|Lead|Contact|Duration|Notes?): )/u;
+  /(?:\s[·•|–—-]\s|\t)(?=\s*\p{L}+:)|\s(?=(?:Who|Lead|Contact|Duration|Notes?|Pax|Guests|Setup)(?:: |\t))/u;
 const FEWEST_REMARK_WORDS = 4;
 
 export function createDraft(values: Partial<Draft>): Draft {

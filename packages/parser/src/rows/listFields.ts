@@ -1,6 +1,7 @@
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, hasLetterOrDigit, hasWord, trimDecoration } from '../language/phrases';
+import { PLACE } from '../language/vocabulary';
 import { getShare } from '../statistics';
 import { isPlaceList } from './columnRoles';
 import { addDetail, refineTitle } from './drafts';
@@ -17,7 +18,9 @@ const OCCASIONAL_SEPARATORS = [
   /(?<!\([^)]{0,20}):\s/,
   /,\s(?=\p{Lu})/u,
 ];
-const TITLE_LABEL = /^\W*(?:event|activity|item|what|title|task|session|segment): ?/i;
+const TITLE_LABEL =
+  /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?:: ?|\t)/i;
+const LONGEST_PLACE_NAME_WORDS = 3;
 const USUAL_SHARE = 0.6;
 
 function splitFields(text: string, separator: RegExp): string[] {
@@ -69,11 +72,37 @@ export function moveLocations(drafts: Draft[]): void {
   }
 }
 
+/** True for "Town Hall" and "Room 2", and not for "Bar opens". */
+function isPlaceName(text: string): boolean {
+  return (
+    countWords(text) <= LONGEST_PLACE_NAME_WORDS &&
+    PLACE.test(text.split(' ').findLast(hasWord) ?? '')
+  );
+}
+
+/** A row may have its room beside the time and its title on the line below. */
+function swapPlacesAndTitles(drafts: Draft[]): void {
+  const firstNotes = drafts.flatMap(({ notes, location }) => (location === null && notes[0]) || []);
+  const areTitlesPlaces = getShare(drafts, ({ title }) => isPlaceName(title)) >= USUAL_SHARE;
+  if (
+    drafts.length < 3 ||
+    firstNotes.length < drafts.length ||
+    !areTitlesPlaces ||
+    isPlaceList(firstNotes)
+  )
+    return;
+  for (const draft of drafts) {
+    draft.location = draft.title;
+    draft.title = draft.notes.shift() ?? '';
+  }
+}
+
 /** Splits titles such as "Ceremony | Elm Lawn | 30 mins", and moves each field to its property. */
 export function distributeFields(drafts: Draft[]): void {
   for (const draft of drafts) draft.title = draft.title.replace(TITLE_LABEL, '');
   const separator = findUsualSeparator(drafts.map((draft) => draft.title));
   for (const draft of drafts) splitTitle(draft, separator);
+  swapPlacesAndTitles(drafts);
   moveLocations(drafts);
   for (const draft of drafts) refineTitle(draft, { hasRemarks: true });
 }

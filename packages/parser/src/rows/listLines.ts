@@ -42,7 +42,7 @@ const QUANTITY_BEFORE =
 const TIME_PREPOSITION = /^(?:at|from|around) /i;
 const DETAIL_LABEL =
   /^\W*(?:notes?|nb|comments?|details?|description|location|where|venue|address|duration|length|ends?|end time|finish|until)\b ?:/i;
-const TIME_LABEL_BEFORE = /\b(?:start time|time|when|starts?): ?$/i;
+const TIME_LABEL_BEFORE = /\b(?:start time|time|when|starts?)(?:: ?|(?<=\ttime)\t)$/i;
 const AUXILIARY_AT_END = / (?:is|are|will be)(?= $)/;
 const BRACKET_BEFORE = /[([]\s*$/;
 const BRACKET_AFTER = /^[)\]]/;

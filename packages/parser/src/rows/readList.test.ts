@@ -84,6 +84,24 @@ describe('fields', () => {
     ]);
   });
 
+  it('takes the title from below a room that is beside the time', async () => {
+    const sheet = parseLines(
+      '2pm Chapel',
+      'Vows',
+      '',
+      '3pm Terrace',
+      'Drinks',
+      '',
+      '6pm Barn',
+      'Dinner',
+    );
+    expect((await formatItems(sheet))[0]).toBe('14:00 Vows @ Chapel');
+  });
+
+  it('reads a form whose labels are in cells of their own', async () => {
+    expect(await formatItems(parseLines('Function   Vows   Time   2pm'))).toEqual(['14:00 Vows']);
+  });
+
   it('takes the label of a time as the title when there is no other', async () => {
     const sheet = parseLines('Toasts: 7pm', 'Cake: 7:30pm', 'Dessert: 7:45pm', 'Hora: 8pm');
     expect(await formatItems(sheet)).toContain('20:00 Hora');
