@@ -96,6 +96,7 @@ describe('warnings', () => {
     ['Fpm - Photos', 'Sheet says “Fpm”'],
     ['1pm Photos', 'Earlier than the row above'],
     ['3pm Photos (moved to 4pm)', 'The sheet mentions a change. Check the time.'],
+    ['3pm | 4pm', 'No title given'],
     ['3pm Photos CANCELLED', 'The sheet mentions a change. Check the time.'],
     ['3pm → 4pm Photos', 'Read as a start and an end. Is it a new time?'],
     ['3pm Photos\n    - 3:15pm Family', 'Times in the notes get no alarm. Add them as rows?'],

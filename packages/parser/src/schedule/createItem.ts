@@ -62,7 +62,8 @@ function isTimedBullet(line: string): boolean {
 }
 
 function warnAboutText({ draft }: ScheduledRow, notes: string): RowWarning[] {
-  if (draft.title === '') return [{ code: 'missingTitle', message: 'No title given' }];
+  if (draft.title === '' || findLeadingTime(draft.title)?.text === draft.title)
+    return [{ code: 'missingTitle', message: 'No title given' }];
   if (
     draft.titleConfidence < LOWEST_TRUSTED_TITLE_CONFIDENCE ||
     draft.title.includes(UNDECODED_CHARACTER)
