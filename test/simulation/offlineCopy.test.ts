@@ -110,6 +110,24 @@ describe('a refused write', () => {
   });
 });
 
+it('accepts an edit on a clock set back, after the replay of an accepted edit was refused', async () => {
+  server.now += HOUR_MS;
+  void device.engine.write('First', [
+    buildUpdatePatch('items', JOB_ID, 'item1', { title: 'First' }),
+  ]);
+  while (await device.advanceStorage());
+  await device.advanceNetwork();
+  await device.launch();
+  device.clockErrorMs = -DAY_MS;
+  void device.engine.write('Second', [
+    buildUpdatePatch('items', JOB_ID, 'item1', { title: 'Second' }),
+  ]);
+  device.clockErrorMs = 0;
+  server.shouldRefuseNextCommit = true;
+  await device.runUntilIdle();
+  expect(server.commits.map(({ outcome }) => outcome)).toEqual(['accepted', 'denied', 'accepted']);
+});
+
 describe('a storage fault', () => {
   beforeEach(async () => {
     device.setOnline(false);

@@ -47,14 +47,18 @@ export function createWriteReplay(options: WriteReplayOptions): WriteReplay {
     return Math.max(editedAt, write.baseUpdatedAt + 1, lastUpdatedAt + 1);
   }
 
+  function recordUpdatedAt(updatedAt: number): void {
+    lastUpdatedAt = Math.max(lastUpdatedAt, updatedAt);
+    void storage.save(LAST_UPDATED_AT_ENTRY, lastUpdatedAt);
+  }
+
   async function sendWrite(write: PendingWrite, offsetMs: number): Promise<void> {
     if (write.updatedAt === null) {
       await pendingWrites.save({ ...write, updatedAt: computeUpdatedAt(write, offsetMs) });
       return;
     }
     if ((await remote.commit(write.patches, write.updatedAt)) === 'accepted') {
-      lastUpdatedAt = Math.max(lastUpdatedAt, write.updatedAt);
-      void storage.save(LAST_UPDATED_AT_ENTRY, lastUpdatedAt);
+      recordUpdatedAt(write.updatedAt);
       options.onAccepted(write, write.updatedAt);
       return;
     }
@@ -62,9 +66,13 @@ export function createWriteReplay(options: WriteReplayOptions): WriteReplay {
     const currentOffsetMs = await measureClockOffset();
     const updatedAt = computeUpdatedAt(write, currentOffsetMs);
     const wasInFuture = write.updatedAt > now() + currentOffsetMs + CLOCK_TOLERANCE_MS;
-    if (wasInFuture && updatedAt < write.updatedAt)
+    if (wasInFuture && updatedAt < write.updatedAt) {
       await pendingWrites.save({ ...write, updatedAt });
-    else options.onRefused(write);
+      return;
+    }
+    // An attempt before a kill may have been accepted, so later edits must still follow this one.
+    recordUpdatedAt(write.updatedAt);
+    options.onRefused(write);
   }
 
   async function replayWrites(): Promise<void> {
