@@ -1,45 +1,28 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 import { normalizeCharacters } from '../language/phrases';
 import type { TextRun } from '../layout/types';
-import { findMaximum, getShare } from '../statistics';
+import { findMaximum } from '../statistics';
+import { isLetterSpaced, removeLetterSpacing } from './letterSpacing';
 
-const TWO_SPACED_LETTERS = /^\S \S$/;
+/** A number among the glyphs is a kerning adjustment. */
+type ShowTextArguments = [glyphs: ({ unicode: string } | number)[]];
+
 /** The height of the middle of a line above its baseline, in font sizes. */
 const MIDDLE_ABOVE_BASELINE = 0.35;
-/** In font sizes. */
-const WORD_GAP = 0.3;
-const WIDEST_SPACED_WORD_GAP = 1.4;
 const ROTATIONS = [0, 90, 180, 270];
 const ANGLE_TOLERANCE_DEGREES = 5;
-/** pdf.js reports wide letter spacing as spaces: "2 : 3 0 P M". */
-const LETTER_SPACED = /^(?:\S{1,3} ){2,}\S{1,3}$/;
 
-function isLetterSpaced(text: string): boolean {
-  const tokens = text.split(' ');
-  return LETTER_SPACED.test(text) && getShare(tokens, (token) => token.length === 1) >= 0.7;
-}
-
-/** Letter spacing widens the space after a word until it passes for a gap between columns. */
-function narrowWordSpace(run: TextRun, next: TextRun | undefined): TextRun {
-  if (next?.middle !== run.middle || next.left - run.right > run.size * WIDEST_SPACED_WORD_GAP)
-    return run;
-  return { ...run, right: Math.max(run.right, next.left - run.size * WORD_GAP) };
-}
-
-/** A run too short to judge, such as "I N", follows the other runs of its style. */
-function removeLetterSpacing(runs: TextRun[]): TextRun[] {
-  const spacedStyles = new Set(
-    runs.filter((run) => isLetterSpaced(run.text)).map((run) => run.style),
+/** Returns the characters that `page` draws, in order, with no spaces inferred from gaps. */
+async function readGlyphText(page: PDFPageProxy): Promise<string> {
+  const { OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const glyphs = fnArray.flatMap((operator, index) =>
+    operator === OPS.showText ? (argsArray[index] as ShowTextArguments)[0] : [],
   );
-  return runs.map((run, index) => {
-    const isSpaced =
-      isLetterSpaced(run.text) ||
-      (spacedStyles.has(run.style) && TWO_SPACED_LETTERS.test(run.text));
-    return {
-      ...(spacedStyles.has(run.style) ? narrowWordSpace(run, runs[index + 1]) : run),
-      text: isSpaced ? run.text.replaceAll(' ', '') : run.text,
-    };
-  });
+  page.cleanup();
+  return normalizeCharacters(
+    glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)).join(''),
+  );
 }
 
 function isAtAngle(transform: number[], degrees: number): boolean {
@@ -77,5 +60,7 @@ export async function readPageText(page: PDFPageProxy): Promise<TextRun[]> {
       confidence: 1,
     };
   });
-  return removeLetterSpacing(runs);
+  // The operator list decodes the page's images, so it is read only where it is needed.
+  const hasLetterSpacing = runs.some((run) => isLetterSpaced(run.text));
+  return hasLetterSpacing ? removeLetterSpacing(runs, await readGlyphText(page)) : runs;
 }

@@ -1,4 +1,4 @@
-import { countWords, hasLetterOrDigit, isUpperCase } from './phrases';
+import { countWords, hasLetterOrDigit, hasWord, isUpperCase } from './phrases';
 import { METADATA } from './vocabulary';
 
 export interface DateParts {
@@ -148,9 +148,20 @@ export function mayBeFraction(text: string, day: DayMention): boolean {
 
 /** Returns the day that `text` announces, or null when it only refers to one in passing. */
 export function findDayHeading(text: string): DayMention | null {
+  const day = findAnnouncedDay(text);
+  return day && !mayBeFraction(text, day) ? day : null;
+}
+
+/** Returns the day of a heading such as "Rehearsal - 6/12", whose date may be a fraction. */
+export function findShortDateHeading(text: string): DayMention | null {
+  const day = findAnnouncedDay(text);
+  return day && mayBeFraction(text, day) && hasWord(text) ? day : null;
+}
+
+function findAnnouncedDay(text: string): DayMention | null {
   if (countWords(text) > LONGEST_HEADING_WORDS || METADATA.test(text)) return null;
   const day = findDay(text);
-  if (!day || mayBeFraction(text, day)) return null;
+  if (!day) return null;
   const before = text.slice(0, day.startIndex);
   const after = text.slice(day.endIndex);
   const isFullDate = day.dates.length > 0 && day.weekday !== null;

@@ -30,16 +30,16 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ['day', /^(?:(?:start|event) )?(?:day|date|datum|jour|tag|fecha|día)(?: (?:day|date))?$/],
   [
     'end',
-    /^(?:(?:time|est|planned) )?(?:(?:dt)?ends?|finish(?:es)?|to|until|till|out|off|stop|fin|ende|bis)(?: (?:time|at|stage))?$/,
+    /^(?:(?:time|est|planned) )?(?:(?:dt)?ends?|finish(?:es)?|to|until|till|out|off|stop|fin|ende|bis)(?: (?:(?:date (?:and )?)?time|at|stage))?$/,
   ],
   [
     'start',
-    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
+    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
   ],
   ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
   [
     'location',
-    /^(?:(?:event|session) )?(?:locations?|loc|where|venue|room|place|space|area|stage|site|address|hall|zone|lieu|ort|raum|lugar|sala|locatie)(?: (?:room|venue|location|area|address|name|space|position))?$/,
+    /^(?:(?:event|session|meeting|function) )?(?:locations?|loc|where|venue|room|place|space|area|stage|site|address|hall|zone|lieu|ort|raum|lugar|sala|locatie)(?: (?:room|venue|location|area|address|name|space|position))?$/,
   ],
   [
     'notes',
@@ -55,7 +55,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'person',
-    /^(?:who|lead|owner|responsible|responsibility|speakers?|presenters?|contact|crew|cast|character|actor|role|people|person|vendors?|suppliers?|staff|team|assigned|qui|wer)\b/,
+    /^(?:who|lead|owner|responsible|responsibility|speakers?|presenters?|contact|crew|cast|character|actor|role|people|person|vendors?|suppliers?|staff|team|assigne[de]|qui|wer)\b/,
   ],
 ];
 const LONGEST_NAME = 40;
@@ -106,7 +106,9 @@ export function isHeaderRow(cells: string[]): boolean {
   if (fields.includes('start') && (knownCount > 1 || TIME_COLUMN.test(names[0] ?? ''))) {
     return fields.length > 2 || !names[0]?.endsWith(':');
   }
-  return isCastListHeader(names) || (fields.includes('title') && knownCount >= 3);
+  const hasTitle =
+    fields.includes('title') || (fields.includes('description') && fields.includes('day'));
+  return isCastListHeader(names) || (hasTitle && knownCount >= 3);
 }
 
 /** A call sheet's cast list gives several times for each person. It is not the schedule. */

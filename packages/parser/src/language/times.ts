@@ -1,4 +1,4 @@
-import { type Clock, type ClockMatch, findClocks } from './clocks';
+import { type Clock, type ClockMatch, findClocks, getShortestInterval } from './clocks';
 import { hasLetterOrDigit } from './phrases';
 
 /** A time, a range or a placeholder such as TBC, with the words that qualify it. */
@@ -44,7 +44,24 @@ const UNIT_AFTER =
 /** The words before a time that a revision has replaced. */
 const SUPERSEDED_BEFORE =
   /\b(?:was|previously|originally|instead of|not|(?:moved|changed) from):? $/i;
+const NUMBERED_NOUN_BEFORE = /\b(?:part|act|set|session|round|scene|room|shuttle|bus|group) $/i;
+const HIGHEST_PART_NUMBER = 5;
+const LONGEST_PART_MINUTES = 3 * 60;
+const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b\d{3}-)\d{3}-\d{4}\b/;
+/** The characters before the last group of "(555) 410-2200", and those of the whole number. */
+const PHONE_PREFIX_LENGTH = 10;
+const PHONE_NUMBER_LENGTH = 14;
 const QUALIFIER_LENGTH = 24;
+
+/** In "Set 1 - 8:15pm", the 1 numbers the set. In "Set 8 - 10pm", the 8 is its start. */
+function isPartNumber(text: string, start: ClockMatch, end: ClockMatch): boolean {
+  return (
+    start.clock.notation === 'bare' &&
+    start.clock.hour <= HIGHEST_PART_NUMBER &&
+    NUMBERED_NOUN_BEFORE.test(getTextBefore(text, start)) &&
+    getShortestInterval(start.clock, end.clock) > LONGEST_PART_MINUTES
+  );
+}
 
 function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
   const connector = text.slice(start.endIndex, end.startIndex);
@@ -56,6 +73,7 @@ function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
   if (connector === ' and ') return BETWEEN_BEFORE.test(getTextBefore(text, start));
   if (!RANGE_CONNECTOR.test(connector)) return false;
   if (TIGHT_DASH.test(connector)) return true;
+  if (isPartNumber(text, start, end)) return false;
   // "3 - 4:30pm Drinks" is a range, "2pm - 3 course meal" and "11pm - Midnight snack" are not.
   if (notation === 'bare') return FIELD_END.test(rest) || WORD.test(connector);
   if (notation === 'digits') return start.clock.notation === 'digits';
@@ -73,9 +91,18 @@ function getTextBefore(text: string, { startIndex }: ClockMatch): string {
   return text.slice(Math.max(0, startIndex - QUALIFIER_LENGTH), startIndex);
 }
 
+function isInPhoneNumber(text: string, { startIndex }: ClockMatch): boolean {
+  const context = text.slice(
+    Math.max(0, startIndex - PHONE_PREFIX_LENGTH),
+    startIndex + PHONE_NUMBER_LENGTH,
+  );
+  return PHONE_NUMBER.test(context);
+}
+
 function isTimeOfDay(text: string, match: ClockMatch): boolean {
   if (SUPERSEDED_BEFORE.test(getTextBefore(text, match))) return false;
   const { notation } = match.clock;
+  if (notation === 'digits' && isInPhoneNumber(text, match)) return false;
   return (
     notation === 'explicit' || notation === 'colon' || !UNIT_AFTER.test(text.slice(match.endIndex))
   );
@@ -83,9 +110,7 @@ function isTimeOfDay(text: string, match: ClockMatch): boolean {
 
 function createMention(text: string, start: ClockMatch, end: ClockMatch | null): TimeMention {
   const before = QUALIFIER_BEFORE.exec(getTextBefore(text, start));
-  const clockEndIndex = (end ?? start).endIndex;
-  const zoneEndIndex =
-    clockEndIndex + (ZONE_AFTER.exec(text.slice(clockEndIndex))?.[0].length ?? 0);
+  const zoneEndIndex = skipTimeZone(text, (end ?? start).endIndex);
   const after = QUALIFIER_AFTER.exec(text.slice(zoneEndIndex));
   const startIndex = start.startIndex - (before?.[0].length ?? 0);
   const endIndex = zoneEndIndex + (after?.[0].length ?? 0);
@@ -99,13 +124,17 @@ function createMention(text: string, start: ClockMatch, end: ClockMatch | null):
   };
 }
 
+function skipTimeZone(text: string, index: number): number {
+  return index + (ZONE_AFTER.exec(text.slice(index))?.[0].length ?? 0);
+}
+
 function createPlaceholder(match: RegExpExecArray): TimeMention {
-  const endIndex = match.index + match[0].length;
+  const endIndex = skipTimeZone(match.input, match.index + match[0].length);
   return {
     start: null,
     end: null,
     isApproximate: false,
-    text: match[0],
+    text: match.input.slice(match.index, endIndex),
     startIndex: match.index,
     endIndex,
   };

@@ -15,6 +15,14 @@ export const CONTACT_DETAILS =
 /** Facts that a sheet's header gives with a time but that nobody attends. */
 export const ALMANAC = /^(?:sun ?rise|sun ?set|dawn|dusk|weather|forecast|(?:high|low) tide)\W*$/i;
 
+/** The label of the hours for which a supplier is booked. */
+export const BOOKED_HOURS = /^(?:\p{L}+ )?(?:hours|coverage)\W*$/iu;
+
+export const SUPPLIER = matchAnyWord(`
+  florists? caterers? catering dj band photographers? videographers? planner coordinator rentals
+  baker officiant celebrant mc hmua? av security driver crew staff all everyone
+`);
+
 export const PLACE = matchAnyWord(`
   rooms? rm hall ballroom suite lobby foyer lounge terrace patio deck courtyard gardens? lawn barn
   marquee tent pavilion chapel church cathedral temple mosque synagogue mandap hotel house cottage

@@ -160,3 +160,61 @@ it('reads a timeline whose times and titles change sides', async () => {
     '20:00 Band',
   ]);
 });
+
+it('gives each of two columns the day heading that is outdented above it', async () => {
+  const rows = [
+    ['2pm', 'Arrival', '9am', 'Hike'],
+    ['7pm', 'Dinner', '1pm', 'Lunch'],
+  ];
+  const items = await parsePages([
+    ...layOutTable([42, 292], [['Friday', 'Saturday']], 70),
+    ...layOutTable([50, 100, 300, 350], rows),
+  ]);
+  expect(items).toEqual(['14:00 Arrival', '19:00 Dinner', '+1 09:00 Hike', '+1 13:00 Lunch']);
+});
+
+it('gives no room to a cell that is centred across the rooms of a timetable', async () => {
+  const rows = [
+    ['Time', 'Hall', 'Studio', 'Tent'],
+    ['11am', 'Talk', 'Lab', 'Panel'],
+  ];
+  const items = await parsePages([
+    ...layOutTable([50, 120, 260, 400], rows),
+    ...layOutTable([50, 300], [['1pm', 'Lunch']], 140),
+  ]);
+  expect(items.at(-1)).toBe('13:00 Lunch');
+});
+
+it('reads a header of two levels', async () => {
+  const rows = [
+    ['Time', '', 'Item', 'Location'],
+    ['From', 'To'],
+    ['2pm', '3pm', 'Vows', 'Elms'],
+  ];
+  expect(await parsePages(layOutTable([50, 100, 160, 300], rows))).toEqual([
+    '14:00-15:00 Vows @ Elms',
+  ]);
+});
+
+it('applies a date that is centred beside its rows to all of them', async () => {
+  const rows = [
+    ['Date', 'Time', 'Item'],
+    ['', '3pm', 'Arrival'],
+    ['12 March', '5pm', 'Drinks'],
+    ['', '7pm', 'Dinner'],
+    ['', '9am', 'Hike'],
+    ['13 March', '1pm', 'Lunch'],
+    ['', '4pm', 'Vows'],
+  ];
+  const items = await parsePages(layOutTable(COLUMNS, rows));
+  expect(items.slice(2, 4)).toEqual(['19:00 Dinner', '+1 09:00 Hike']);
+});
+
+it('does not take the widely spaced words of a title for a header', async () => {
+  const items = await parsePages([
+    ...layOutTable([50, 97, 134, 155], [['GUESTS', 'BEGIN', 'TO', 'ARRIVE']]),
+    [100, 112, '2pm'],
+    ...layOutTable([100], [['VOWS'], ['3pm']], 150, 12),
+  ]);
+  expect(items).toEqual(['14:00 GUESTS BEGIN TO ARRIVE', '15:00 VOWS']);
+});

@@ -1,5 +1,5 @@
 import { splitWhere } from '../statistics';
-import { findHeaderSpans, joinHeaderLines } from './headers';
+import { findHeaderSpans, joinHeaderLevels, joinHeaderLines } from './headers';
 import { groupLines } from './lines';
 import { alignMirroredLines } from './mirroredLines';
 import { findPageFurniture } from './pageFurniture';
@@ -10,6 +10,7 @@ import {
   analyzeTableUnderHeader,
   analyzeTableWithoutHeader,
 } from './tables';
+import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
 
 /** Finds the tables that have a header. `analyzeRest` receives the lines outside them. */
@@ -29,6 +30,8 @@ function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
   const continued =
     earlierHeader && !lines.some(findHeaderSpans) && analyzeContinuedTable(earlierHeader, lines);
   if (continued) return continued;
+  const transposed = analyzeTimesAcross(lines);
+  if (transposed) return transposed;
   const aligned = alignMirroredLines(lines);
   if (aligned) return [{ kind: 'list', lines: aligned }];
   const split = findPanelSplit(lines) ?? findSidebarSplit(lines);
@@ -49,7 +52,7 @@ function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
 
 /** Finds the tables, lists and side-by-side panels in the positioned text of a PDF or photos. */
 export function analyzePages(pages: TextRun[][]): Block[] {
-  const linesByPage = pages.map((runs) => joinHeaderLines(groupLines(runs)));
+  const linesByPage = pages.map((runs) => joinHeaderLevels(joinHeaderLines(groupLines(runs))));
   const furniture = findPageFurniture(linesByPage);
   const blocks: Block[] = [];
   let lastHeader: TextRun[] | null = null;

@@ -5,6 +5,7 @@ import { analyzeSections } from './analyzePages';
 import { createGridBlock, findDelimitedTable } from './grids';
 import { createLine } from './lines';
 import { findPanelSplit } from './panels';
+import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
 
 const LINE_BREAK = /\r\n|[\n\r\f\u2028]/;
@@ -53,6 +54,8 @@ function analyzeTextLines(lines: Line[]): Block[] {
   const hasTwoTimes = lines.some(({ spans }) =>
     spans.slice(1).some(({ text }) => findLeadingTime(text)),
   );
+  const transposed = hasTwoTimes && analyzeTimesAcross(lines);
+  if (transposed) return transposed;
   const split = hasTwoTimes ? findPanelSplit(lines) : null;
   if (!split || split.right.length < split.left.length / 2) {
     return analyzeSections(lines, () => null);

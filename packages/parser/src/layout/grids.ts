@@ -2,7 +2,8 @@ import { parse } from 'csv-parse/sync';
 import { isHeaderRow } from '../language/fieldNames';
 import { collapseWhitespace, hasDigit, normalizeCharacters } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
-import { getShare } from '../statistics';
+import { getPairs, getShare } from '../statistics';
+import { isTimeHeader, transposeTable } from './transposeTable';
 import type { Block } from './types';
 
 const DELIMITERS = ['\t', '|', ';', ','];
@@ -24,7 +25,11 @@ export function createGridBlock(grid: string[][]): Block {
   const rows = grid
     .map((cells, index) => ({ cells: cells.map(cleanCell), confidences: [], middle: index }))
     .filter(({ cells }) => cells.some((cell) => cell !== ''));
-  return { kind: 'table', rows };
+  return { kind: 'table', rows: transposeTable(rows) ?? rows };
+}
+
+function splitCells(line: string, delimiter: string): string[] {
+  return line.split(delimiter).map((cell) => cell.replaceAll('"', '').trim());
 }
 
 function hasHeader(lines: string[], delimiter: string): boolean {
@@ -33,16 +38,24 @@ function hasHeader(lines: string[], delimiter: string): boolean {
     .some(
       (line) =>
         !line.trimStart().startsWith('|') &&
-        isHeaderRow(line.split(delimiter).map((cell) => cell.replaceAll('"', '').trim())) &&
+        isHeaderRow(splitCells(line, delimiter)) &&
         lines.filter((other) => other.includes(delimiter)).length > lines.length / 4,
     );
+}
+
+/** The times are on one line, and the next has as many cells. */
+function hasTimesAcross(lines: string[], delimiter: string): boolean {
+  const rows = lines.slice(0, HEADER_SEARCH_LINE_COUNT).map((line) => splitCells(line, delimiter));
+  return getPairs(rows).some(
+    ([cells, next]) => cells.length === next.length && isTimeHeader(cells),
+  );
 }
 
 /** Without a header, a delimiter must set the time apart on most lines. */
 function hasTimeCells(lines: string[], delimiter: string): boolean {
   const timedLines = lines.filter((line) => hasDigit(line)).slice(0, SAMPLE_LINE_COUNT);
   const share = getShare(timedLines, (line) => {
-    const cells = line.split(delimiter).map((cell) => cell.replaceAll('"', '').trim());
+    const cells = splitCells(line, delimiter);
     return cells.length > 1 && cells.some((cell) => findLeadingTime(cell)?.text === cell);
   });
   return timedLines.length > 2 && share > 0.7;
@@ -53,7 +66,11 @@ export function findDelimitedTable(lines: string[]): string[][] | null {
   const filledLines = lines.filter((line) => line.trim() !== '');
   const delimiter =
     DELIMITERS.find((candidate) => hasHeader(filledLines, candidate)) ??
-    DELIMITERS.find((candidate) => candidate !== '|' && hasTimeCells(filledLines, candidate));
+    DELIMITERS.find(
+      (candidate) =>
+        candidate !== '|' &&
+        (hasTimeCells(filledLines, candidate) || hasTimesAcross(filledLines, candidate)),
+    );
   if (!delimiter) return null;
   const text = lines.join('\n');
   const options = { delimiter, relax_column_count: true, relax_quotes: true };

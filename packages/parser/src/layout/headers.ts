@@ -1,14 +1,28 @@
-import { classifyFieldName, isHeaderRow } from '../language/fieldNames';
+import { classifyFieldName, type Field, isHeaderRow } from '../language/fieldNames';
 import { countWords, hasDigit } from '../language/phrases';
-import { splitWhere } from '../statistics';
+import { getPairs, splitWhere } from '../statistics';
 import { createLine, getLineGap, groupSpans, mergeRuns } from './lines';
 import type { Line, TextRun } from './types';
 
 /** In font sizes. Header cells have little padding when their names are long. */
 export const NARROWEST_CELL_GAP = 0.5;
+const WIDEST_WORD_GAP = 1.2;
 const WIDEST_PITCH_IN_HEADER = 1.35;
 const MOST_HEADER_WORDS = 80;
 const MOST_HEADER_LINES = 4;
+const WIDEST_PITCH_BETWEEN_LEVELS = 2.6;
+
+/** True for a letter-spaced title such as "GUESTS BEGIN TO ARRIVE", whose words pass for names. */
+function isSpacedPhrase(spans: TextRun[]): boolean {
+  const fields = spans.map((span) => classifyFieldName(span.text));
+  return (
+    fields[0] === null &&
+    !fields.includes('title') &&
+    getPairs(spans).every(
+      ([span, next]) => !span.endsCell && next.left - span.right < span.size * WIDEST_WORD_GAP,
+    )
+  );
+}
 
 /** Returns the column names of `line`, or null when it is not a table header. */
 export function findHeaderSpans(line: Line): TextRun[] | null {
@@ -19,7 +33,7 @@ export function findHeaderSpans(line: Line): TextRun[] | null {
       !classifyFieldName(span.text) && runs.every((run) => classifyFieldName(run.text));
     return hasSeveralNames ? runs : [span];
   });
-  return isHeaderRow(spans.map((span) => span.text)) ? spans : null;
+  return isHeaderRow(spans.map((span) => span.text)) && !isSpacedPhrase(spans) ? spans : null;
 }
 
 function canBeHeaderPart(line: Line): boolean {
@@ -61,4 +75,37 @@ export function joinHeaderLines(lines: Line[]): Line[] {
       countNames(stacked) >= Math.max(2, ...group.map((line) => countNames(line) - 1));
     return isImproved ? [stacked] : group;
   });
+}
+
+function hasField(line: Line, field: Field): boolean {
+  return line.spans.some((span) => classifyFieldName(span.text) === field);
+}
+
+function areHeaderLevels(upper: Line, lower: Line): boolean {
+  return (
+    upper.spans.length > 1 &&
+    getLineGap(upper, lower) < WIDEST_PITCH_BETWEEN_LEVELS &&
+    canBeHeaderPart(upper) &&
+    hasField(upper, 'title') &&
+    !hasField(lower, 'title') &&
+    findHeaderSpans(lower) !== null
+  );
+}
+
+/** Adds the names of `upper` that have no names of `lower` under them. */
+function mergeLevels(upper: Line, lower: Line): Line {
+  const ungrouped = upper.spans.filter(
+    (name) =>
+      classifyFieldName(name.text) !== 'start' &&
+      !lower.spans.some((span) => span.left < name.right && span.right > name.left),
+  );
+  return createLine([...ungrouped, ...lower.spans].map((span) => ({ ...span, endsCell: true })));
+}
+
+/** Joins a header of two levels, in which "Time" is above "From" and "To" and beside "Item". */
+export function joinHeaderLevels(lines: Line[]): Line[] {
+  const groups = splitWhere(lines, (upper, lower) => !areHeaderLevels(upper, lower));
+  return groups.flatMap(([upper, lower]) =>
+    upper && lower ? mergeLevels(upper, lower) : (upper ?? []),
+  );
 }

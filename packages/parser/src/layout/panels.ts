@@ -17,6 +17,7 @@ export interface PanelSplit {
 const FEWEST_CARDS_IN_ROW = 2;
 /** In font sizes. */
 const WIDEST_GAP_TO_TITLE = 2.6;
+const WIDEST_OUTDENT = 2;
 const MOST_GUTTER_CANDIDATES = 12;
 
 function isTimeSpan(span: TextRun): boolean {
@@ -88,7 +89,7 @@ export function splitBand(
   };
 }
 
-/** The left edge of the text around a column of times, which may be centred over wider titles. */
+/** The left edge of a column of times, with its outdented heading or its wider centred titles. */
 function findPanelLeft(column: TextRun[], spans: TextRun[]): number {
   const timeLeft = Math.min(...column.map((time) => time.left));
   const size = column[0]?.size ?? 0;
@@ -96,7 +97,10 @@ function findPanelLeft(column: TextRun[], spans: TextRun[]): number {
     column.some((time) => Math.abs(getCenter(time) - getCenter(span)) < size / 2),
   );
   const isCentered = centered.length >= column.length * 1.8;
-  return (isCentered ? Math.min(...centered.map((span) => span.left)) : timeLeft) - size / 3;
+  const outdented = spans.filter(
+    (span) => span.right > timeLeft && timeLeft - span.left < size * WIDEST_OUTDENT,
+  );
+  return Math.min(...(isCentered ? centered : outdented).map((span) => span.left)) - size / 3;
 }
 
 /** A line of nothing but times, over a line with as many titles, is a row of cards. */

@@ -5,6 +5,7 @@ import { findTimes, isBareNumber } from '../language/times';
 import { findMaximum, getMedian, getPairs, getShare, splitWhere } from '../statistics';
 import { crossesBoundary, splitIntoColumns } from './columns';
 import { getLineGap } from './lines';
+import { findMergedLines } from './mergedCells';
 import type { Line, TableRow, TextRun } from './types';
 import { joinCellLines } from './wrapping';
 
@@ -153,7 +154,22 @@ export function buildTableRows(lines: Line[], boundaries: number[]): TableRow[] 
   const tableLines = classifyLines(lines, boundaries);
   const rowStarts = findRowStarts(tableLines);
   const wrapWidths = measureWrapWidths(tableLines, boundaries);
-  return splitWhere(tableLines, (_, next) => rowStarts.has(next)).map((rowLines) =>
-    createRow(rowLines, wrapWidths),
+  const mergedLines = findMergedLines(tableLines.map(({ cells }) => cells));
+  return splitWhere(tableLines, (_, next) => rowStarts.has(next)).map((rowLines) => ({
+    ...createRow(rowLines, wrapWidths),
+    hasMergedCell: rowLines.some(({ cells, role }) => role === 'anchor' && mergedLines.has(cells)),
+  }));
+}
+
+/** Creates one row from `lines`, each of whose cells is a single paragraph. */
+export function createRowFromLines(lines: Line[], boundaries: number[]): TableRow {
+  const cellsByLine = lines.map((line) => splitIntoColumns(line, boundaries));
+  const columns = Array.from({ length: boundaries.length + 1 }, (_, column) =>
+    cellsByLine.flatMap((cells) => cells[column] ?? []),
   );
+  return {
+    cells: columns.map((runs) => runs.map((run) => run.text).join(' ')),
+    confidences: columns.map((runs) => Math.min(1, ...runs.map((run) => run.confidence))),
+    middle: lines[0]?.middle ?? 0,
+  };
 }

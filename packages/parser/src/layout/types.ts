@@ -27,6 +27,8 @@ export interface TableRow {
   cells: string[];
   /** The lowest confidence in each cell. */
   confidences: number[];
+  /** The text beside the time spans several columns, so it belongs to none of them. */
+  hasMergedCell?: boolean;
   middle: number;
 }
 

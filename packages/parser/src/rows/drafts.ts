@@ -18,9 +18,11 @@ const END_IN_TITLE = /[(,]? ?\b(?:and )?(?:until|till?|ends?(?: at)?|finish(?:es
 const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
 const LEADING_BRACKETS = /^\s*\((?<remark>[^()]+ [^()]+)\)(?=.*\p{L})/u;
 const REMARK_SEPARATOR =
-  /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft))[.!]\s|\s(?=(?:notes?|nb):)/iu;
+  /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft|incl|approx))[.!]\s|\s(?=(?:notes?|nb):)/iu;
 const BEFORE_NEXT_LABEL =
   /(?:\s[·•|–—-]\s|\t)(?=\s*\p{L}+:)|\s(?=(?:Who|Lead|Contact|Duration|Notes?|Pax|Guests|Setup)(?:: |\t))/u;
+/** Unlike "Capt.", a word in lower case or a long one is no abbreviation before a name. */
+const SENTENCE_END = /(?: \p{Ll}+|\p{L}{6})[.!]\s$/u;
 const FEWEST_REMARK_WORDS = 4;
 
 export function createDraft(values: Partial<Draft>): Draft {
@@ -51,8 +53,8 @@ export function setEndTime(draft: Draft, text: string): boolean {
 
 /** Adds text from under or beside the title: a labelled field, a duration or else a note. */
 export function addDetail(draft: Draft, text: string): void {
-  for (const part of parseLabelledValue(text) ? text.split(BEFORE_NEXT_LABEL) : [text])
-    addField(draft, part);
+  const parts = text.split(BEFORE_NEXT_LABEL);
+  for (const part of parts.some(parseLabelledValue) ? parts : [text]) addField(draft, part);
 }
 
 function addField(draft: Draft, text: string): void {
@@ -101,7 +103,8 @@ function moveRemarks(draft: Draft): void {
   if (!separator) return;
   const remark = draft.title.slice(separator.index + separator[0].length);
   const isNumberedName = NUMBERED_NAME.test(draft.title.slice(0, separator.index));
-  if (countWords(remark) >= FEWEST_REMARK_WORDS && !isNumberedName) {
+  const isSentence = SENTENCE_END.test(draft.title.slice(0, -remark.length));
+  if ((isSentence || countWords(remark) >= FEWEST_REMARK_WORDS) && !isNumberedName) {
     draft.notes.unshift(remark);
     draft.title = draft.title.slice(0, separator.index);
   }

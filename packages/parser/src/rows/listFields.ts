@@ -15,7 +15,7 @@ const OCCASIONAL_SEPARATORS = [
   /\s\/{1,2}\s/,
   /\s[>→]\s/,
   /;\s/,
-  /(?<!\([^)]{0,20}):\s/,
+  /(?<!\([^)]{0,20}|^\p{L}{1,12} \d\d?):\s/u,
   /,\s(?=\p{Lu})/u,
 ];
 const TITLE_LABEL =

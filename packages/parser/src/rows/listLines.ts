@@ -2,6 +2,7 @@ import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import {
+  countWords,
   endsMidSentence,
   getBullet,
   hasDigit,
@@ -9,7 +10,13 @@ import {
   hasWord,
 } from '../language/phrases';
 import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
-import { CONTACT_DETAILS, METADATA, STREET_ADDRESS } from '../language/vocabulary';
+import {
+  ALMANAC,
+  CONTACT_DETAILS,
+  METADATA,
+  STREET_ADDRESS,
+  SUPPLIER,
+} from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import type { Line } from '../layout/types';
 import { joinSplitRanges } from './joinSplitRanges';
@@ -44,10 +51,15 @@ const DETAIL_LABEL =
   /^\W*(?:notes?|nb|comments?|details?|description|location|where|venue|address|duration|length|ends?|end time|finish|until)\b ?:/i;
 const TIME_LABEL_BEFORE = /\b(?:start time|time|when|starts?)(?:: ?|(?<=\ttime)\t)$/i;
 const AUXILIARY_AT_END = / (?:is|are|will be)(?= $)/;
+const CALL_LABEL = /^(?:CALL(?: TIME)?|Call [Tt]ime):? $/;
+const FROM_FIRST_DIGIT = /\d.*/;
+const LABEL_COLON = /:\s*$/;
+const LOWERCASE_WORD_AFTER = /^ \p{Ll}/u;
 const BRACKET_BEFORE = /[([]\s*$/;
 const BRACKET_AFTER = /^[)\]]/;
 /** A time this far into a line is part of a paragraph. */
 const LONGEST_SEARCHED_TEXT = 400;
+const FEWEST_HEADER_BOXES = 3;
 
 function isAddress(text: string, time: TimeMention): boolean {
   const isNumber = isBareNumber(time) || time.start?.notation === 'digits';
@@ -79,6 +91,7 @@ function chooseTime(text: string): TimeMention | undefined {
 function getPosition(before: string, after: string): TimePosition {
   const hasTitleAfter = hasLetterOrDigit(after) && parseDuration(after) === null;
   if (before === '') return hasTitleAfter ? 'leading' : 'alone';
+  if (CALL_LABEL.test(before) && WORD_AFTER.test(after)) return 'leading';
   return !hasTitleAfter || FIELD_SEPARATOR.test(after) ? 'trailing' : 'inline';
 }
 
@@ -86,6 +99,15 @@ function removeMarker(text: string): string {
   const labelled = parseLabelledValue(text);
   const isTimeLabel = labelled?.field === 'start' || labelled?.field === 'day';
   return isTimeLabel ? labelled.value : text.slice(getBullet(text).length);
+}
+
+/** Joins the text on both sides of a time. "Florist: 8am delivery" is one title, not two fields. */
+function joinAroundTime(before: string, after: string, position: TimePosition): string {
+  const subject = before.replace(AUXILIARY_AT_END, '');
+  if (position === 'trailing') return `${subject}\t${after}`.trim();
+  const isOnePhrase =
+    LOWERCASE_WORD_AFTER.test(after) || (countWords(subject) === 1 && SUPPLIER.test(subject));
+  return `${isOnePhrase ? subject.replace(LABEL_COLON, '') : subject} ${after}`.trim();
 }
 
 function findTimedText(lineText: string): TimedText | null {
@@ -109,11 +131,17 @@ function findTimedText(lineText: string): TimedText | null {
         CONTACT_DETAILS.test(before) ||
         (isBareNumber(time) && position === 'alone');
   if (isRejected) return null;
-  const rest = [before.replace(AUXILIARY_AT_END, ''), after]
-    .join(position === 'trailing' ? '\t' : ' ')
-    .trim();
+  const rest = joinAroundTime(before, after, position);
   const field = dated.day ? { day: dated.day, text: rest } : extractDayField(rest);
   return { time, position, day: field.day, rest: field.text };
+}
+
+/** True for a line of the boxes above a call sheet's schedule, one of which gives the sunrise. */
+function isInHeaderBoxes({ spans }: Line): boolean {
+  return (
+    spans.length >= FEWEST_HEADER_BOXES &&
+    spans.some(({ text }) => hasDigit(text) && ALMANAC.test(text.replace(FROM_FIRST_DIGIT, '')))
+  );
 }
 
 /** Finds the time that each line would have as an item. */
@@ -123,6 +151,7 @@ export function classifyLines(sourceLines: Line[]): ListLine[] {
     const previous = lines[index - 1];
     const isWrapped =
       previous && endsMidSentence(previous.text) && getLineGap(previous, line) < PARAGRAPH_GAP;
-    return { ...line, timed: isWrapped ? null : findTimedText(line.text), startsItem: false };
+    const timed = isWrapped || isInHeaderBoxes(line) ? null : findTimedText(line.text);
+    return { ...line, timed, startsItem: false };
   });
 }

@@ -2,7 +2,7 @@ import { getShortestInterval } from '../language/clocks';
 import { findDay } from '../language/days';
 import { countWords, getBullet, hasDigit, startsInLowerCase } from '../language/phrases';
 import { isBareNumber, isCertainTime } from '../language/times';
-import { ALMANAC } from '../language/vocabulary';
+import { ALMANAC, BOOKED_HOURS } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import { findMaximum, getMedian, getPairs, getShare } from '../statistics';
 import { findNestedLines, fitsBetween } from './lineOrder';
@@ -54,6 +54,11 @@ function isAlmanacLine({ timed }: ListLine): boolean {
   return ALMANAC.test(timed?.rest.split(FIELD_SEPARATOR)[0] ?? '');
 }
 
+/** True for a line that gives the sunrise, the weather or the booked hours. */
+function isFactLine(line: ListLine): boolean {
+  return isAlmanacLine(line) || BOOKED_HOURS.test(line.timed?.rest.split(FIELD_SEPARATOR)[0] ?? '');
+}
+
 /** A time such as 1430 or 2.30 needs others like it, or a place at the start of its line. */
 function keepTrustedNotations(lines: ListLine[]): ListLine[] {
   const digitsShare = getShare(lines, ({ timed }) => timed?.time.start?.notation === 'digits');
@@ -79,7 +84,12 @@ function selectTrailingLines(timedLines: ListLine[]): ListLine[] {
   const usualLeft = getMedian(lines.map((line) => line.left));
   const isLeftAligned =
     getShare(lines, (line) => Math.abs(line.left - usualLeft) < line.size / 4) > 0.6;
+  const firstRowIndex = lines.findIndex((line) => !isFactLine(line));
+  const hasHeaderParagraph =
+    getLineGap(lines[firstRowIndex - 1], lines[firstRowIndex]) >=
+    Math.max(PARAGRAPH_GAP, getLineGap(lines[firstRowIndex], lines[firstRowIndex + 1]) * 1.3);
   return lines.filter((line, index) => {
+    if (hasHeaderParagraph && index < firstRowIndex) return false;
     const isIndented = isLeftAligned && line.left - usualLeft >= line.size * 0.9;
     const isRemark =
       line.timed?.position !== 'leading' && REMARK.test(line.text) && countWords(line.text) > 5;

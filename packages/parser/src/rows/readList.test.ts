@@ -13,6 +13,20 @@ describe('layouts', () => {
       'labelled fields',
       'Event: Ceremony\nTime: 2pm\n\nEvent: Drinks\nTime: 3pm\n\nEvent: Dinner\nTime: 6pm',
     ],
+    [
+      'booked hours above the rows',
+      'Contracted hours: 1pm - 9pm\n\nCeremony (2pm)\nDrinks (3pm)\nDinner (6pm)',
+    ],
+    ['a tide time above the rows', 'High tide: 1:50pm\n\nCeremony: 2pm\nDrinks: 3pm\nDinner: 6pm'],
+    ['a list with Roman numerals', 'I. 2pm Ceremony\nII. 3pm Drinks\nIII. 6pm Dinner'],
+    [
+      'titles above a time and a speaker',
+      'Ceremony\n2pm | Ada\n\nDrinks\n3pm | Sam\n\nDinner\n6pm | Kim',
+    ],
+    [
+      'the boxes above a call sheet',
+      'Kim Lee   Day shoot   Sunrise 10:07am\nCeremony 2pm\nDrinks 3pm\nDinner 6pm',
+    ],
     ['one paragraph', 'The plan: 2pm Ceremony, 3pm Drinks, 6pm Dinner'],
     ['sentences', 'Ceremony at 2pm. Drinks at 3pm. Dinner at 6pm.'],
     ['clauses joined by "and"', 'Ceremony is at 2pm, Drinks at 3pm and Dinner at 6pm'],
@@ -112,6 +126,59 @@ describe('fields', () => {
     expect(await formatItems(sheet)).toContain('18:00 dinner');
   });
 
+  it('reads a duration between a time and its title', async () => {
+    const sheet = parseLines('2pm', '30 min', 'Vows', '', '3pm', '2 hr', 'Drinks');
+    expect(await formatItems(sheet)).toEqual(['14:00-14:30 Vows', '15:00-17:00 Drinks']);
+  });
+
+  it('keeps the text on both sides of a time in the title', async () => {
+    const sheet = parseLines('Florist: 8am delivery', 'DJ: 1pm Sound check', 'Vans: 9pm pickup');
+    expect(await formatItems(sheet)).toEqual([
+      '08:00 Florist delivery',
+      '13:00 DJ Sound check',
+      '21:00 Vans pickup',
+    ]);
+  });
+
+  it('reads a four-digit time after CALL', async () => {
+    const sheet = parseLines('CALL 0630 Crew', 'CALL 0700 Cast', '0800 First shot');
+    expect(await formatItems(sheet)).toEqual([
+      '06:30 CALL Crew',
+      '07:00 CALL Cast',
+      '08:00 First shot',
+    ]);
+  });
+
+  it('moves a second sentence to the notes', async () => {
+    const { items } = await parseLines('2pm First look. No guests.');
+    expect(items).toMatchObject([{ title: 'First look', notes: 'No guests' }]);
+  });
+
+  it('keeps a name after an abbreviation in the title', async () => {
+    const { items } = await parseLines('2pm Toast by Capt. Holt');
+    expect(items[0]?.title).toBe('Toast by Capt. Holt');
+  });
+
+  it('does not take the time zone after TBC for the title', async () => {
+    const sheet = parseLines('14:00 BST  Kick-off', 'TBC BST  Trophy lift');
+    expect(await formatItems(sheet)).toContain('none Trophy lift');
+  });
+
+  it('does not read the number of a set as the start of a range', async () => {
+    const sheet = parseLines('Doors - 7pm', 'Set 1 - 8:15pm', 'DJ set 9 - 11pm');
+    expect(await formatItems(sheet)).toEqual(['19:00 Doors', '20:15 Set 1', '21:00-23:00 DJ set']);
+  });
+
+  it('reads a labelled location after other details', async () => {
+    const sheet = parseLines('2pm Vows', 'Sam Reed · Room: Elms');
+    expect(await formatItems(sheet)).toEqual(['14:00 Vows @ Elms']);
+  });
+
+  it('keeps the text after a numbered label in the title', async () => {
+    const sheet = parseLines('9am Setup 1: Wide', '10am Setup 2: Close', '11am Setup 3: Insert');
+    expect(await formatItems(sheet)).toContain('09:00 Setup 1: Wide');
+  });
+
   it('joins a wrapped title', async () => {
     const { items } = await parseLines('2pm  Photos with the', '     grandparents', '3pm  Drinks');
     expect(items[0]?.title).toBe('Photos with the grandparents');
@@ -158,6 +225,11 @@ describe('text that is not an item', () => {
 
   it('does not read the office hours of a signature as an item', async () => {
     const sheet = parseLines('2pm Ceremony', '3pm Drinks', '6pm Dinner', '', 'Tue-Sat 10am-6pm');
+    expect(await formatItems(sheet)).toEqual(EXPECTED);
+  });
+
+  it('does not read a phone number as a range', async () => {
+    const sheet = parseLines('555-410-2200 Kim', '', '2pm Ceremony', '3pm Drinks', '6pm Dinner');
     expect(await formatItems(sheet)).toEqual(EXPECTED);
   });
 

@@ -1,4 +1,4 @@
-import { findDayHeading } from '../language/days';
+import { findDayHeading, findShortDateHeading } from '../language/days';
 import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, getBullet, isUpperCase } from '../language/phrases';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
@@ -10,7 +10,7 @@ import { distributeFields } from './listFields';
 import type { ListLine } from './listLines';
 import { type ListStyle, markItemLines } from './markItemLines';
 import { readListItem } from './readListItem';
-import { areTitlesAboveTimes, moveTimesAboveTitles } from './titlesAboveTimes';
+import { areTitlesAboveTimes, joinTitlesToBylines, moveTimesAboveTitles } from './titlesAboveTimes';
 import { type Entry, isDraft } from './types';
 
 const LONGEST_HEADING_WORDS = 6;
@@ -32,7 +32,8 @@ function countDetailLines(
     const isIndented = line.left - itemLine.left > line.size && !needsTitle;
     const hasBullet = getBullet(line.text) !== '';
     const field = parseLabelledValue(line.text)?.field;
-    if (findDayHeading(line.text) && field !== 'notes' && !(isIndented && hasBullet)) return true;
+    const day = findDayHeading(line.text) ?? findShortDateHeading(line.text);
+    if (day && field !== 'notes' && !(isIndented && hasBullet)) return true;
     if (needsTitle && index === 0) return false;
     const above = following[index - 1] ?? itemLine;
     if (needsTitle && isWrappedHeadline(above, line)) return false;
@@ -62,7 +63,9 @@ function groupDetails(itemLine: ListLine, details: ListLine[]): ListLine[][] {
 export function readList(listLines: ListLine[], style: ListStyle): Entry[] {
   const marked = markItemLines(listLines, style);
   const lines =
-    style === 'alone' && areTitlesAboveTimes(marked) ? moveTimesAboveTitles(marked) : marked;
+    style === 'alone' && areTitlesAboveTimes(marked)
+      ? moveTimesAboveTitles(marked)
+      : joinTitlesToBylines(marked);
   const groups = splitWhere(lines, (_, next) => next.startsItem);
   const usualGap = getQuantile(
     getPairs(lines).map(([previous, line]) => getLineGap(previous, line)),

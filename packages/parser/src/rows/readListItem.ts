@@ -1,3 +1,4 @@
+import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { getBullet, hasWord } from '../language/phrases';
 import { isWrappedHeadline, isWrappedLine } from '../layout/wrapping';
@@ -22,7 +23,7 @@ function getTimeConfidence({ runs, timed, confidence }: ListLine): number {
 
 function canBeTitle(text: string): boolean {
   const field = parseLabelledValue(text)?.field;
-  if (!hasWord(text)) return false;
+  if (!hasWord(text) || parseDuration(text) !== null) return false;
   return field === undefined || field === 'title' || field === 'description';
 }
 

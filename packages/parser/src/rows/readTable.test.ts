@@ -72,3 +72,21 @@ it('reads the columns of a calendar export', async () => {
   const sheet = parseLines('summary,dtstart,dtend', 'Vows,2027-03-13T14:00:00,2027-03-13T14:30:00');
   expect(await formatItems(sheet)).toEqual(['14:00-14:30 Vows']);
 });
+
+it('reads am or pm from the cell after the time', async () => {
+  const sheet = parseLines('Time,,Item', '4:00,AM,Hike', '5:30,AM,Vows');
+  expect(await formatItems(sheet)).toEqual(['04:00 Hike', '05:30 Vows']);
+});
+
+it('reads an export whose date column has the times', async () => {
+  const sheet = parseLines('Name,Date,Meeting room', 'Vows,"March 13, 2027 2:00 PM",Elms');
+  expect(await formatItems(sheet)).toEqual(['14:00 Vows @ Elms']);
+});
+
+it('reads the end from a column of dates and times', async () => {
+  const sheet = parseLines(
+    'Task,Start Date/Time,End Date/Time',
+    'Vows,3/13/2027 2pm,3/13/2027 3pm',
+  );
+  expect(await formatItems(sheet)).toEqual(['14:00-15:00 Vows']);
+});

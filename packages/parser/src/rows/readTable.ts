@@ -16,6 +16,21 @@ import { formatRow } from './readTableRow';
 import { readTimetable } from './readTimetable';
 import { type Entry, TRACK_BREAK } from './types';
 
+const MERIDIEM = /^[ap]\.?m\.?$/i;
+const ENDS_WITH_DIGIT = /\d$/;
+
+/** Moves an am or pm that has a cell of its own to the time in the cell before it. */
+function joinMeridiemCells(row: TableRow): TableRow {
+  const cells = [...row.cells];
+  for (const [index, cell] of row.cells.entries()) {
+    const previous = cells[index - 1] ?? '';
+    if (MERIDIEM.test(cell) && ENDS_WITH_DIGIT.test(previous)) {
+      cells.splice(index - 1, 2, `${previous} ${cell}`, '');
+    }
+  }
+  return { ...row, cells };
+}
+
 function readLooseRows(rows: TableRow[]): Entry[] {
   return rows.map((row) => createLooseEntry(formatRow(row)));
 }
@@ -59,7 +74,7 @@ function readSection(section: TableRow[]): Entry[] {
   const [first] = section;
   const hasHeader = first !== undefined && (isHeaderRow(first.cells) || isTimetableHeader(first));
   const header = hasHeader ? first.cells : [];
-  const rows = section.slice(hasHeader ? 1 : 0);
+  const rows = section.slice(hasHeader ? 1 : 0).map(joinMeridiemCells);
   if (isCastListHeader(header)) return readLooseRows(section);
   const splitIndex = findSecondSchedule(header, rows);
   if (splitIndex > 0) {

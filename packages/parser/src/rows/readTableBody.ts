@@ -4,6 +4,7 @@ import { findLeadingTime } from '../language/times';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { createTextLines } from '../layout/analyzeText';
 import type { TableRow } from '../layout/types';
+import { moveCenteredDays } from './centeredDays';
 import { addDetail, createLooseEntry } from './drafts';
 import { moveLocations } from './listFields';
 import { classifyLines } from './listLines';
@@ -100,5 +101,5 @@ export function readTableBody(rows: TableRow[], table: Table): Entry[] {
   if (!table.columns.some(({ role }) => role === 'location' || role === 'notes')) {
     moveLocations(entries.filter(isDraft));
   }
-  return entries;
+  return table.columns.some(({ role }) => role === 'day') ? moveCenteredDays(entries) : entries;
 }

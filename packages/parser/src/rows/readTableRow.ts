@@ -128,7 +128,7 @@ export function readTableRow(row: TableRow, table: Table): Draft {
 export function readTrackCell(row: TableRow, table: Table, track: Column): Draft {
   const draft = createRowDraft(row, table, track);
   const name = collapseWhitespace(track.name);
-  if (findDay(name)) return draft;
+  if (row.hasMergedCell || findDay(name)) return draft;
   const areRooms = table.columns.some(
     (column) => column.role === 'track' && PLACE.test(column.name),
   );

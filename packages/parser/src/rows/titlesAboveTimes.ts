@@ -6,6 +6,9 @@ import { isWrappedHeadline } from '../layout/wrapping';
 import { getShare } from '../statistics';
 import type { ListLine } from './listLines';
 
+const BYLINE_SEPARATOR = /^[|·•]/;
+const FEWEST_BYLINES = 3;
+
 function isLoneTime(line: ListLine): boolean {
   return line.startsItem && line.timed?.position === 'alone';
 }
@@ -45,4 +48,33 @@ export function moveTimesAboveTitles(lines: ListLine[]): ListLine[] {
     moved.push(...dayLines, line, ...titleLines.filter((other) => !dayLines.includes(other)));
   }
   return moved.map((line, index) => ({ ...line, middle: lines[index]?.middle ?? line.middle }));
+}
+
+/** True for "2pm | Sam Reed" when it is the second line of a paragraph, under a title. */
+function isByline(lines: ListLine[], index: number): boolean {
+  const [twoAbove, above, line] = [lines[index - 2], lines[index - 1], lines[index]];
+  if (!above || above.startsItem || line?.timed?.position !== 'leading') return false;
+  return (
+    BYLINE_SEPARATOR.test(line.timed.rest) &&
+    !findDayHeading(above.text) &&
+    getLineGap(twoAbove, above) > getLineGap(above, line) * 1.3
+  );
+}
+
+/** Where most times are in a line of details under their title, joins each title to that line. */
+export function joinTitlesToBylines(lines: ListLine[]): ListLine[] {
+  const areBylines = lines.map((line, index) => line.startsItem && isByline(lines, index));
+  const itemCount = lines.filter((line) => line.startsItem).length;
+  if (areBylines.filter(Boolean).length < Math.max(FEWEST_BYLINES, itemCount * 0.8)) return lines;
+  return lines.flatMap((line, index) => {
+    const title = lines[index - 1];
+    if (areBylines[index + 1]) return [];
+    if (!areBylines[index] || !title || !line.timed) return line;
+    return {
+      ...line,
+      text: `${title.text}\t${line.text}`,
+      confidence: Math.min(title.confidence, line.confidence),
+      timed: { ...line.timed, rest: `${title.text}\t${line.timed.rest}` },
+    };
+  });
 }

@@ -23,6 +23,12 @@ describe('days', () => {
     ]);
   });
 
+  it('does not read page counts as dates', async () => {
+    expect(
+      await listDays('Kitchen - 5/8', '9am Scene 1', '', 'Garden - 2/8', '2pm Scene 2'),
+    ).toEqual([0, 0]);
+  });
+
   it('keeps an out-of-order row on the same day', async () => {
     expect(await listDays('10:00 Bride prep', '9:30 Groom prep')).toEqual([0, 0]);
   });
@@ -36,6 +42,7 @@ describe('days', () => {
   it.each([
     ['Friday', 'Sunday'],
     ['Day 1', 'Day 3'],
+    ['Rehearsal - 3/12', 'Brunch - 3/14'],
     ['12 March', 'March 14th'],
     ['Rehearsal (Fri 3/12)', 'Brunch (Sun 3/14)'],
     ['vendredi 12 mars', 'dimanche 14 mars'],

@@ -8,6 +8,7 @@ import { describeEvent } from './describeEvent';
 import { isRunSheet } from './isRunSheet';
 import { resolveDays } from './resolveDays';
 import { scheduleDay } from './scheduleDay';
+import { markShortDateHeadings } from './shortDateHeadings';
 
 const ARROW = /[→>]/;
 
@@ -49,7 +50,7 @@ export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRu
 
   warnAboutArrows(drafts);
   const is24Hour = uses24HourClock(drafts);
-  const { sections, startDate } = resolveDays(entries, referenceDate);
+  const { sections, startDate } = resolveDays(markShortDateHeadings(entries), referenceDate);
   const items = sections
     .flatMap((section) => scheduleDay(section, is24Hour))
     .map((row) => createItem(row, is24Hour));
