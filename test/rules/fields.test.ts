@@ -140,6 +140,7 @@ describe('fields that a client cannot change', () => {
       planPeriod: 'year',
       planExpiresAt: 1,
       planRenewsAt: 1,
+      nextPlan: { tier: 'co', period: 'year' },
       periodAnchorAt: 1,
       periodResetAt: 1,
       periodUploadsUsed: 1,

@@ -51,6 +51,7 @@ function buildSubscriptionStatuses(purchase: FakePurchase): object {
     signedTransactionInfo: signTransaction(purchase),
     signedRenewalInfo: signPayload({
       autoRenewStatus: purchase.willRenew ? 1 : 0,
+      autoRenewProductId: purchase.renewalProductId ?? purchase.productId,
       gracePeriodExpiresDate:
         purchase.state === 'gracePeriod' ? (purchase.expiresAt ?? 0) + GRACE_PERIOD_MS : undefined,
     }),

@@ -1,4 +1,4 @@
-import type { Receipt } from '@cuelight/domain';
+import type { Receipt, SubscriptionId } from '@cuelight/domain';
 
 export const FAKE_APP_ID = 'app.cuelight.mobile';
 export const FAKE_PLAY_ACCESS_TOKEN = 'fake-play-access-token';
@@ -13,6 +13,8 @@ export interface FakePurchase extends Receipt {
   /** `null` for a consumable. */
   expiresAt: number | null;
   willRenew: boolean;
+  /** A change of plan that the App Store applies at the renewal. */
+  renewalProductId: SubscriptionId | null;
   renewalCount: number;
   replacedToken: string | null;
   isTest: boolean;

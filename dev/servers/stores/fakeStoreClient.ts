@@ -23,6 +23,7 @@ export function buildFakePurchase(
     purchasedAt,
     expiresAt: getFakeExpiry(fields.productId, purchasedAt),
     willRenew: true,
+    renewalProductId: null,
     renewalCount: 0,
     replacedToken: null,
     isTest: false,

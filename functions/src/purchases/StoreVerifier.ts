@@ -1,4 +1,4 @@
-import type { PurchaseStatus, Receipt } from '@cuelight/domain';
+import type { PurchaseStatus, Receipt, SubscriptionId } from '@cuelight/domain';
 
 export const STORE_REQUEST_TIMEOUT_MS = 15_000;
 
@@ -16,6 +16,8 @@ export interface StorePurchase {
   /** `null` for a consumable. */
   expiresAt: number | null;
   willRenew: boolean;
+  /** The product of the next renewal. `null` or absent when the store names none. */
+  renewalProductId?: SubscriptionId | null;
   /** The token of the Play subscription that this one replaced. */
   replacedToken: string | null;
   /** Play refunds a purchase that stays unacknowledged for three days. */

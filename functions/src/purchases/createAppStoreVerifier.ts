@@ -1,4 +1,4 @@
-import { isSubscription, productIdSchema } from '@cuelight/domain';
+import { isSubscription, parseSubscriptionId, productIdSchema } from '@cuelight/domain';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import { STORE_REQUEST_TIMEOUT_MS, type StorePurchase, type StoreVerifier } from './StoreVerifier';
@@ -31,6 +31,7 @@ const transactionSchema = z.object({
 
 const renewalSchema = z.object({
   autoRenewStatus: z.number(),
+  autoRenewProductId: z.string().optional(),
   gracePeriodExpiresDate: z.number().optional(),
 });
 
@@ -127,6 +128,7 @@ async function fetchSubscription(
     status: latest.status === ACTIVE_STATUS || isInGracePeriod ? 'active' : 'ended',
     expiresAt: (isInGracePeriod ? renewal.gracePeriodExpiresDate : undefined) ?? purchase.expiresAt,
     willRenew: renewal.autoRenewStatus === 1,
+    renewalProductId: parseSubscriptionId(renewal.autoRenewProductId),
   };
 }
 

@@ -21,6 +21,13 @@ describe('convertSubscription', () => {
     expect(purchase?.receipt.productId).toBe('solo_month');
   });
 
+  it('names the product that a deferred plan change renews to', () => {
+    const purchase = convertSubscription('token', {
+      lineItems: [{ ...SOLO_ITEM, deferredItemReplacement: { productId: 'mini_month' } }],
+    });
+    expect(purchase?.renewalProductId).toBe('mini_month');
+  });
+
   it('replaces no subscription while its own payment is pending', () => {
     const purchase = convertSubscription('token', {
       subscriptionState: 'SUBSCRIPTION_STATE_PENDING',

@@ -1,4 +1,4 @@
-import { productIdSchema, type PurchaseStatus, type Receipt } from '@cuelight/domain';
+import { parseSubscriptionId, type PurchaseStatus, type Receipt } from '@cuelight/domain';
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import type { StorePurchase } from './StoreVerifier';
 
@@ -42,7 +42,7 @@ export function convertSubscription(
     .map((item) => ({ ...item, expiresAt: item.expiryTime ? Date.parse(item.expiryTime) : 0 }))
     .sort((first, second) => second.expiresAt - first.expiresAt);
   const [lineItem] = lineItems;
-  const productId = productIdSchema.safeParse(lineItem?.productId).data;
+  const productId = parseSubscriptionId(lineItem?.productId);
   if (!lineItem || !productId) return null;
 
   const state = subscription.subscriptionState ?? '';
@@ -60,6 +60,7 @@ export function convertSubscription(
     purchasedAt: subscription.startTime ? Date.parse(subscription.startTime) : 0,
     expiresAt: lineItem.expiresAt,
     willRenew: lineItems.some((item) => item.autoRenewingPlan?.autoRenewEnabled === true),
+    renewalProductId: parseSubscriptionId(lineItem.deferredItemReplacement?.productId),
     replacedToken: hasBeenPaid ? (subscription.linkedPurchaseToken ?? null) : null,
     needsAcknowledgement: subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
     isTest: Boolean(subscription.testPurchase),

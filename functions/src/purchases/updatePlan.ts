@@ -9,9 +9,10 @@ function listEntitlements(records: TransactionRecord[]): Entitlement[] {
   return records.flatMap(({ purchase }) => {
     const { receipt, status, purchasedAt, expiresAt, willRenew } = purchase;
     const isEntitled = status === 'active' && !replacedTokens.has(receipt.token);
-    return isEntitled && isSubscription(receipt.productId) && expiresAt !== null
-      ? [{ productId: receipt.productId, purchasedAt, expiresAt, willRenew }]
-      : [];
+    const { productId } = receipt;
+    if (!isEntitled || !isSubscription(productId) || expiresAt === null) return [];
+    const renewalProductId = purchase.renewalProductId ?? productId;
+    return [{ productId, purchasedAt, expiresAt, willRenew, renewalProductId }];
   });
 }
 

@@ -108,6 +108,25 @@ describe('a tier change', () => {
     expect(await readUser(user.id)).toMatchObject({ planTier: 'co', planPeriod: 'year' });
   });
 
+  it('records an App Store downgrade that waits for the renewal', async () => {
+    const user = await createTestUser();
+    const purchase = await buyProduct(user, 'appStore', 'co_year');
+    await changePurchase(purchase, { renewalProductId: 'mini_month' });
+    expect(await readUser(user.id)).toMatchObject({
+      planTier: 'co',
+      nextPlan: { tier: 'mini', period: 'month' },
+    });
+  });
+
+  it('clears the recorded downgrade when it starts', async () => {
+    const user = await createTestUser();
+    const purchase = await buyProduct(user, 'appStore', 'co_year', {
+      renewalProductId: 'mini_month',
+    });
+    await changePurchase(purchase, { productId: 'mini_month', renewalCount: 1 });
+    expect(await readUser(user.id)).toMatchObject({ planTier: 'mini', nextPlan: null });
+  });
+
   it('ends the Play subscription that it replaced, even if that receipt is replayed', async () => {
     const user = await createTestUser();
     const replacedPurchase = await buyProduct(user, 'playStore', 'co_month');

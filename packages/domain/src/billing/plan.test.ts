@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getAllowance } from '../allowance/allowance';
-import { buildUser, type User } from '../schemas';
+import { buildUser, userSchema, type User } from '../schemas';
 import { getPlanFields, type Entitlement } from './plan';
 
 const PURCHASED_AT = Date.parse('2027-01-31T10:00Z');
@@ -11,6 +11,7 @@ const SOLO: Entitlement = {
   purchasedAt: PURCHASED_AT,
   expiresAt: EXPIRES_AT,
   willRenew: true,
+  renewalProductId: 'solo_year',
 };
 
 function applyEntitlements(user: User, entitlements: Entitlement[], now = PURCHASED_AT): User {
@@ -64,5 +65,30 @@ describe('getPlanFields', () => {
 
   it('changes nothing for a user who never had a plan', () => {
     expect(applyEntitlements(NEW_USER, [])).toEqual(NEW_USER);
+  });
+});
+
+describe('nextPlan', () => {
+  const downgrade: Entitlement = { ...SOLO, renewalProductId: 'mini_month' };
+
+  it('is the tier and period that start at the renewal', () => {
+    expect(applyEntitlements(SUBSCRIBER, [downgrade])).toMatchObject({
+      planTier: 'solo',
+      nextPlan: { tier: 'mini', period: 'month' },
+    });
+  });
+
+  it.each<[string, Entitlement[]]>([
+    ['renews unchanged', [SOLO]],
+    ['is cancelled', [{ ...downgrade, willRenew: false }]],
+    ['has ended', []],
+  ])('is cleared when the subscription %s', (_case, entitlements) => {
+    const user = applyEntitlements(SUBSCRIBER, [downgrade]);
+    expect(applyEntitlements(user, entitlements).nextPlan).toBeNull();
+  });
+
+  it('is null in a stored user that lacks the field', () => {
+    const { nextPlan, ...storedUser } = SUBSCRIBER;
+    expect(userSchema.parse(storedUser).nextPlan).toBeNull();
   });
 });

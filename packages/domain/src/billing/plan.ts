@@ -12,6 +12,8 @@ export interface Entitlement {
   purchasedAt: number;
   expiresAt: number;
   willRenew: boolean;
+  /** Differs from `productId` while a downgrade or a change of period waits for the renewal. */
+  renewalProductId: SubscriptionId;
 }
 
 function getAccessEndsAt({ expiresAt, willRenew }: Entitlement): number {
@@ -20,6 +22,10 @@ function getAccessEndsAt({ expiresAt, willRenew }: Entitlement): number {
 
 function getMonthlyLimit({ productId }: Entitlement): number {
   return MONTHLY_UPLOADS[SUBSCRIPTIONS[productId].tier];
+}
+
+function getNextPlan({ productId, willRenew, renewalProductId }: Entitlement): User['nextPlan'] {
+  return willRenew && renewalProductId !== productId ? SUBSCRIPTIONS[renewalProductId] : null;
 }
 
 /**
@@ -36,7 +42,13 @@ export function getPlanFields(user: User, entitlements: Entitlement[], now: numb
   if (!best) {
     const planExpiresAt =
       user.planTier === 'none' ? user.planExpiresAt : Math.min(user.planExpiresAt ?? now, now);
-    return { planTier: 'none', planPeriod: 'none', planRenewsAt: null, planExpiresAt };
+    return {
+      planTier: 'none',
+      planPeriod: 'none',
+      planRenewsAt: null,
+      nextPlan: null,
+      planExpiresAt,
+    };
   }
 
   const { tier, period } = SUBSCRIPTIONS[best.productId];
@@ -44,6 +56,7 @@ export function getPlanFields(user: User, entitlements: Entitlement[], now: numb
     planTier: tier,
     planPeriod: period,
     planRenewsAt: best.willRenew ? best.expiresAt : null,
+    nextPlan: getNextPlan(best),
     planExpiresAt: getAccessEndsAt(best),
   };
   const isNewPlan = getActiveTier(user, now) === 'none' || user.periodAnchorAt === null;

@@ -55,3 +55,9 @@ export const CONSUMABLES: Record<
 export function isSubscription(productId: ProductId): productId is SubscriptionId {
   return productId in SUBSCRIPTIONS;
 }
+
+/** Returns `null` unless a store's `productId` is one of this app's subscriptions. */
+export function parseSubscriptionId(productId: unknown): SubscriptionId | null {
+  const knownId = productIdSchema.safeParse(productId).data;
+  return knownId && isSubscription(knownId) ? knownId : null;
+}

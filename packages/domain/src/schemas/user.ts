@@ -41,6 +41,11 @@ export const userSchema = editableDocumentSchema.extend({
   planExpiresAt: instantSchema.nullable(),
   /** The next charge. `null` when the plan will not renew. */
   planRenewsAt: instantSchema.nullable(),
+  /** The plan that starts at `planRenewsAt`. `null` unless it differs from the current one. */
+  nextPlan: z
+    .object({ tier: planTierSchema.exclude(['none']), period: planPeriodSchema.exclude(['none']) })
+    .nullable()
+    .default(null),
   /** The instant whose monthly anniversaries reset `periodUploadsUsed`. */
   periodAnchorAt: instantSchema.nullable(),
   periodResetAt: instantSchema.nullable(),
@@ -65,6 +70,7 @@ export function buildUser(fields: UserIdentity & Partial<User>): User {
     planPeriod: 'none',
     planExpiresAt: null,
     planRenewsAt: null,
+    nextPlan: null,
     periodAnchorAt: null,
     periodResetAt: null,
     periodUploadsUsed: 0,
