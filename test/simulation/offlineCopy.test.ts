@@ -221,6 +221,23 @@ it('removes a job that the user can no longer access', async () => {
   expect(device.state.jobs).toEqual({});
 });
 
+it('reports an open job as missing when its link is revoked', async () => {
+  server.setJob({ id: JOB_ID, ownerId: 'anotherUser', memberIds: [UID] });
+  await device.runUntilIdle();
+  device.engine.openJob(JOB_ID);
+  const [jobsListener] = device.listeners;
+  jobsListener.observer.onDocuments([]);
+  expect(device.state).toMatchObject({ missingJobIds: [JOB_ID] });
+});
+
+it('keeps the items of an open job that its owner moves into the past', async () => {
+  device.engine.openJob(JOB_ID);
+  server.setJob({ id: JOB_ID, startDate: '2026-03-13', endDate: '2026-03-13' });
+  const [jobsListener] = device.listeners;
+  jobsListener.observer.onDocuments([]);
+  expect(device.items).toHaveLength(3);
+});
+
 it('keeps the identity of a job when only its notes change', async () => {
   const jobData = device.state.jobs[JOB_ID];
   await addNote('Rings');
@@ -232,4 +249,13 @@ it('keeps the recent notes of a job that the user can no longer access', async (
   server.setJob({ id: JOB_ID, memberIds: [] });
   await device.runUntilIdle();
   expect(device.notes).toMatchObject([{ text: 'Rings' }]);
+});
+
+it('deletes the notes of an inaccessible job from the phone after a month', async () => {
+  await addNote('Rings');
+  server.setJob({ id: JOB_ID, memberIds: [] });
+  await device.runUntilIdle();
+  server.now += 31 * DAY_MS;
+  await device.runUntilIdle();
+  expect(device.notes).toEqual([]);
 });

@@ -6,7 +6,7 @@ import type { Patch } from './patches';
 export interface RemoteObserver<Document> {
   /** The whole result, as the server confirmed it. Cached and unconfirmed results are withheld. */
   onDocuments(documents: Document[]): void;
-  /** Whether the listener is in step with the server. It starts as false. */
+  /** Whether the listener is synchronized with the server. It starts as false. */
   onCurrentChange(isCurrent: boolean): void;
   /** A document that does not match its schema was left out of the result. */
   onInvalidDocument(): void;

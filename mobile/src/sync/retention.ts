@@ -10,22 +10,10 @@ export function getMinimumListenedEndDate(now: number): string {
   return getLocalDate(now - LISTENED_DAYS_AFTER_END * DAY_MS, 'UTC');
 }
 
-/**
- * Returns what to keep of a job that the query for `minimumListenedEndDate` omits. Returns `scope`
- * itself when all of it stays.
- */
-export function getRetainedScope(
-  scope: ScopeDocuments,
-  minimumListenedEndDate: string,
-  now: number,
-): ScopeDocuments {
+/** A scope without a job holds only notes, which outlive a deleted or revoked job. */
+export function isScopeExpired({ jobs, notes = [] }: ScopeDocuments, now: number): boolean {
   const storedSince = now - STORED_DAYS_AFTER_END * DAY_MS;
-  const job = scope.jobs?.[0];
-  if (job && job.endDate < minimumListenedEndDate) {
-    return job.endDate >= getLocalDate(storedSince, 'UTC') ? scope : {};
-  }
-  // The job was deleted or revoked. The user's own notes outlive it.
-  const { notes } = scope;
-  if (!notes?.some(({ capturedAt }) => capturedAt >= storedSince)) return {};
-  return job ? { notes } : scope;
+  const job = jobs?.[0];
+  if (job) return job.endDate < getLocalDate(storedSince, 'UTC');
+  return notes.every(({ capturedAt }) => capturedAt < storedSince);
 }

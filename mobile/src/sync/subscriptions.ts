@@ -8,7 +8,7 @@ import {
 } from './collections';
 import { createListenerPool, type ListenerDefinition, type ListenerStatus } from './listenerPool';
 import type { RemoteDatabase } from './RemoteDatabase';
-import { getMinimumListenedEndDate, getRetainedScope } from './retention';
+import { getMinimumListenedEndDate, isScopeExpired } from './retention';
 import type { ServerCopy } from './serverCopy';
 
 interface SubscriptionOptions {
@@ -36,12 +36,20 @@ export function createSubscriptions(options: SubscriptionOptions): Subscriptions
   let unfinishedJobIds = new Set<string>();
   let isEnabled = false;
 
+  function isOpen(jobId: string): boolean {
+    return [...openJobs].some((handle) => handle.jobId === jobId);
+  }
+
+  function getStoredJob(jobId: string): Job | undefined {
+    return serverCopy.getScope(jobId).jobs?.[0];
+  }
+
   function getListenedJobIds(): Set<string> {
     return new Set([...unfinishedJobIds, ...[...openJobs].map(({ jobId }) => jobId)]);
   }
 
   function listJobCollections(jobId: string): CollectionName[] {
-    const job = serverCopy.getScope(jobId).jobs?.[0];
+    const job = getStoredJob(jobId);
     const collections: CollectionName[] = unfinishedJobIds.has(jobId)
       ? ['notes']
       : ['notes', 'jobs'];
@@ -58,45 +66,55 @@ export function createSubscriptions(options: SubscriptionOptions): Subscriptions
     return serverCopy.setDocuments({ scopeId: job.id, collection: 'jobs' }, [job]);
   }
 
-  function removeJob(jobId: string): void {
+  function deleteJobDocuments(jobId: string): void {
     const { notes } = serverCopy.getScope(jobId);
     serverCopy.setScope(jobId, notes ? { notes } : {});
-    options.onJobMissingChange(jobId, true);
+    if (isOpen(jobId)) options.onJobMissingChange(jobId, true);
+  }
+
+  function removeOpenJob(jobId: string): void {
+    deleteJobDocuments(jobId);
     options.onScopesChange([jobId]);
     updateListeners();
   }
 
-  /** An owner's open job can also leave the query by moving into the past; its listener decides. */
-  function isRevoked(jobId: string, minimumEndDate: string): boolean {
-    const job = serverCopy.getScope(jobId).jobs?.[0];
-    if (!job || job.ownerId === uid) return false;
-    return job.endDate >= minimumEndDate && !unfinishedJobIds.has(jobId);
+  /** For a job that the query omits: true unless its end date explains the omission. */
+  function isDeletedOrRevoked(jobId: string, minimumEndDate: string): boolean {
+    const job = getStoredJob(jobId);
+    if (!job || job.endDate < minimumEndDate) return false;
+    // An owner's open job can also leave the query by moving into the past; its listener decides.
+    return job.ownerId !== uid || !isOpen(jobId);
   }
 
   function receiveUnfinishedJobs(jobs: Job[], minimumEndDate: string): void {
     unfinishedJobIds = new Set(jobs.map(({ id }) => id));
-    for (const { jobId } of openJobs) {
-      if (isRevoked(jobId, minimumEndDate)) removeJob(jobId);
+    const changedIds = new Set<string>();
+    for (const job of jobs) {
+      if (storeJob(job)) changedIds.add(job.id);
     }
-    const listenedJobIds = getListenedJobIds();
-    const unlistenedIds = serverCopy
+
+    const omittedIds = serverCopy
       .listScopeIds()
-      .filter((scopeId) => scopeId !== ACCOUNT_SCOPE_ID && !listenedJobIds.has(scopeId));
-    const prunedIds = unlistenedIds.filter((scopeId) => {
-      const scope = serverCopy.getScope(scopeId);
-      const retainedScope = getRetainedScope(scope, minimumEndDate, now());
-      if (retainedScope !== scope) serverCopy.setScope(scopeId, retainedScope);
-      return retainedScope !== scope;
-    });
-    const changedIds = jobs.filter(storeJob).map(({ id }) => id);
-    options.onScopesChange([...prunedIds, ...changedIds]);
+      .filter((scopeId) => scopeId !== ACCOUNT_SCOPE_ID && !unfinishedJobIds.has(scopeId));
+    for (const jobId of omittedIds) {
+      if (isDeletedOrRevoked(jobId, minimumEndDate)) {
+        deleteJobDocuments(jobId);
+        changedIds.add(jobId);
+      }
+      if (!isOpen(jobId) && isScopeExpired(serverCopy.getScope(jobId), now())) {
+        serverCopy.setScope(jobId, {});
+        changedIds.add(jobId);
+      }
+    }
+
+    options.onScopesChange([...changedIds]);
     options.onJobsLoaded();
     updateListeners();
   }
 
   function receiveOpenJob(jobId: string, job: Job | undefined): void {
     if (!job || job.deleted) {
-      removeJob(jobId);
+      removeOpenJob(jobId);
     } else if (storeJob(job)) {
       options.onScopesChange([jobId]);
       updateListeners();
@@ -122,7 +140,7 @@ export function createSubscriptions(options: SubscriptionOptions): Subscriptions
     return {
       listen: (observer) =>
         remote.listenToCollection(address, { ...observer, onDocuments, onInvalidDocument }),
-      onDenied: collection === 'jobs' ? (): void => removeJob(scopeId) : undefined,
+      onDenied: collection === 'jobs' ? (): void => removeOpenJob(scopeId) : undefined,
     };
   }
 
