@@ -14,13 +14,13 @@ export function useClockSelector<Selection extends string | number | boolean | n
   const subscribe = useCallback(
     (notify: () => void) => {
       let timeout: ReturnType<typeof setTimeout>;
-      function tick(): void {
+      function handleTick(): void {
         clearTimeout(timeout);
-        timeout = setTimeout(tick, intervalMs - (clock.now() % intervalMs));
+        timeout = setTimeout(handleTick, intervalMs - (clock.now() % intervalMs));
         notify();
       }
-      tick();
-      const subscriptions = [clock.onChange(tick), lifecycle.onForeground(tick)];
+      handleTick();
+      const subscriptions = [clock.onChange(handleTick), lifecycle.onForeground(handleTick)];
       return () => {
         clearTimeout(timeout);
         subscriptions.forEach((unsubscribe) => unsubscribe());

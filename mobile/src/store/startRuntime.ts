@@ -53,7 +53,7 @@ export function startRuntime(services: Services): Runtime {
     return result;
   }
 
-  function updatePreferences(changes: Partial<DevicePreferences>): Promise<void> {
+  function updateDevicePreferences(changes: Partial<DevicePreferences>): Promise<void> {
     const preferences = { ...store.getState().preferences, ...changes };
     store.setState({ preferences });
     return saveDevicePreferences(storage, preferences);
@@ -76,14 +76,14 @@ export function startRuntime(services: Services): Runtime {
    * When Auth ends a session by itself, the data and the alarms stay, so that signing in again
    * loses nothing. Another account's sign-in deletes all but the unsent writes.
    */
-  async function followAuth(uid: string | null): Promise<void> {
+  async function handleAuthChange(uid: string | null): Promise<void> {
     if (uid !== store.getState().session?.uid) {
       await stopSession();
       if (uid !== null) {
         const previousUid = store.getState().preferences.uid;
         if (previousUid !== null && previousUid !== uid)
           await deleteOfflineCopy(storage, previousUid).catch(() => undefined);
-        await updatePreferences({ uid });
+        await updateDevicePreferences({ uid });
         store.setState({ session: await startSession(uid, services, device) });
       }
     }
@@ -95,7 +95,7 @@ export function startRuntime(services: Services): Runtime {
     const { uid } = store.getState().preferences;
     await signOut(services.firebase.auth);
     await stopSession();
-    await updatePreferences({ uid: null });
+    await updateDevicePreferences({ uid: null });
     await Promise.all([
       uid !== null && deleteAccountStorage(storage, uid),
       push.schedule([]),
@@ -116,7 +116,7 @@ export function startRuntime(services: Services): Runtime {
   const subscriptions = [
     onAuthStateChanged(
       services.firebase.auth,
-      (user) => void runTransition(() => followAuth(user?.uid ?? null)),
+      (user) => void runTransition(() => handleAuthChange(user?.uid ?? null)),
     ),
     links.onUrl((url) => setDestination(getLinkDestination(url))),
     push.onMessage((message) => setDestination(getAlarmDestination(message))),
@@ -127,7 +127,7 @@ export function startRuntime(services: Services): Runtime {
     services,
     device,
     store,
-    setTheme: (theme) => void updatePreferences({ theme }),
+    setTheme: (theme) => void updateDevicePreferences({ theme }),
     signOut: () => runTransition(endAccount),
     async refresh() {
       await Promise.all([transitions, device.refresh()]);

@@ -1,6 +1,7 @@
 import { collection, doc } from 'firebase/firestore';
 import { createStore } from 'zustand';
 import type { Services } from '../services/Services';
+import { hasUnsentWrites } from '../sync/AccountState';
 import {
   buildOfflineError,
   buildUnreachableError,
@@ -74,7 +75,7 @@ export async function startSession(
       if (!services.connectivity.isOnline()) throw buildOfflineError();
       const isSent = await waitForState(
         sync.store,
-        (state) => state.pendingWriteCount === state.refusedWriteCount,
+        (state) => !hasUnsentWrites(state),
         SYNC_TIMEOUT_MS,
       );
       if (!isSent) throw buildUnreachableError();
@@ -117,8 +118,7 @@ export async function startSession(
         await sync.reconnect();
         await waitForState(
           sync.store,
-          (state) =>
-            state.listenerStatus === 'live' && state.pendingWriteCount === state.refusedWriteCount,
+          (state) => state.listenerStatus === 'live' && !hasUnsentWrites(state),
           SYNC_TIMEOUT_MS,
         );
       }

@@ -57,3 +57,8 @@ export interface AccountState extends AccountDocuments {
   refusedWriteCount: number;
   issues: SyncIssue[];
 }
+
+/** A refused note does not count, because it is sent again only on request. */
+export function hasUnsentWrites(state: AccountState): boolean {
+  return state.pendingWriteCount > state.refusedWriteCount;
+}

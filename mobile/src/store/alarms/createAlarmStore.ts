@@ -67,7 +67,7 @@ export function createAlarmStore(
   }));
   const alarmPublisher = createListPublisher<Alarm>((alarms) => push.schedule(alarms));
   const countdownPublisher = createListPublisher<CountdownSegment>((list) => countdown.show(list));
-  const requestUpdate = createCoalescedTask(update);
+  const requestUpdate = createCoalescedTask(updateAlarms);
   const retryTimer = createRetryTimer(() => void requestUpdate());
   let boundaryTimeout: ReturnType<typeof setTimeout> | undefined;
   let pendingLimit: number | undefined;
@@ -118,7 +118,7 @@ export function createAlarmStore(
     status.setState({ plan, hasSchedulingFailed: !isScheduled, hasCountdownFailed: !isShown });
   }
 
-  async function update(): Promise<void> {
+  async function updateAlarms(): Promise<void> {
     // Before the jobs have loaded, an empty list would cancel alarms that are still right.
     if (isStopped || !account.getState().hasLoadedJobs) return;
     try {

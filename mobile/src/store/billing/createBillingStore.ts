@@ -6,7 +6,7 @@ import {
   type ProductId,
   type PurchaseStatus,
 } from '@cuelight/domain';
-import pLimit from 'p-limit';
+import createLimiter from 'p-limit';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 import type {
@@ -58,7 +58,7 @@ export function createBillingStore(context: SessionContext): BillingStore {
   const store = context.createLocalStore<BillingState>('billing', billingStateSchema, {
     incompletePurchase: null,
   });
-  const runExclusively = pLimit(1);
+  const runExclusively = createLimiter(1);
   const finishedTokens = new Set<string>();
   const refusedTokens = new Set<string>();
 
@@ -92,7 +92,7 @@ export function createBillingStore(context: SessionContext): BillingStore {
     return result;
   }
 
-  /** One refused transaction does not hold up the others. Resolves to whether any is active. */
+  /** One refused transaction does not block the others. Resolves to whether any is active. */
   async function submitTransactions(transactions: StoreTransaction[]): Promise<boolean> {
     const results = await Promise.allSettled(transactions.map(submitTransaction));
     if (results.some((result) => result.status === 'fulfilled' && result.value.status === 'active'))

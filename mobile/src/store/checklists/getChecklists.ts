@@ -1,5 +1,6 @@
 import { getMemberName, type ChecklistEntry } from '@cuelight/domain';
 import type { JobData } from '../../sync/AccountState';
+import { findOwner } from '../sharing/crewSelectors';
 import { getTickersByEntryId } from '../sharing/crewTicks';
 
 /** A checklist entry as one user sees it. */
@@ -19,9 +20,9 @@ export interface Checklist {
 
 /** Each item's checklist, by item id. An item without entries has none. */
 export function getChecklists(jobData: JobData, uid: string): Map<string, Checklist> {
-  const { role, crew, checklistEntries } = jobData;
+  const { role, checklistEntries } = jobData;
   const tickersByEntryId = getTickersByEntryId(jobData);
-  const owner = crew.find((member) => member.role === 'owner');
+  const owner = findOwner(jobData);
   const ownerName = owner ? getMemberName(owner) : 'the owner';
 
   function buildShot(entry: ChecklistEntry): Shot {

@@ -29,8 +29,8 @@ function pickEntries<Value>(
   return Object.fromEntries(Object.entries(values).filter(([key]) => keys.has(key)));
 }
 
-/** Completes the attempt once its upload arrives, and forgets the reviews that have ended. */
-function followUploads(state: ImportState, uploads: AccountState['uploads']): ImportState {
+/** Completes the attempt once its upload arrives, and deletes the state of ended reviews. */
+function reconcileUploads(state: ImportState, uploads: AccountState['uploads']): ImportState {
   const uploadIds = new Set(uploads.map(({ id }) => id));
   const sourcesByUploadId = pickEntries(state.sourcesByUploadId, uploadIds);
   const draftsByUploadId = pickEntries(state.draftsByUploadId, uploadIds);
@@ -49,7 +49,7 @@ export function createImportStore(context: SessionContext): ImportStore {
     draftsByUploadId: {},
   });
   function handleUploads(uploads: AccountState['uploads']): void {
-    store.setState((state) => followUploads(state, uploads));
+    store.setState((state) => reconcileUploads(state, uploads));
   }
 
   const { uploads: storedUploads } = context.account.getState();

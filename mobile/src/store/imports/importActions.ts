@@ -13,9 +13,9 @@ import {
 } from '@cuelight/domain';
 import type { JobData } from '../../sync/AccountState';
 import { RequestError } from '../../sync/createFunctionCaller';
-import { waitForState } from '../../sync/waitForState';
-import { LISTENER_TIMEOUT_MS, updateJob } from '../jobs/jobActions';
+import { updateJob } from '../jobs/jobActions';
 import type { SessionContext } from '../SessionContext';
+import { waitForListeners } from '../waitForListeners';
 import type { ImportStore, UploadAttempt } from './createImportStore';
 import { getSourceKind, readSourceContent } from './uploadSource';
 
@@ -95,11 +95,7 @@ export function moveReviewedJob(
 }
 
 async function waitUntilReviewEnds(session: SessionContext, uploadId: string): Promise<void> {
-  await waitForState(
-    session.account,
-    ({ uploads }) => uploads.every(({ id }) => id !== uploadId),
-    LISTENER_TIMEOUT_MS,
-  );
+  await waitForListeners(session, ({ uploads }) => uploads.every(({ id }) => id !== uploadId));
 }
 
 /** Rejects with a `RequestError`, and then the draft is unchanged. */

@@ -14,11 +14,8 @@ import {
 } from '@cuelight/domain';
 import type { JobData } from '../../sync/AccountState';
 import { buildUpdatePatch, type Patch } from '../../sync/patches';
-import { waitForState } from '../../sync/waitForState';
 import type { SessionContext } from '../SessionContext';
-
-/** How long a screen waits for a function's result to arrive through the listeners. */
-export const LISTENER_TIMEOUT_MS = 10_000;
+import { waitForListeners } from '../waitForListeners';
 
 /** The fields of a group are valid only together, so a change to one writes all of them. */
 const FIELD_GROUPS: (keyof JobDetails)[][] = [
@@ -105,10 +102,8 @@ export async function createJob(
 ): Promise<void> {
   await session.callFunction(createJobCallable, { jobId, details });
   const closeJob = session.openJob(jobId);
-  await waitForState(
-    session.account,
-    ({ jobs }) => Boolean(jobs[jobId]?.isLoaded && jobs[jobId].clientDetails),
-    LISTENER_TIMEOUT_MS,
+  await waitForListeners(session, ({ jobs }) =>
+    Boolean(jobs[jobId]?.isLoaded && jobs[jobId].clientDetails),
   );
   closeJob();
 
@@ -123,5 +118,5 @@ export async function deleteJob(session: SessionContext, jobId: string): Promise
   // An edit that reached the server after the deletion would be reported as refused.
   await session.waitUntilWritesSent();
   await session.callFunction(deleteJobCallable, { jobId });
-  await waitForState(session.account, ({ jobs }) => !jobs[jobId], LISTENER_TIMEOUT_MS);
+  await waitForListeners(session, ({ jobs }) => !jobs[jobId]);
 }

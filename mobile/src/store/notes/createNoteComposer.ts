@@ -84,7 +84,7 @@ export function createNoteComposer(context: SessionContext): NoteComposer {
     if (note) void saveNote(context, note);
   }
 
-  function listen(noteId: string): void {
+  function startListening(noteId: string): void {
     // A stopped recognizer still reports, possibly after the next draft has started.
     const isCurrent = (): boolean => getDraft()?.note.id === noteId && isRecognizing();
     updateDraft({}, 'listening');
@@ -100,7 +100,7 @@ export function createNoteComposer(context: SessionContext): NoteComposer {
     const status = await context.device.requestPermission('microphone').catch(() => 'denied');
     const draft = getDraft();
     if (draft?.note.id !== noteId || draft.mode !== 'starting') return;
-    if (status === 'granted') listen(noteId);
+    if (status === 'granted') startListening(noteId);
     else switchToTyping('typing');
   }
 
@@ -121,7 +121,7 @@ export function createNoteComposer(context: SessionContext): NoteComposer {
     store.setState({ draft: { note, mode: 'starting' } });
     const { microphone } = context.device.store.getState().permissions;
     if (source === 'typed' || microphone === 'denied') switchToTyping('typing');
-    else if (microphone === 'granted') listen(note.id);
+    else if (microphone === 'granted') startListening(note.id);
     else void requestMicrophone(note.id);
   }
 

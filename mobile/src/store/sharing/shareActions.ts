@@ -10,26 +10,11 @@ import {
   type SharedJobPreview,
 } from '@cuelight/domain';
 import type { JobData } from '../../sync/AccountState';
-import { buildPreferencesPatch } from '../../sync/patches';
-import { waitForState } from '../../sync/waitForState';
+import { updatePreferences } from '../account/accountActions';
 import type { SessionContext } from '../SessionContext';
 import { getJobSchedule } from '../timeline/getJobSchedule';
+import { waitForListeners } from '../waitForListeners';
 import { findOwner } from './crewSelectors';
-
-/** A listener normally delivers a function's writes before its response. The action succeeds either way. */
-const LISTENER_TIMEOUT_MS = 5000;
-
-async function waitForJob(
-  session: SessionContext,
-  jobId: string,
-  predicate: (job: Job | undefined) => boolean,
-): Promise<void> {
-  await waitForState(
-    session.account,
-    ({ jobs }) => predicate(jobs[jobId]?.job),
-    LISTENER_TIMEOUT_MS,
-  );
-}
 
 export function getShareUrl({ services }: SessionContext, { shareToken }: Job): string | null {
   return shareToken === null ? null : buildShareUrl(services.appInfo.shareBaseUrl, shareToken);
@@ -37,12 +22,12 @@ export function getShareUrl({ services }: SessionContext, { shareToken }: Job): 
 
 export async function createShareLink(session: SessionContext, jobId: string): Promise<void> {
   const { token } = await session.callFunction(createShareLinkCallable, { jobId });
-  await waitForJob(session, jobId, (job) => job?.shareToken === token);
+  await waitForListeners(session, ({ jobs }) => jobs[jobId]?.job.shareToken === token);
 }
 
 export async function revokeShareLink(session: SessionContext, jobId: string): Promise<void> {
   await session.callFunction(revokeShareLinkCallable, { jobId });
-  await waitForJob(session, jobId, (job) => job?.shareToken === null);
+  await waitForListeners(session, ({ jobs }) => jobs[jobId]?.job.shareToken === null);
 }
 
 export async function leaveJob(session: SessionContext, jobId: string): Promise<void> {
@@ -73,7 +58,7 @@ export async function joinSharedJob(
   displayName?: string,
 ): Promise<void> {
   if (displayName) {
-    await session.write('Your name', [buildPreferencesPatch(session.uid, { displayName })]);
+    await updatePreferences(session, { displayName });
     await session.waitUntilWritesSent();
   }
   await session.callFunction(joinSharedJobCallable, { token });

@@ -1,6 +1,6 @@
 import { updateCrewProfileCallable, type CrewMember, type User } from '@cuelight/domain';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import type { AccountState } from '../../sync/AccountState';
+import { hasUnsentWrites, type AccountState } from '../../sync/AccountState';
 import type { SessionContext } from '../SessionContext';
 
 function serializeProfile({ displayName, profession }: User | CrewMember): string {
@@ -22,8 +22,7 @@ export function startCrewProfileUpdates(context: SessionContext): Unsubscribe {
 
   function updateCrewProfiles(state: AccountState): void {
     // The function reads the profile on the server, so a pending edit must arrive there first.
-    const hasUnsentWrites = state.pendingWriteCount > state.refusedWriteCount;
-    if (!state.user || state.listenerStatus !== 'live' || hasUnsentWrites) return;
+    if (!state.user || state.listenerStatus !== 'live' || hasUnsentWrites(state)) return;
     const profile = serializeProfile(state.user);
     for (const { job, crew } of Object.values(state.jobs)) {
       const member = crew.find(({ userId }) => userId === context.uid);

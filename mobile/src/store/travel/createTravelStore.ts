@@ -34,7 +34,7 @@ export function createTravelStore(context: SessionContext): TravelStore {
   const { account, device, services } = context;
   const { clock, lifecycle } = services;
   const store = context.createLocalStore('travel', travelStateSchema, EMPTY_TRAVEL_STATE);
-  const requestUpdate = createCoalescedTask(update);
+  const requestUpdate = createCoalescedTask(updateEstimates);
   const tracker = createPositionTracker(services, store, () => void requestUpdate());
   const estimateRoutes = createRouteEstimator(context);
   const retryTimer = createRetryTimer(() => void requestUpdate());
@@ -73,7 +73,7 @@ export function createTravelStore(context: SessionContext): TravelStore {
     }
   }
 
-  async function update(): Promise<void> {
+  async function updateEstimates(): Promise<void> {
     if (isStopped) return;
     const permission = device.store.getState().permissions.location;
     if (permission === 'denied' && store.getState().position !== null) {
