@@ -1,6 +1,7 @@
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { ClockService } from '../services/ClockService';
 import type { LifecycleService } from '../services/LifecycleService';
+import { findKnownTimeZone } from './findKnownTimeZone';
 
 /** The zone can change while the app is in the foreground, and no library reports it. */
 const TIME_ZONE_POLL_INTERVAL_MS = 30_000;
@@ -10,7 +11,7 @@ export function createClockService(
 ): ClockService {
   return {
     now: () => Date.now(),
-    getTimeZone,
+    getTimeZone: () => findKnownTimeZone(getTimeZone()),
     uses24HourClock,
     onChange(listener) {
       let timeZone = getTimeZone();
