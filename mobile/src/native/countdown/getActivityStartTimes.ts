@@ -1,6 +1,5 @@
-import type { CountdownSegment } from '@cuelight/domain';
+import { MINUTE_MS, type CountdownSegment } from '@cuelight/domain';
 
-const MINUTE_MS = 60_000;
 /** iOS ends a Live Activity after 8 hours, and a running one can be 15 minutes old. */
 const ACTIVITY_DURATION_MS = 450 * MINUTE_MS;
 /** Rounding `now` keeps the result, and so the pending activities, stable between calls. */

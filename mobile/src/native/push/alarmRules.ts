@@ -1,9 +1,9 @@
-import type { Alarm } from '@cuelight/domain';
+import { HOUR_MS, type Alarm } from '@cuelight/domain';
 
 export const SNOOZE_MINUTES = 5;
 
 /** Android can deliver an inexact alarm up to an hour after its time. */
-const MAXIMUM_DELIVERY_DELAY_MS = 60 * 60_000;
+const MAXIMUM_DELIVERY_DELAY_MS = HOUR_MS;
 
 /** Item, leave and test alarms ring; reminders are ordinary notifications. */
 export function isRingingAlarm(alarm: Alarm): boolean {

@@ -1,4 +1,4 @@
-import type { Alarm } from '@cuelight/domain';
+import { MINUTE_MS, type Alarm } from '@cuelight/domain';
 import notifee, { AlarmType, AndroidNotificationSetting, TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createAlarmNotification, readAlarm, serializeAlarm } from './alarmNotification';
@@ -54,7 +54,7 @@ export async function reconcileTriggers(
 
 export async function snoozeAlarm(alarm: Alarm): Promise<void> {
   const id = isSnoozeId(alarm.id) ? alarm.id : SNOOZE_ID_PREFIX + alarm.id;
-  const fireAt = Date.now() + SNOOZE_MINUTES * 60_000;
+  const fireAt = Date.now() + SNOOZE_MINUTES * MINUTE_MS;
   await createTrigger({ ...alarm, id, fireAt }, await canScheduleExactAlarms());
 }
 
