@@ -1,17 +1,14 @@
 import {
-  buildSchedule,
   formatAge,
   getScheduledItems,
   getTimedItems,
-  listScheduleChanges,
   MINUTE_MS,
   summarizeScheduleChanges,
 } from '@cuelight/domain';
 import History from 'lucide-react-native/icons/history';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useNow } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
@@ -31,6 +28,7 @@ import { Text } from '../../ui/Text';
 import { useAskToMoveNotes } from '../notes/useAskToMoveNotes';
 import { useNotes } from '../notes/useNotes';
 import { ScheduleChangeRow } from './ScheduleChangeRow';
+import { useUnseenChanges } from './useUnseenChanges';
 
 const MAXIMUM_LISTED_CHANGES = 50;
 
@@ -61,20 +59,15 @@ function LastSync({ jobData }: { jobData: JobData }): ReactElement {
 function UnseenChanges({ jobData }: { jobData: JobData }): ReactElement | null {
   const { job, items } = jobData;
   const { sharing, uid } = useSession();
-  const seenSchedule = useStore(sharing.seenSchedules, (schedules) => schedules[job.id]);
+  const changes = useUnseenChanges(jobData);
   const notes = useNotes(job.id);
   const timeFormat = useTimeFormat(job.timeZone);
   const askToMoveNotes = useAskToMoveNotes();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { scheduledItems, timedItems } = getJobSchedule(jobData);
-  const changes = useMemo(
-    () =>
-      seenSchedule ? listScheduleChanges(seenSchedule.entries, buildSchedule(scheduledItems)) : [],
-    [seenSchedule, scheduledItems],
-  );
   if (changes.length === 0) return null;
 
   function acknowledgeChanges(): void {
+    const seenSchedule = sharing.seenSchedules.getState()[job.id];
     const receivedAt = findSyncState(jobData, uid)?.syncedAt ?? Infinity;
     const earlierNotes = notes.filter(({ capturedAt }) => capturedAt < receivedAt);
     const previousItems = getTimedItems(
@@ -82,7 +75,7 @@ function UnseenChanges({ jobData }: { jobData: JobData }): ReactElement | null {
     );
     setIsSheetOpen(false);
     sharing.markScheduleSeen(jobData);
-    void askToMoveNotes(earlierNotes, previousItems, timedItems);
+    void askToMoveNotes(earlierNotes, previousItems, getJobSchedule(jobData).timedItems);
   }
 
   const unlistedCount = changes.length - MAXIMUM_LISTED_CHANGES;
