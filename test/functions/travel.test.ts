@@ -1,20 +1,18 @@
 import { estimateRoutesCallable, searchPlacesCallable } from '@cuelight/domain';
 import { describe, expect, it } from 'vitest';
-import { enforceRateLimit, hashText } from '../../functions/src/common/rateLimit';
+import { enforceRateLimit, getRateLimitReference } from '../../functions/src/common/rateLimit';
 import {
   ROUTE_RATE_LIMIT,
   SEARCH_RATE_LIMIT,
 } from '../../functions/src/travel/createTravelFunctions';
 import { BOATHOUSE, VENUE } from '../fixtures/alarmFixtures';
-import { createTestClient, createTestUser, getDatabase } from '../support';
+import { createTestClient, createTestUser } from '../support';
 
 const ROUTES = [{ origin: VENUE, destination: BOATHOUSE }];
 
 async function exhaustRateLimit(limit: typeof ROUTE_RATE_LIMIT, uid: string): Promise<void> {
   await enforceRateLimit(limit, uid);
-  await getDatabase()
-    .doc(`rateLimits/${limit.name}-${hashText(uid)}`)
-    .update({ count: limit.maximumCount });
+  await getRateLimitReference(limit, uid).update({ count: limit.maximumCount });
 }
 
 describe('estimateRoutes', () => {

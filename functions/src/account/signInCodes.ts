@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { MINUTE_MS, SIGN_IN_CODE_LENGTH } from '@cuelight/domain';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { getDatabase } from '../common/firebaseAdmin';
-import { hashText } from '../common/rateLimit';
+import { hashText } from '../common/hashText';
 
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAXIMUM_ATTEMPT_COUNT = 5;

@@ -1,6 +1,6 @@
 import type { CollectionReference, DocumentReference, Query } from 'firebase-admin/firestore';
 import { getUserReference } from '../common/documents';
-import { hashText } from '../common/rateLimit';
+import { hashText } from '../common/hashText';
 import type { EventDetails } from './calendarEvents';
 
 /** Ties an event to its job. It outlives the job and the connection, so an event is imported once. */

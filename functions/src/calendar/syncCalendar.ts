@@ -1,6 +1,6 @@
 import { DAY_MS, getLocalDate, type CalendarSyncResult } from '@cuelight/domain';
 import { getUserReference } from '../common/documents';
-import { hashText } from '../common/rateLimit';
+import { hashText } from '../common/hashText';
 import { runWithCalendarApi } from './calendarAccess';
 import type { CalendarSettings } from './CalendarServices';
 import { updateConnection } from './connections';

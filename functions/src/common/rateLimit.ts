@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { formatDuration, MINUTE_MS } from '@cuelight/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { getDatabase } from './firebaseAdmin';
+import { hashText } from './hashText';
 import { buildRefusal } from './refusal';
 
 export interface RateLimit {
@@ -16,15 +16,15 @@ interface RateLimitWindow {
   expiresAt: Timestamp;
 }
 
-export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
+export function getRateLimitReference({ name }: RateLimit, subject: string): DocumentReference {
+  return getDatabase()
+    .collection('rateLimits')
+    .doc(`${name}-${hashText(subject)}`);
 }
 
 /** Counts one request by `subject` (a uid, an address or an IP), and refuses it above the limit. */
 export async function enforceRateLimit(limit: RateLimit, subject: string): Promise<void> {
-  const reference = getDatabase()
-    .collection('rateLimits')
-    .doc(`${limit.name}-${hashText(subject)}`);
+  const reference = getRateLimitReference(limit, subject);
   await getDatabase().runTransaction(async (transaction) => {
     const now = Date.now();
     const window = (await transaction.get(reference)).data() as RateLimitWindow | undefined;

@@ -9,7 +9,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUserReference, readUser } from '../common/documents';
 import { getDatabase } from '../common/firebaseAdmin';
-import { hashText } from '../common/rateLimit';
+import { hashText } from '../common/hashText';
 import type { StorePurchase } from './StoreVerifier';
 import {
   getNextVerificationAt,

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, type Receipt } from '@cuelight/domain';
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../common/documents';
 import { getDatabase } from '../common/firebaseAdmin';
-import { hashText } from '../common/rateLimit';
+import { hashText } from '../common/hashText';
 import type { StorePurchase } from './StoreVerifier';
 
 const VERIFICATION_INTERVAL_MS = 7 * DAY_MS;

@@ -3,7 +3,7 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import createLimiter from 'p-limit';
 import { getUserReference } from '../common/documents';
 import { getAdminAuth, getDatabase } from '../common/firebaseAdmin';
-import { hashText } from '../common/rateLimit';
+import { hashText } from '../common/hashText';
 import type { Mail, MailService } from '../mail/MailService';
 import { findDueReminders } from './findDueReminders';
 

@@ -3,7 +3,7 @@ import { COLLECTION_PATHS, DAY_MS, idSchema, jobSchema, type Job } from '@cuelig
 import { Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import type { HttpsError } from 'firebase-functions/v2/https';
 import { getDatabase } from '../common/firebaseAdmin';
-import { hashText } from '../common/rateLimit';
+import { hashText } from '../common/hashText';
 import { buildRefusal } from '../common/refusal';
 
 const TOKEN_BYTE_COUNT = 16;

@@ -11,6 +11,8 @@ export interface TownMatch {
   town: Town;
   /** How much of the query supports the match. At least 1. */
   score: number;
+  /** True when only the town's own areas and a postal code follow its name in the query. */
+  isQualified: boolean;
 }
 
 /** A run of words that could be a town's name, with the other words of its comma-separated part. */
@@ -20,7 +22,7 @@ interface Phrase {
   wordsAfter: string[];
 }
 
-export function getCountryName({ countryCode }: Town): string {
+export function getCountryName(countryCode: string): string {
   return countryNames.of(countryCode) ?? countryCode;
 }
 
@@ -34,22 +36,37 @@ function listPhrases(words: string[]): Phrase[] {
   );
 }
 
-/** True if `words` name `area` in full, by `code`, by its initials ("nsw") or its start ("vic"). */
-function namesArea(words: readonly string[], area: string, code: string): boolean {
+/** The full name, `code`, the initials ("nsw") and the start ("vic"), as words joined with spaces. */
+function listAreaNames(area: string, code = ''): string[] {
   const areaWords = splitWords(area);
   const name = areaWords.join(' ');
   const initials = areaWords.map((word) => word.charAt(0)).join('');
   const abbreviations = [code.toLowerCase(), initials, name.slice(0, 3)].filter((abbreviation) =>
     /^[a-z]{2,3}$/.test(abbreviation),
   );
-  const isNamedInFull = name !== '' && ` ${words.join(' ')} `.includes(` ${name} `);
-  return isNamedInFull || words.some((word) => abbreviations.includes(word));
+  return name === '' ? abbreviations : [name, ...abbreviations];
+}
+
+function listRegionAndCountryNames(town: Town): string[][] {
+  return [
+    listAreaNames(town.region, town.regionCode),
+    listAreaNames(getCountryName(town.countryCode), town.countryCode),
+  ];
 }
 
 function countNamedAreas(words: readonly string[], town: Town): number {
+  const text = ` ${words.join(' ')} `;
+  return listRegionAndCountryNames(town).filter((names) =>
+    names.some((name) => text.includes(` ${name} `)),
+  ).length;
+}
+
+function isQualifiedBy(followingWords: readonly string[], town: Town): boolean {
+  const areaNames = [...listRegionAndCountryNames(town).flat(), ...splitWords(town.district)];
+  const areaWords = new Set(areaNames.flatMap((name) => name.split(' ')));
   return (
-    Number(namesArea(words, town.region, town.regionCode)) +
-    Number(namesArea(words, getCountryName(town), town.countryCode))
+    countNamedAreas(followingWords, town) > 0 &&
+    followingWords.every((word) => areaWords.has(word) || /\d/.test(word))
   );
 }
 
@@ -57,18 +74,25 @@ function isPostalCode(word: string): boolean {
   return /\d/.test(word) || (word.length <= 3 && !STREET_WORD_PATTERN.test(word));
 }
 
-/** Most words are the name of a town somewhere, so 0 rejects "Windsor Road" and "Villa Cimbrone". */
-function scorePhrase(
+/** Most words are the name of a town somewhere, so "Windsor Road" and "Villa Cimbrone" score 0. */
+function matchPhrase(
   { wordsBefore, wordsAfter }: Phrase,
   laterWords: string[],
   town: Town,
-): number {
+): TownMatch {
   const endsPart = wordsAfter.every(isPostalCode) || countNamedAreas(wordsAfter, town) > 0;
-  if (!endsPart || STREET_WORD_PATTERN.test(wordsAfter[0] ?? '')) return 0;
+  if (!endsPart || STREET_WORD_PATTERN.test(wordsAfter[0] ?? '')) {
+    return { town, score: 0, isQualified: false };
+  }
   const previousWord = wordsBefore.at(-1);
   const startsPart =
     previousWord === undefined || /\d/.test(previousWord) || STREET_WORD_PATTERN.test(previousWord);
-  return Number(startsPart) + 2 * countNamedAreas([...wordsAfter, ...laterWords], town);
+  const followingWords = [...wordsAfter, ...laterWords];
+  return {
+    town,
+    score: Number(startsPart) + 2 * countNamedAreas(followingWords, town),
+    isQualified: startsPart && isQualifiedBy(followingWords, town),
+  };
 }
 
 function matchPrefix(index: TownIndex, prefix: string): TownMatch[] {
@@ -77,7 +101,7 @@ function matchPrefix(index: TownIndex, prefix: string): TownMatch[] {
     .filter((name) => name.startsWith(prefix))
     .sort((first, second) => first.length - second.length)
     .flatMap((name) => index.get(name) ?? [])
-    .map((town) => ({ town, score: 1 }));
+    .map((town) => ({ town, score: 1, isQualified: false }));
 }
 
 /** Finds the towns that an address names. Failing that, `query` is taken as an unfinished name. */
@@ -87,7 +111,7 @@ export function matchTowns(index: TownIndex, query: string): TownMatch[] {
     const laterWords = parts.slice(partIndex + 1).flat();
     return listPhrases(words).flatMap((phrase) =>
       (index.get(phrase.name) ?? [])
-        .map((town) => ({ town, score: scorePhrase(phrase, laterWords, town) }))
+        .map((town) => matchPhrase(phrase, laterWords, town))
         .filter(({ score }) => score > 0),
     );
   });

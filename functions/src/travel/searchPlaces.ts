@@ -1,20 +1,11 @@
 import {
   formatCoordinates,
-  isTimeZone,
   parseCoordinates,
   type Coordinates,
   type Place,
 } from '@cuelight/domain';
+import { findTimeZone } from './findTimeZone';
 import type { GeocodingService } from './GeocodingService';
-
-async function findTimeZone({ latitude, longitude }: Coordinates): Promise<string | null> {
-  // The default data merges zones with equal clocks, and would call Amsterdam's "Europe/Brussels".
-  const { find } = await import('geo-tz/all');
-  // At sea the result is a nominal `Etc/GMT` zone, which no venue uses.
-  return (
-    find(latitude, longitude).find((name) => !name.startsWith('Etc/') && isTimeZone(name)) ?? null
-  );
-}
 
 export async function searchPlaces(
   service: GeocodingService,

@@ -1,6 +1,6 @@
 import { HOUR_MS, type ParsedRunSheet, type ParseUploadRequest } from '@cuelight/domain';
 import { parseRunSheet, RunSheetError, type RunSheetFile } from '@cuelight/parser';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/v2';
 import type { HttpsError } from 'firebase-functions/v2/https';
 import { enforceRateLimit, type RateLimit } from '../common/rateLimit';
 import { buildRefusal } from '../common/refusal';

@@ -5,7 +5,7 @@ import {
   runSheetItemSchema,
   type RunSheetItem,
 } from '@cuelight/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/v2';
 import { onRequest, type HttpsFunction } from 'firebase-functions/v2/https';
 import { getDatabase } from '../../common/firebaseAdmin';
 import { readShareLink } from '../shareTokens';

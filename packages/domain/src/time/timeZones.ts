@@ -53,6 +53,11 @@ export function listTimeZones(): string[] {
   return moment.tz.names();
 }
 
+/** The keys are ISO 3166 country codes. */
+export function listTimeZonesByCountry(): Map<string, string[]> {
+  return new Map(moment.tz.countries().map((code) => [code, moment.tz.zonesForCountry(code)]));
+}
+
 export function getLocalTime(instant: number, timeZone: string): LocalTime {
   const localMs = instant + getUtcOffsetMs(instant, timeZone);
   const epochDay = Math.floor(localMs / DAY_MS);
