@@ -12,6 +12,7 @@ import { useRuntime } from '../hooks/useRuntime';
 import { ActiveSessionContext } from '../hooks/useSession';
 import type { Session } from '../store/startSession';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
+import { BehindSheets, SheetStackProvider } from '../ui/SheetStack';
 import { useColors, useIsDark } from '../ui/theme';
 import { ToastProvider } from '../ui/ToastProvider';
 import { openDestination } from './openDestination';
@@ -50,14 +51,18 @@ export function Navigation({ session }: { session: Session | null }): ReactEleme
         theme={useNavigationTheme()}
         onReady={() => setIsReady(true)}
       >
-        <ConfirmProvider>
-          <ToastProvider>
-            <PortalProvider>
-              {session ? <SignedInNavigator /> : <SignedOutNavigator />}
-              {session && <SyncIssueBanner />}
-            </PortalProvider>
-          </ToastProvider>
-        </ConfirmProvider>
+        <SheetStackProvider>
+          <ConfirmProvider>
+            <ToastProvider>
+              <PortalProvider>
+                <BehindSheets>
+                  {session ? <SignedInNavigator /> : <SignedOutNavigator />}
+                  {session && <SyncIssueBanner />}
+                </BehindSheets>
+              </PortalProvider>
+            </ToastProvider>
+          </ConfirmProvider>
+        </SheetStackProvider>
       </NavigationContainer>
     </ActiveSessionContext>
   );
