@@ -1,8 +1,14 @@
 import { DAY_MS } from '@cuelight/domain';
 import { act, waitFor } from '@testing-library/react-native';
 import { readJob, readUser } from '../../functions/src/common/documents';
-import { seedJob, seedUser } from '../../dev/seeds';
+import { SAMPLE_NOW, seedJob, seedUser } from '../../dev/seeds';
 import { launchApp, type LaunchOptions, type TestApp } from '../support/launchApp';
+
+const PENDING_DOWNGRADE = {
+  planTier: 'solo',
+  planRenewsAt: Date.parse('2027-04-02T00:00Z'),
+  nextPlan: { tier: 'mini', period: 'month' },
+} as const;
 
 async function openPlans(options: LaunchOptions): Promise<TestApp> {
   const app = await launchApp(options);
@@ -11,7 +17,7 @@ async function openPlans(options: LaunchOptions): Promise<TestApp> {
 }
 
 describe('a plan gate', () => {
-  it('opens Plans when a user without a plan taps Add job (acceptance check 8)', async () => {
+  it('acceptance check 8: opens Plans when a user without a plan taps Add job', async () => {
     const app = await launchApp({ user: await seedUser() });
     await app.press(/^Add job/);
     expect(await app.screen.findByRole('heading', { name: 'Plans' })).toBeTruthy();
@@ -50,6 +56,29 @@ describe('Plans', () => {
     await app.press(/^Mini/, 'radio');
     await app.press('Subscribe to Mini · $7.99 a month');
     expect(await app.screen.findByLabelText('5 of 5 uploads left')).toBeTruthy();
+  });
+
+  it('confirms a downgrade that the store defers', async () => {
+    const app = await openPlans({ user: await seedUser() });
+    await app.press(/^Subscribe to Solo/);
+    await app.screen.findByText('You’re on Solo');
+    // The App Store answers a downgrade with the current subscription's transaction.
+    const [transaction] = await app.services.billing.currentEntitlements();
+    app.services.billing.purchase = async () => ({ status: 'purchased', transaction });
+    await app.press(/^Mini,/, 'radio');
+    await app.press(/^Switch to Mini/);
+    expect(await app.screen.findByText('Mini Monthly starts when your plan renews')).toBeTruthy();
+  });
+
+  it('shows a downgrade that starts at the renewal', async () => {
+    const app = await openPlans({ user: await seedUser(PENDING_DOWNGRADE), now: SAMPLE_NOW });
+    expect(await app.screen.findByText('Changes to Mini Monthly on 2 Apr')).toBeTruthy();
+  });
+
+  it('does not sell the plan that already starts at the renewal', async () => {
+    const app = await openPlans({ user: await seedUser(PENDING_DOWNGRADE), now: SAMPLE_NOW });
+    await app.press(/^Mini,.*starts next/, 'radio');
+    expect(app.screen.queryByRole('button', { name: /^Switch to/ })).toBeNull();
   });
 
   it('leaves the plan unchanged when the store refuses', async () => {

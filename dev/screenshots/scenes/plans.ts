@@ -69,17 +69,6 @@ export const scenes: Scene[] = [
       await page.getByText('of 20 uploads left').waitFor();
       await capture('approved');
 
-      // The App Store answers a downgrade with the current subscription's transaction.
-      await control(async ({ billing }) => {
-        const [transaction] = await billing.currentEntitlements();
-        if (!transaction) throw new Error('Expected a subscription');
-        billing.purchase = async () => ({ status: 'purchased', transaction });
-      });
-      await press(/^Mini,/, 'radio');
-      await press(/^Switch to Mini/);
-      await page.getByText('starts when your plan renews').waitFor();
-      await capture('downgrade');
-
       await control(({ billing }) => {
         const receipt = { store: 'playStore', productId: 'pack3', token: 'unknown' } as const;
         const transaction = { receipt, finish: async () => undefined };
@@ -88,6 +77,17 @@ export const scenes: Scene[] = [
       await press(/^Buy 3 uploads/);
       await page.getByText('still confirming it').waitFor();
       await capture('unconfirmed');
+    },
+  },
+  {
+    name: 'downgrade',
+    async run({ page, open, press, capture }) {
+      await open({
+        user: await seedUser({ ...SOLO_PLAN, nextPlan: { tier: 'mini', period: 'month' } }),
+      });
+      await press('Plans', 'tab');
+      await page.getByText('Starts next').waitFor();
+      await capture();
     },
   },
   {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@cuelight/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { usePlanGate } from '../../hooks/usePlanGate';
@@ -44,7 +44,7 @@ export function CalendarScreen(): ReactElement {
       <ScreenHeader title="Google Calendar" exit="back" />
       <ScreenScroll>
         {!isOnline && (
-          <Notice icon={WifiOff} message="You’re offline. Your jobs stay as they are." />
+          <Notice icon={CloudOff} message="You’re offline. Your jobs stay as they are." />
         )}
         <ErrorNotice message={connection.errorMessage} />
         {status === 'disconnected' && <CalendarIntroduction />}

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@cuelight/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useNow } from '../../hooks/useNow';
@@ -29,7 +29,7 @@ export function CheckoutNotice({ checkout, hasPrices }: CheckoutNoticeProps): Re
     return <ErrorNotice message={checkout.errorMessage} />;
   if (!purchase || now > purchase.startedAt + INCOMPLETE_NOTICE_DURATION_MS) {
     return isOnline || !hasPrices ? null : (
-      <Notice icon={WifiOff} message="You’re offline. Connect to buy or restore." />
+      <Notice icon={CloudOff} message="You’re offline. Connect to buy or restore." />
     );
   }
 

@@ -1,23 +1,16 @@
-import {
-  formatCount,
-  formatDate,
-  getAllowance,
-  getLocalDate,
-  MINUTE_MS,
-  TIER_NAMES,
-  type User,
-} from '@cuelight/domain';
+import { formatCount, getAllowance, MINUTE_MS, TIER_NAMES, type User } from '@cuelight/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
-import { useDevice } from '../../hooks/useRuntime';
 import { Chip } from '../../ui/Chip';
 import { HeroCard } from '../../ui/HeroCard';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { PERIOD_NAMES } from './productText';
+import { getPlanName, PERIOD_NAMES } from './productText';
+import { useDateFormatter } from './useDateFormatter';
 
 function CardHeading({ title, detail }: { title: string; detail: string | null }): ReactElement {
   return (
@@ -48,20 +41,18 @@ function Balances({ user: { eventCredits, extraUploads } }: { user: User }): Rea
 
 export function CurrentPlanCard({ user }: { user: User }): ReactElement {
   const now = useNow(MINUTE_MS);
-  const timeZone = useDevice((state) => state.timeZone);
+  const formatDay = useDateFormatter('dayAndMonth');
   const { tier, monthlyLeft, monthlyLimit, resetAt } = getAllowance(user, null, now);
 
-  function formatDay(prefix: string, instant: number | null): string | null {
-    return instant === null
-      ? null
-      : `${prefix} ${formatDate(getLocalDate(instant, timeZone), 'dayAndMonth')}`;
+  function describeDate(prefix: string, instant: number | null): string | null {
+    return instant === null ? null : `${prefix} ${formatDay(instant)}`;
   }
 
   if (tier === 'none') {
     const hasLapsed = user.planExpiresAt !== null;
     return (
       <HeroCard>
-        <CardHeading title="No plan" detail={formatDay('Ended', user.planExpiresAt)} />
+        <CardHeading title="No plan" detail={describeDate('Ended', user.planExpiresAt)} />
         <Text variant="heading">
           {hasLapsed ? 'Your plan has ended' : 'Pay monthly, or by the event'}
         </Text>
@@ -85,7 +76,7 @@ export function CurrentPlanCard({ user }: { user: User }): ReactElement {
     <HeroCard>
       <CardHeading
         title={title}
-        detail={endsBeforeReset ? formatDay('Ends', endsAt) : formatDay('Resets', resetAt)}
+        detail={endsBeforeReset ? describeDate('Ends', endsAt) : describeDate('Resets', resetAt)}
       />
       <Row
         accessible
@@ -100,6 +91,15 @@ export function CurrentPlanCard({ user }: { user: User }): ReactElement {
         <Text color="textSecondary">{`of ${monthlyLimit} uploads left`}</Text>
       </Row>
       <ProgressBar label="Uploads left this month" fraction={monthlyLeft / monthlyLimit} />
+      {user.nextPlan && user.planRenewsAt !== null && (
+        <Row wraps>
+          <Chip
+            icon={CalendarClock}
+            tone="warning"
+            label={`Changes to ${getPlanName(user.nextPlan)} on ${formatDay(user.planRenewsAt)}`}
+          />
+        </Row>
+      )}
       <Balances user={user} />
     </HeroCard>
   );

@@ -1,22 +1,16 @@
-import {
-  formatDate,
-  getAllowance,
-  getLocalDate,
-  MINUTE_MS,
-  type GateReason,
-  type User,
-} from '@cuelight/domain';
+import { getAllowance, MINUTE_MS, type GateReason, type User } from '@cuelight/domain';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Calendar from 'lucide-react-native/icons/calendar';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
-import { useDevice } from '../../hooks/useRuntime';
 import { HeroCard } from '../../ui/HeroCard';
 import type { IconSource } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useDateFormatter } from './useDateFormatter';
 
 const REASONS: Record<GateReason, { icon: IconSource; title: string; message: string }> = {
   jobNeedsPlan: {
@@ -38,17 +32,15 @@ const REASONS: Record<GateReason, { icon: IconSource; title: string; message: st
 
 export function GateReasonCard({ reason, user }: { reason: GateReason; user: User }): ReactElement {
   const now = useNow(MINUTE_MS);
-  const timeZone = useDevice((state) => state.timeZone);
+  const formatDay = useDateFormatter('dayAndMonth');
+  const hasLargeText = useHasLargeText();
   const { icon, title, message } = REASONS[reason];
   const resetAt = reason === 'noUploadsLeft' ? getAllowance(user, null, now).resetAt : null;
-  const resetText =
-    resetAt === null
-      ? ''
-      : ` Your plan resets on ${formatDate(getLocalDate(resetAt, timeZone), 'dayAndMonth')}.`;
+  const resetText = resetAt === null ? '' : ` Your plan resets on ${formatDay(resetAt)}.`;
   return (
     <HeroCard>
       <Row gap="md" align="flex-start">
-        <IconTile icon={icon} tone="neutral" size={44} />
+        {!hasLargeText && <IconTile icon={icon} tone="neutral" size={44} />}
         <Column fills gap="xs">
           <Text role="heading" variant="heading">
             {title}

@@ -1,7 +1,7 @@
 import type { User } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import Store from 'lucide-react-native/icons/store';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../hooks/useRuntime';
@@ -44,7 +44,7 @@ export function PlansLayout({
     if (!isOnline) {
       return (
         <MessageState
-          icon={WifiOff}
+          icon={CloudOff}
           tone="neutral"
           title="Plans need a connection"
           message="They’ll appear here when you’re back online."

@@ -34,17 +34,12 @@ interface TierCardProps {
   productId: SubscriptionId;
   price: string | undefined;
   isSelected: boolean;
-  isCurrent: boolean;
+  /** Shown in place of the billing period. */
+  status: 'Your plan' | 'Starts next' | null;
   onSelect(): void;
 }
 
-function TierCard({
-  productId,
-  price,
-  isSelected,
-  isCurrent,
-  onSelect,
-}: TierCardProps): ReactElement {
+function TierCard({ productId, price, isSelected, status, onSelect }: TierCardProps): ReactElement {
   const { tier, period } = SUBSCRIPTIONS[productId];
   const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
   const contents = `${MONTHLY_UPLOADS[tier]} run sheets a month`;
@@ -52,7 +47,7 @@ function TierCard({
     TIER_NAMES[tier],
     contents,
     price ? `${price} a ${period}` : 'not available',
-    isCurrent && 'your plan',
+    status?.toLowerCase(),
   ];
   return (
     <Card
@@ -79,10 +74,10 @@ function TierCard({
           </Text>
           <Text
             variant="caption"
-            color={isCurrent ? 'primary' : 'textSecondary'}
-            weight={isCurrent ? 'semibold' : 'regular'}
+            color={status ? 'primary' : 'textSecondary'}
+            weight={status ? 'semibold' : 'regular'}
           >
-            {isCurrent ? 'Your plan' : `a ${period}`}
+            {status ?? `a ${period}`}
           </Text>
         </Column>
       </View>
@@ -104,6 +99,14 @@ export function TierPicker({ user, prices, checkout }: TierPickerProps): ReactEl
   const { tier: selectedTier, period } = SUBSCRIPTIONS[selectedId];
   const price = prices[selectedId];
 
+  function getStatus(productId: SubscriptionId): TierCardProps['status'] {
+    if (productId === currentId) return 'Your plan';
+    const { nextPlan } = user;
+    return currentId && nextPlan && productId === `${nextPlan.tier}_${nextPlan.period}`
+      ? 'Starts next'
+      : null;
+  }
+
   return (
     <Column gap="md">
       <SegmentedControl
@@ -121,13 +124,13 @@ export function TierPicker({ user, prices, checkout }: TierPickerProps): ReactEl
               productId={productId}
               price={prices[productId]}
               isSelected={productId === selectedId}
-              isCurrent={productId === currentId}
+              status={getStatus(productId)}
               onSelect={() => setChosenId(productId)}
             />
           );
         })}
       </Column>
-      {selectedId !== currentId && price !== undefined && (
+      {getStatus(selectedId) === null && price !== undefined && (
         <Button
           label={`${currentId ? 'Switch' : 'Subscribe'} to ${TIER_NAMES[selectedTier]} · ${price} a ${period}`}
           isLoading={checkout.activeOperation === selectedId}

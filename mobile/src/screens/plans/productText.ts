@@ -31,9 +31,12 @@ export function getProductName(productId: ProductId): string {
 }
 
 /** Names the period too, because a change can keep the tier. */
+export function getPlanName({ tier, period }: (typeof SUBSCRIPTIONS)[SubscriptionId]): string {
+  return `${TIER_NAMES[tier]} ${PERIOD_NAMES[period]}`;
+}
+
 export function getDeferralMessage(productId: SubscriptionId): string {
-  const { tier, period } = SUBSCRIPTIONS[productId];
-  return `${TIER_NAMES[tier]} ${PERIOD_NAMES[period]} starts when your plan renews`;
+  return `${getPlanName(SUBSCRIPTIONS[productId])} starts when your plan renews`;
 }
 
 export function getGrantMessage(productId: ProductId): string {
