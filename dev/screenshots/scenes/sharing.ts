@@ -3,12 +3,16 @@ import {
   COLLECTION_PATHS,
   getScheduledItems,
   hashSchedule,
+  LIMITS,
   type Job,
 } from '@cuelight/domain';
+import { enforceRateLimit } from '../../../functions/src/common/rateLimit';
+import { JOIN_RATE_LIMIT } from '../../../functions/src/sharing/joinSharedJob';
 import { revokeShareLink } from '../../../functions/src/sharing/revokeShareLink';
 import { getFunctionUrl } from '../../../test/support/functions';
 import { getDatabase } from '../../backend/admin';
 import {
+  createId,
   getSampleInstant,
   SAMPLE_NOW,
   seedJob,
@@ -88,6 +92,45 @@ export const scenes: Scene[] = [
       await press('Join');
       await page.getByText('Enter your name').waitFor();
       await capture('name-missing');
+    },
+  },
+  {
+    name: 'join-loading',
+    async run({ page, open, capture }) {
+      await page.route('**/previewSharedJob', () => undefined);
+      await open({ user: await seedUser(), link: `cuelight://join/${createId()}` });
+      await page.getByRole('heading', { name: 'Shared job' }).waitFor();
+      await capture();
+    },
+  },
+  {
+    name: 'join-rate-limited',
+    async run({ page, open, capture }) {
+      const guest = await seedUser();
+      for (let count = 0; count < JOIN_RATE_LIMIT.maximumCount; count += 1) {
+        await enforceRateLimit(JOIN_RATE_LIMIT, guest.id);
+      }
+      await open({ user: guest, link: `cuelight://join/${createId()}` });
+      await page.getByText('Too many tries').waitFor();
+      await capture();
+    },
+  },
+  {
+    name: 'join-full',
+    async run({ page, open, press, capture }) {
+      const owner = await seedUser({
+        displayName: 'Alexandria Featherstonehaugh-Cholmondeley',
+        profession: 'Event producer and stage manager',
+      });
+      const { job } = await seedJob(owner, {
+        title: 'Annual gala dinner and awards night of the Southern Highlands Growers',
+        shareToken: createId(),
+        memberIds: [owner.id, ...Array.from({ length: LIMITS.crewPerJob }, createId)],
+      });
+      await open({ user: await seedUser(), link: getJoinLink(job) });
+      await press('Join');
+      await page.getByText('This job already has').waitFor();
+      await capture();
     },
   },
   {

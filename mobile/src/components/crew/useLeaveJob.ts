@@ -15,7 +15,7 @@ export function useLeaveJob({ job }: JobData): () => Promise<void> {
 
   return async () => {
     const isConfirmed = await confirm({
-      title: `Leave ${job.title}?`,
+      title: `Leave “${job.title}”?`,
       message:
         'Its run sheet and alarms leave this phone. You keep your notes, and the link lets you join again.',
       confirmLabel: 'Leave job',
@@ -26,7 +26,7 @@ export function useLeaveJob({ job }: JobData): () => Promise<void> {
     try {
       await leaveJob(session, job.id);
       navigation.navigate('Tabs', { screen: 'Jobs' }, { pop: true });
-      showToast({ message: `You left ${job.title}` });
+      showToast({ message: `You left “${job.title}”` });
     } catch (error) {
       showToast({ message: getUserMessage(error) });
     }

@@ -1,7 +1,6 @@
 import { spacing } from '@cuelight/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FormerJobNotice } from '../../components/crew/FormerJobNotice';
 import { RunSheetIllustration } from '../../components/imports/RunSheetIllustration';
 import { FormerJobList } from '../../components/notes/FormerJobList';
 import { usePlanGate } from '../../hooks/usePlanGate';
@@ -14,7 +13,6 @@ export function NoJobs({ onJoin }: { onJoin(): void }): ReactElement {
   const openGatedAction = usePlanGate();
   return (
     <Column gap="xl" style={styles.container}>
-      <FormerJobNotice />
       <RunSheetIllustration />
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="title" align="center">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
@@ -43,6 +44,16 @@ export function JoinFailure({ error, onRetry }: { error: unknown; onRetry(): voi
           tone="neutral"
           title="You’re offline"
           message="Joining needs a connection. The job appears here as soon as you have signal."
+          action={retry}
+        />
+      );
+    case 'rateLimited':
+      return (
+        <MessageState
+          icon={Hourglass}
+          tone="warning"
+          title="Wait a moment"
+          message={getUserMessage(error)}
           action={retry}
         />
       );

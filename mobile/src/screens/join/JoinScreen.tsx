@@ -10,6 +10,12 @@ import { useSharedJobPreview } from './useSharedJobPreview';
 export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactElement {
   const { token } = route.params;
   const { state, reload } = useSharedJobPreview(token);
+
+  function openJob(jobId: string): void {
+    // `replace` acts on the top screen, which is another one if the user left during a slow join.
+    if (navigation.isFocused()) navigation.replace('JobDetail', { jobId, tab: 'timeline' });
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Shared job" exit="close" />
@@ -17,9 +23,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactEle
         <Invitation
           token={token}
           preview={state.preview}
-          onOpenJob={() =>
-            navigation.replace('JobDetail', { jobId: state.preview.job.id, tab: 'timeline' })
-          }
+          onOpenJob={() => openJob(state.preview.job.id)}
         />
       ) : (
         <ScreenScroll>

@@ -7,6 +7,8 @@ import { HeroCard } from '../../ui/HeroCard';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
+/** A longer title in the display size would push the name field off a small screen. */
+const LONG_TITLE_LENGTH = 30;
 const ROLE_HEADINGS = { crew: 'You’re already on this job', owner: 'This is your own job' };
 
 export function SharedJobCard({ preview }: { preview: SharedJobPreview }): ReactElement {
@@ -18,7 +20,7 @@ export function SharedJobCard({ preview }: { preview: SharedJobPreview }): React
         {role === null ? 'You’re invited to the crew' : ROLE_HEADINGS[role]}
       </Text>
       <Column gap="xs">
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={job.title.length > LONG_TITLE_LENGTH ? 'heading' : 'display'}>
           {job.title}
         </Text>
         <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
