@@ -4,7 +4,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { AlarmStyleRow } from '../../components/alarms/AlarmStyleRow';
 import { TestAlarmRow } from '../../components/alarms/TestAlarmRow';
-import { useDevice } from '../../hooks/useRuntime';
+import { usePermissionAction } from '../../hooks/usePermissionAction';
+import { useDevice, useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { updatePreferences } from '../../store/account/accountActions';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
@@ -22,29 +23,20 @@ const LEAD_CHOICES = [0, 2, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
 }));
 
 function NotificationRow(): ReactElement {
-  const { device, services } = useSession();
+  const { permissions } = useServices();
+  const allowPermission = usePermissionAction();
   const { notifications, exactAlarms } = useDevice((state) => state.permissions);
   const row = { icon: BellDot, title: 'Notifications' };
 
-  if (notifications === 'undetermined') {
+  if (notifications !== 'granted') {
     return (
       <ListRow
         {...row}
         tone="warning"
-        subtitle="Not set up. Tap to allow alarms"
-        onPress={() => void device.requestPermission('notifications')}
-      />
-    );
-  }
-  const openNotificationSettings = (): void =>
-    void services.permissions.openSettings('notifications');
-  if (notifications === 'denied') {
-    return (
-      <ListRow
-        {...row}
-        tone="warning"
-        subtitle="Off. Alarms can’t ring"
-        onPress={openNotificationSettings}
+        subtitle={
+          notifications === 'denied' ? 'Off. Alarms can’t ring' : 'Not set up. Tap to allow alarms'
+        }
+        onPress={() => void allowPermission('notifications')}
       />
     );
   }
@@ -54,11 +46,17 @@ function NotificationRow(): ReactElement {
         {...row}
         tone="warning"
         subtitle="On, but alarms may ring late"
-        onPress={() => void services.permissions.openSettings('exactAlarms')}
+        onPress={() => void allowPermission('exactAlarms')}
       />
     );
   }
-  return <ListRow {...row} subtitle="On" onPress={openNotificationSettings} />;
+  return (
+    <ListRow
+      {...row}
+      subtitle="On"
+      onPress={() => void permissions.openSettings('notifications')}
+    />
+  );
 }
 
 export function AlarmSettings({ defaultLeadMin }: { defaultLeadMin: number }): ReactElement {

@@ -1,7 +1,8 @@
 import { LIMITS } from '@cuelight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -34,6 +35,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName, profession },
   });
+  const typedProfession = useWatch({ control, name: 'profession' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   const save = handleSubmit((values) => {
@@ -66,7 +68,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
               key={suggestion}
               onPress={() => setValue('profession', suggestion, { shouldDirty: true })}
             >
-              <Chip label={suggestion} tone="primary" />
+              {suggestion === typedProfession ? (
+                <Chip label={suggestion} icon={Check} tone="primary" />
+              ) : (
+                <Chip label={suggestion} />
+              )}
             </Touchable>
           ))}
         </Row>

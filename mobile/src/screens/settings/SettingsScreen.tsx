@@ -1,3 +1,4 @@
+import { LEAVE_BUFFER_MINUTES } from '@cuelight/domain';
 import { useNavigation } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -52,7 +53,11 @@ function AccountSettings(): ReactElement {
               void updatePreferences(session, { isReminderMailEnabled })
             }
           />
-          <ListRow icon={Car} title="Travel mode" subtitle="Drive, with 10 minutes to spare" />
+          <ListRow
+            icon={Car}
+            title="Travel mode"
+            subtitle={`Drive, with ${LEAVE_BUFFER_MINUTES} minutes to spare`}
+          />
         </ListGroup>
       </Section>
     </>

@@ -1,3 +1,4 @@
+import { formatClockTime } from '@cuelight/domain';
 import { darkColors, spacing } from '@cuelight/theme';
 import Bell from 'lucide-react-native/icons/bell';
 import Car from 'lucide-react-native/icons/car';
@@ -6,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { Chip } from '../../ui/Chip';
 import { HeroBackground } from '../../ui/HeroBackground';
 import { Logo } from '../../ui/Logo';
@@ -18,6 +20,7 @@ import { useHasLargeText } from '../../ui/useHasLargeText';
 export function SignInHero(): ReactElement {
   const isNarrow = useIsNarrowLayout();
   const hasLargeText = useHasLargeText();
+  const format = useTimeFormat();
   const { top } = useSafeAreaInsets();
   return (
     <ThemeProvider palette="hero">
@@ -47,8 +50,16 @@ export function SignInHero(): ReactElement {
           {!isNarrow && (
             <Row wraps style={styles.chips}>
               <Chip icon={Bell} tone="primary" label="Alarm in 10 min" />
-              <Chip icon={Car} tone="travel" label="Leave 13:40 · 35 min" />
-              <Chip icon={Sun} tone="warning" label="Golden hour 18:44" />
+              <Chip
+                icon={Car}
+                tone="travel"
+                label={`Leave ${formatClockTime('13:40', format)} · 35 min`}
+              />
+              <Chip
+                icon={Sun}
+                tone="warning"
+                label={`Golden hour ${formatClockTime('18:44', format)}`}
+              />
             </Row>
           )}
         </Column>
