@@ -70,6 +70,16 @@ describe('the owner', () => {
     await app.screen.findByText('1 of 3 shots');
   });
 
+  it('opens the item that is chosen under Add shots', async () => {
+    const { app } = await openToday({ items: [CEREMONY, { title: 'Cake' }] });
+    await app.press('Jobs', 'tab');
+    await app.press(/^Test job/);
+    await app.press('Checklists', 'tab');
+    await app.press('Add shots');
+    await app.press('Cake, No time yet');
+    await app.screen.findByDisplayValue('Cake');
+  });
+
   it('sees which crew member ticked a shot', async () => {
     const { owner, crewMember } = await seedWedding();
     const ownerApp = await openCeremony(owner);

@@ -1,4 +1,4 @@
-import { formatTimeFromDate } from '@cuelight/domain';
+import { formatTimeFromDate, type ScheduledItem } from '@cuelight/domain';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -6,7 +6,8 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getJobSchedule } from '../../store/timeline/getJobSchedule';
 import type { JobData } from '../../sync/AccountState';
 import { Button } from '../../ui/Button';
-import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { ListRow } from '../../ui/ListRow';
+import { ListSheet } from '../../ui/ListSheet';
 
 interface AddShotsButtonProps {
   jobData: JobData;
@@ -19,19 +20,29 @@ export function AddShotsButton({ jobData, variant }: AddShotsButtonProps): React
   const { job } = jobData;
   const format = useTimeFormat(job.timeZone);
   const [isChoosing, setIsChoosing] = useState(false);
+
+  function renderItemRow({ item, start }: ScheduledItem): ReactElement {
+    return (
+      <ListRow
+        title={item.title}
+        subtitle={start === null ? 'No time yet' : formatTimeFromDate(start, null, format)}
+        onPress={() => {
+          setIsChoosing(false);
+          navigation.navigate('ItemEditor', { jobId: job.id, itemId: item.id });
+        }}
+      />
+    );
+  }
+
   return (
     <>
       <Button label="Add shots" icon={Plus} variant={variant} onPress={() => setIsChoosing(true)} />
       {isChoosing && (
-        <ChoiceSheet
+        <ListSheet
           title="Add shots to"
-          choices={getJobSchedule(jobData).scheduledItems.map(({ item, start }) => ({
-            value: item.id,
-            label: item.title,
-            description: start === null ? undefined : formatTimeFromDate(start, null, format),
-          }))}
-          value={null}
-          onChange={(itemId) => navigation.navigate('ItemEditor', { jobId: job.id, itemId })}
+          data={getJobSchedule(jobData).scheduledItems}
+          keyExtractor={({ item }) => item.id}
+          renderItem={({ item }) => renderItemRow(item)}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -11,7 +11,7 @@ import type { JobData } from '../../sync/AccountState';
 import { Button } from '../../ui/Button';
 import { MessageState } from '../../ui/MessageState';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { SCREEN_MARGIN, ScreenScroll, useBottomInset } from '../../ui/Screen';
+import { SCREEN_MARGIN, ScreenFooter, ScreenScroll, useBottomInset } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { AddShotsButton } from './AddShotsButton';
@@ -86,6 +86,7 @@ export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
     if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
   }
 
+  const isOwner = jobData.role === 'owner';
   const shots = sections.flatMap(({ checklist }) => checklist.shots);
   const takenEntryIds = shots.filter(({ isTaken }) => isTaken).map(({ entry }) => entry.id);
 
@@ -115,12 +116,13 @@ export function Checklists({ jobData }: { jobData: JobData }): ReactElement {
             <ItemChecklist jobData={jobData} section={section} />
           </View>
         )}
-        ListFooterComponent={
-          jobData.role === 'owner' ? <AddShotsButton jobData={jobData} variant="soft" /> : null
-        }
-        ListFooterComponentStyle={styles.section}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={isOwner ? undefined : { paddingBottom }}
       />
+      {isOwner && (
+        <ScreenFooter>
+          <AddShotsButton jobData={jobData} variant="soft" />
+        </ScreenFooter>
+      )}
     </Column>
   );
 }
