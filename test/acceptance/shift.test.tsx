@@ -85,6 +85,15 @@ it('keeps a shift that was made offline after a restart', async () => {
   await waitForRow(app, /^First dance, 20:05, was 20:00/);
 });
 
+it('lists Sunday 01:00 under Saturday after a shift of 90 minutes earlier', async () => {
+  const { app } = await openToday({
+    items: [{ title: 'Pack down', start: '01:00', dayOffset: 1 }],
+  });
+  await shiftWholeJob(app, -90);
+  await waitForRow(app, /^Pack down, 23:30, was Sun 01:00/);
+  expect(app.screen.queryByText('Sunday 14 March')).toBeNull();
+});
+
 it('returns to the previous shift on Undo', async () => {
   const { app } = await openToday({ items: [CEREMONY], shiftMinutes: 15 });
   await shiftWholeJob(app, 45);

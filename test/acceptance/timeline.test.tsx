@@ -99,3 +99,26 @@ it('says that nothing is coming up when the user has no job', async () => {
   await app.press('Today', 'tab');
   await app.screen.findByText('Nothing coming up');
 });
+
+it('keeps an item that runs past midnight current, with its time left', async () => {
+  const { app } = await openToday(
+    { items: [{ title: 'Reception', start: '19:20', end: '01:10' }] },
+    getSampleInstant('00:30', 1),
+  );
+  await waitForRow(app, /^Reception, 19:20, .*now/);
+  expect(app.screen.getByRole('timer')).toHaveTextContent(/^(40:00|39:\d\d)$/);
+});
+
+it('shows 14:00 on both days of a job across a daylight-saving change', async () => {
+  const { app } = await openToday({
+    startDate: '2027-10-30',
+    endDate: '2027-10-31',
+    timeZone: 'Europe/Rome',
+    items: [
+      { title: 'Vows', originalStart: Date.parse('2027-10-30T12:00Z') },
+      { title: 'Lunch', originalStart: Date.parse('2027-10-31T13:00Z'), dayOffset: 1 },
+    ],
+  });
+  await waitForRow(app, /^Vows, 14:00, Sat 30/);
+  await waitForRow(app, /^Lunch, 14:00, Sun 31/);
+});

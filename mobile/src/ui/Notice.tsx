@@ -79,5 +79,5 @@ export function ErrorNotice({
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, borderRadius: radii.button },
   message: { flex: 1, paddingVertical: spacing.sm + 1 },
-  action: { maxWidth: '40%' },
+  action: { maxWidth: '40%', marginLeft: spacing.sm },
 });

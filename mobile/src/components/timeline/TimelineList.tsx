@@ -12,7 +12,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePreferences } from '../../hooks/useSession';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -44,16 +44,13 @@ type ListRow = TimelineRow | typeof FOOTER_ROW;
 interface TimelineListProps {
   jobData: JobData;
   legs: ReadonlyMap<string, TravelLeg>;
-  /** They scroll with the rows. */
-  notices: ReactNode;
 }
 
-function ListHeader({ jobData, notices }: Omit<TimelineListProps, 'legs'>): ReactElement {
+function ListHeader({ jobData }: { jobData: JobData }): ReactElement {
   const navigation = useNavigation();
   const { job, role } = jobData;
   return (
     <Column gap="sm" style={styles.header}>
-      {notices}
       <UnresolvedLocations jobData={jobData} />
       {role === 'owner' && needsVenueForSunEvents(job) && (
         <Notice
@@ -87,7 +84,7 @@ function ListFooter({ jobData }: { jobData: JobData }): ReactElement {
   );
 }
 
-export function TimelineList({ jobData, legs, notices }: TimelineListProps): ReactElement {
+export function TimelineList({ jobData, legs }: TimelineListProps): ReactElement {
   const { job, role, alarmOverrides } = jobData;
   const schedule = getJobSchedule(jobData);
   const format = useTimeFormat(job.timeZone);
@@ -140,7 +137,7 @@ export function TimelineList({ jobData, legs, notices }: TimelineListProps): Rea
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         stickyHeaderIndices={dayIndices}
-        ListHeaderComponent={<ListHeader jobData={jobData} notices={notices} />}
+        ListHeaderComponent={<ListHeader jobData={jobData} />}
       />
       {direction && (
         <Button

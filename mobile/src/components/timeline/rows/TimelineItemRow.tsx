@@ -16,6 +16,7 @@ import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { ChecklistChip } from '../../checklists/ChecklistChip';
 import { describeItemRow, type ItemRowContent, type ItemStatus } from './describeItemRow';
 import { RowFrame, RowTime } from './RowFrame';
@@ -55,6 +56,7 @@ function ItemRowView(props: ItemRowContent): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const isStacked = useIsNarrowLayout();
+  const hasLargeText = useHasLargeText();
   const status = useClockSelector(MINUTE_MS, (now) => getItemStatus(row.timedItem, now));
   const detail = [row.endLabel && `Until ${row.endLabel}`, item.location]
     .filter(Boolean)
@@ -106,7 +108,7 @@ function ItemRowView(props: ItemRowContent): ReactElement {
           </View>
           {item.notes !== '' && status !== 'past' && (
             <Row gap="xs" align="flex-start">
-              <Icon source={TextIcon} size={16} color="textSecondary" />
+              {!hasLargeText && <Icon source={TextIcon} size={16} color="textSecondary" />}
               <Text
                 variant="caption"
                 color="textSecondary"
