@@ -203,3 +203,21 @@ test('the test alarm is scheduled beside the real ones', async () => {
   await app.press(/^Test an alarm/);
   await waitForAlarms(app, [{ kind: 'test' }, { kind: 'item' }]);
 });
+
+test('Overview opens the item that has no time', async () => {
+  const { app } = await launchWithJob({ items: [CEREMONY, { title: 'Cake' }] });
+  await openOverview(app);
+  await app.press(/^1 item has no time or alarm/);
+  await app.screen.findByDisplayValue('Cake');
+});
+
+test('a countdown failure leaves Overview after a successful retry', async () => {
+  const { app } = await launchWithJob(
+    {},
+    { configure: ({ countdown }) => countdown.setFailure(new Error('The countdown failed')) },
+  );
+  await openOverview(app);
+  await app.screen.findByText('Couldn’t update the Lock Screen');
+  app.services.countdown.setFailure(null);
+  await waitFor(() => expect(app.screen.queryByText('Couldn’t update the Lock Screen')).toBeNull());
+});

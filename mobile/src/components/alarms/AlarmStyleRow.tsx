@@ -1,7 +1,7 @@
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactElement } from 'react';
 import { usePreferences, useSession } from '../../hooks/useSession';
-import { setAlarmStyle } from '../../store/alarms/setAlarmStyle';
+import { updatePreferences } from '../../store/account/accountActions';
 import { SwitchRow } from '../../ui/SwitchRow';
 
 export function AlarmStyleRow(): ReactElement {
@@ -13,7 +13,9 @@ export function AlarmStyleRow(): ReactElement {
       title="Vibrate only"
       subtitle={isVibrateOnly ? 'No alarm makes a sound' : 'For a ceremony or speeches'}
       value={isVibrateOnly}
-      onChange={(isOn) => void setAlarmStyle(session, isOn ? 'vibrate' : 'sound')}
+      onChange={(isOn) =>
+        void updatePreferences(session, { alarmStyle: isOn ? 'vibrate' : 'sound' })
+      }
     />
   );
 }

@@ -59,6 +59,11 @@ export function ReadinessCheck({ jobData }: { jobData: JobData }): ReactElement 
     allowLocation: () => void fixPermission('location'),
     reviewLocations: () => setIsReviewOpen(true),
     editJob: () => navigation.navigate('JobForm', { jobId: jobData.job.id }),
+    addTime: () =>
+      navigation.navigate('ItemEditor', {
+        jobId: jobData.job.id,
+        itemId: jobData.items.find(({ originalStart }) => originalStart === null)?.id,
+      }),
     typeDriveTime: () => setDriveItemId(legs.find(({ drive }) => drive === null)?.itemId ?? null),
   };
 

@@ -17,6 +17,7 @@ export type ReadinessAction =
   | 'allowLocation'
   | 'reviewLocations'
   | 'editJob'
+  | 'addTime'
   | 'typeDriveTime';
 
 export interface Check {
@@ -84,13 +85,14 @@ function checkRunSheet({ jobData }: ReadinessInput): Check {
       role === 'owner' ? 'Add it to get alarms and leave times.' : 'The owner hasn’t added it yet.';
     return { isReady: false, title: 'No run sheet yet', subtitle };
   }
-  const untimedCount = items.filter(({ originalStart }) => originalStart === null).length;
-  if (untimedCount > 0) {
-    return {
-      isReady: false,
-      title: `${formatCount(untimedCount, 'item has', 'items have')} no time or alarm`,
-      subtitle: 'The run sheet is saved on this phone.',
-    };
+  const untimedItems = items.filter(({ originalStart }) => originalStart === null);
+  const [firstUntimedItem] = untimedItems;
+  if (firstUntimedItem) {
+    const title = `${formatCount(untimedItems.length, 'item has', 'items have')} no time or alarm`;
+    const itemTitle = firstUntimedItem.title;
+    return role === 'owner'
+      ? { isReady: false, title, subtitle: `Add a time to ${itemTitle}.`, action: 'addTime' }
+      : { isReady: false, title, subtitle: `Ask the owner for the time of ${itemTitle}.` };
   }
   return {
     isReady: true,
