@@ -172,6 +172,14 @@ describe('the venue field', () => {
     expect(await app.screen.findByDisplayValue('-34.4794, 150.4183')).toBeTruthy();
   });
 
+  test('says so when the phone has no fix', async () => {
+    const app = await openJobForm();
+    app.services.location.setPosition(null);
+    await app.press('Find on the map');
+    await app.press(/^Use my current location/);
+    expect(await app.screen.findByText(/^Couldn’t find you/)).toBeTruthy();
+  });
+
   test('drops the position when the text changes', async () => {
     const app = await openJobForm();
     await app.type('Venue', '-34.4794, 150.4183');

@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './Notice';
 import { SCREEN_MARGIN } from './Screen';
@@ -40,8 +41,10 @@ export function useToast(): ShowToast {
 function ToastView({ toast, onClose }: { toast: Toast; onClose(): void }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const position = { bottom: Math.max(keyboardHeight, bottom) + BOTTOM_OFFSET };
   return (
-    <View role="status" style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <View role="status" style={[styles.toast, position]}>
       <Text weight="medium" maxFontSizeMultiplier={1.5} style={styles.message}>
         {toast.message}
       </Text>

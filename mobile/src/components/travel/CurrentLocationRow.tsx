@@ -1,9 +1,13 @@
 import type { Coordinates } from '@cuelight/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { usePermissionAction } from '../../hooks/usePermissionAction';
 import { useDevice, useRuntime } from '../../hooks/useRuntime';
 import { ListRow } from '../../ui/ListRow';
+import { useColors } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const SUBTITLES = {
   idle: 'If you’re there now',
@@ -21,6 +25,7 @@ export function CurrentLocationRow({
   const isDenied = useDevice((state) => state.permissions.location === 'denied');
   const fixPermission = usePermissionAction();
   const [progress, setProgress] = useState<'idle' | 'locating' | 'failed'>('idle');
+  const colors = useColors();
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
@@ -28,6 +33,8 @@ export function CurrentLocationRow({
       isMounted.current = false;
     };
   }, []);
+
+  useAnnouncement(progress === 'idle' ? null : SUBTITLES[progress]);
 
   async function locate(): Promise<void> {
     const isGranted = (): boolean => device.store.getState().permissions.location === 'granted';
@@ -41,11 +48,18 @@ export function CurrentLocationRow({
     if (coordinates) onLocate(coordinates);
   }
 
+  const hasProblem = isDenied || progress === 'failed';
   return (
     <ListRow
-      icon={LocateFixed}
+      icon={hasProblem ? LocateOff : LocateFixed}
+      tone={hasProblem ? 'warning' : 'primary'}
       title="Use my current location"
       subtitle={SUBTITLES[isDenied ? 'denied' : progress]}
+      trailing={
+        progress === 'locating' ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : undefined
+      }
       onPress={() => void locate()}
     />
   );

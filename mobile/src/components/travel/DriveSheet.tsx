@@ -13,6 +13,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { z } from 'zod';
 import { useNow } from '../../hooks/useNow';
@@ -113,13 +114,13 @@ function DriveForm({ jobData, leg, onClose }: DriveSheetProps): ReactElement {
   );
 }
 
-export function DriveSheet({ jobData, leg, onClose }: DriveSheetProps): ReactElement {
+function DriveDetails({ jobData, leg }: Omit<DriveSheetProps, 'onClose'>): ReactElement {
   const locationStatus = useDevice((state) => state.permissions.location);
   const fixPermission = usePermissionAction();
   const openDirections = useDirections(leg.destination);
 
   return (
-    <Sheet title={`Drive to ${leg.itemTitle}`} onClose={onClose}>
+    <>
       <ListGroup>
         <DriveSummaryRow jobData={jobData} leg={leg} />
         {openDirections && (
@@ -142,6 +143,16 @@ export function DriveSheet({ jobData, leg, onClose }: DriveSheetProps): ReactEle
           }}
         />
       )}
+    </>
+  );
+}
+
+export function DriveSheet({ jobData, leg, onClose }: DriveSheetProps): ReactElement {
+  // On a small phone, the details would push the field behind the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return (
+    <Sheet title={`Drive to ${leg.itemTitle}`} onClose={onClose}>
+      {!isKeyboardVisible && <DriveDetails jobData={jobData} leg={leg} />}
       <DriveForm jobData={jobData} leg={leg} onClose={onClose} />
     </Sheet>
   );

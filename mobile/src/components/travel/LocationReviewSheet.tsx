@@ -5,7 +5,6 @@ import {
   isLikelyAddress,
   listUnresolvedLocations,
   type Coordinates,
-  type RunSheetItem,
   type UnresolvedLocation,
 } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
@@ -38,9 +37,9 @@ interface LocationEntryProps {
   onSearch(): void;
 }
 
-function describeItems([firstItem, ...otherItems]: RunSheetItem[]): string {
-  const title = firstItem?.title ?? '';
-  return otherItems.length === 0 ? title : `${title} and ${otherItems.length} more`;
+/** "Ceremony" or "Ceremony and 2 more". */
+function summarizeNames([firstName = '', ...otherNames]: string[]): string {
+  return otherNames.length === 0 ? firstName : `${firstName} and ${otherNames.length} more`;
 }
 
 function LocationEntry({ location, near, onChoose, onSearch }: LocationEntryProps): ReactElement {
@@ -52,7 +51,7 @@ function LocationEntry({ location, near, onChoose, onSearch }: LocationEntryProp
       <Column>
         <Text variant="headline">{text}</Text>
         <Text variant="caption" color="textSecondary">
-          {describeItems(items)}
+          {summarizeNames(items.map(({ title }) => title))}
         </Text>
       </Column>
       <PlaceResults
@@ -155,7 +154,7 @@ export function LocationReviewSheet({ jobData, onClose }: LocationReviewSheetPro
           label={
             namedLocations.length === locations.length
               ? 'All are at the venue'
-              : 'All but addresses are at the venue'
+              : `${summarizeNames(namedLocations.map(({ text }) => text))} are at the venue`
           }
           onPress={() => resolveLocations(namedLocations, AT_VENUE_CHOICE)}
         />

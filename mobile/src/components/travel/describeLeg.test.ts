@@ -23,7 +23,7 @@ const CONDITIONS = { now: NOW, isOnline: true, isLocationAllowed: true, isAlarmO
 
 it('puts the day label beside the leave time', () => {
   expect(formatDriveLabel({ ...DRIVE, dayLabel: 'day before' }, FORMAT, NOW)).toBe(
-    'Leave 22:40 day before · 35\u00a0min',
+    'Leave 22:40 day before\n35 min drive',
   );
 });
 

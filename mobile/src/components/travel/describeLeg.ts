@@ -30,12 +30,12 @@ export function formatLeaveTime({ leaveAt, dayLabel }: Drive, format: TimeFormat
   return formatTime(leaveAt, format) + (dayLabel ? ` ${dayLabel}` : '');
 }
 
-/** "Leave 17:15 · 35 min". */
+/** "Leave 17:15 · 35 min". With a day label it is too long for one line, so it has two. */
 export function formatDriveLabel(drive: Drive, format: TimeFormat, now: number): string {
-  const time = drive.leaveAt <= now ? 'now' : formatLeaveTime(drive, format);
   const duration = formatDuration(drive.minutes);
-  // A label with a day wraps, and must not do so inside the duration.
-  return `Leave ${time} · ${drive.dayLabel ? duration.replaceAll(' ', '\u00a0') : duration}`;
+  if (drive.leaveAt <= now) return `Leave now · ${duration}`;
+  const leaveLabel = `Leave ${formatLeaveTime(drive, format)}`;
+  return drive.dayLabel ? `${leaveLabel}\n${duration} drive` : `${leaveLabel} · ${duration}`;
 }
 
 /** What limits the leave time's accuracy, in the user's words. */
