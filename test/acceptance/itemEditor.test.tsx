@@ -95,6 +95,19 @@ it('says which instant replaces a time that daylight saving skips', async () => 
   await app.screen.findByText(/skip 02:30 on this day\. Using 03:30/);
 });
 
+it('says which instant it chose for a time that daylight saving repeats', async () => {
+  const { app } = await openToday({ startDate: '2027-04-04', items: [CEREMONY] });
+  await app.press(/^Ceremony, /);
+  await pickTime(app, /^Starts, /, '02:30');
+  await app.screen.findByText(/02:30.*twice.*UTC\+11:00/);
+});
+
+it('does not promise an alarm whose time has passed', async () => {
+  const { app } = await openToday({ items: [CEREMONY] }, getSampleInstant('13:55'));
+  await app.press(/^Ceremony, /);
+  await app.screen.findByText('Alarm · was due at 13:50');
+});
+
 it('cancels the alarm of an item that is set to Off', async () => {
   const { app } = await openToday({ items: [CEREMONY] });
   await waitForAlarms(app, ['13:50']);

@@ -8,6 +8,7 @@ import {
   type TimeFormat,
 } from '@cuelight/domain';
 import { useState, type ReactElement } from 'react';
+import { useClockSelector } from '../../hooks/useNow';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
@@ -61,16 +62,18 @@ interface AlarmFieldProps {
   onChange(lead: number | null): void;
 }
 
-function describeAlarm({ lead, start, format }: AlarmFieldProps): string {
+function describeAlarm({ lead, start, format }: AlarmFieldProps, now: number): string {
   if (lead === null) return 'off on this phone';
   if (start === null) return 'needs a start time';
-  const itemDate = getLocalDate(start, format.timeZone);
-  return `rings at ${formatTimeFromDate(start - lead * MINUTE_MS, itemDate, format)}`;
+  const fireAt = start - lead * MINUTE_MS;
+  const time = formatTimeFromDate(fireAt, getLocalDate(start, format.timeZone), format);
+  return fireAt <= now ? `was due at ${time}` : `rings at ${time}`;
 }
 
 export function AlarmField(props: AlarmFieldProps): ReactElement {
   const { label, lead, onChange } = props;
   const [isTyping, setIsTyping] = useState(false);
+  const description = useClockSelector(MINUTE_MS, (now) => describeAlarm(props, now));
   const isOther = lead !== null && !PRESET_LEADS.includes(lead);
   const segments: Segment<AlarmChoice>[] = [
     { value: 'off', label: 'Off' },
@@ -92,7 +95,7 @@ export function AlarmField(props: AlarmFieldProps): ReactElement {
   }
 
   return (
-    <Field label={`${label} · ${describeAlarm(props)}`}>
+    <Field label={`${label} · ${description}`}>
       <SegmentedControl
         label="Minutes of warning"
         segments={segments}

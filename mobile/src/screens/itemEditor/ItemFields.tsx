@@ -19,6 +19,9 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { AlarmField } from './AlarmField';
 import { TimingFields } from './TimingFields';
 
+/** A longer stored title gets a taller field, because its timeline row can cut it off. */
+const SINGLE_LINE_TITLE_LENGTH = 36;
+
 interface ItemFieldsProps {
   jobData: JobData;
   scheduledItem: ScheduledItem;
@@ -61,6 +64,8 @@ export function ItemFields(props: ItemFieldsProps): ReactElement {
         label="Title"
         placeholder="Such as First dance"
         autoFocus={item.title === ''}
+        multiline={item.title.length > SINGLE_LINE_TITLE_LENGTH}
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
       <TimingFields
@@ -80,6 +85,7 @@ export function ItemFields(props: ItemFieldsProps): ReactElement {
         render={({ field, formState }) => (
           <LocationField
             label="Location"
+            placeholder="A room or an address"
             value={field.value}
             near={getVenueLocation(job).coordinates}
             canBeAtVenue
@@ -106,6 +112,7 @@ export function ItemFields(props: ItemFieldsProps): ReactElement {
         control={control}
         name="notes"
         label="Notes"
+        placeholder="Gear, names, where to stand"
         hint="Crew can read these."
         multiline
       />

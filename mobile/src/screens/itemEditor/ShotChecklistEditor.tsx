@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ShotRow } from '../../components/checklists/ShotRow';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSession } from '../../hooks/useSession';
 import { setShotDeleted } from '../../store/checklists/checklistActions';
 import type { Checklist } from '../../store/checklists/getChecklists';
@@ -36,6 +37,7 @@ export function ShotChecklistEditor(props: ShotChecklistEditorProps): ReactEleme
   const { jobData, checklist, unsavedShots, input, onAdd, onRemoveUnsaved } = props;
   const session = useSession();
   const showToast = useToast();
+  const isNarrow = useIsNarrowLayout();
 
   function addTypedShots(text: string): void {
     const shots = input.takeShots(text);
@@ -89,7 +91,7 @@ export function ShotChecklistEditor(props: ShotChecklistEditorProps): ReactEleme
       <TextField
         label="Add a shot, or paste a list"
         isLabelHidden
-        placeholder="Add a shot, or paste a list"
+        placeholder={isNarrow ? 'Add a shot' : 'Add a shot, or paste a list'}
         icon={Plus}
         multiline
         numberOfLines={input.text === '' ? 1 : undefined}
