@@ -79,6 +79,20 @@ it('uses moved times only when the switch is on', async () => {
   expect(await app.screen.findByText('00:15:10:00')).toBeTruthy();
 });
 
+it('does not start the clip at an item that a shift moved over the first note', async () => {
+  const capturedAt = getSampleInstant('15:50') + 10 * SECOND_MS;
+  const app = await launchOnExport({ capturedAt, shiftMinutes: 15, shiftedWithDay: true });
+  expect(app.screen.getByRole('button', { name: 'Time, 15:50' })).toBeTruthy();
+});
+
+it('counts 29.97 fps in real time, without drop-frame', async () => {
+  const app = await launchOnExport();
+  await app.press(/^Frame rate/);
+  await app.press('29.97 fps', 'radio');
+  await setClipStart(app, '14:00', '10');
+  expect(await app.screen.findByText('00:59:56:12')).toBeTruthy();
+});
+
 it('remembers the choices and exports after an offline restart', async () => {
   const app = await launchOnExport();
   await app.press('Resolve', 'radio');

@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Stack';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 const FRAME_RATE_CHOICES = FRAME_RATES.map((value) => ({ value, label: `${value} fps` }));
 
@@ -26,9 +27,11 @@ interface ValueRowProps {
 }
 
 function ValueRow({ title, value, onPress }: ValueRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) return <ListRow title={title} subtitle={value} onPress={onPress} />;
   const trailing = (
     <Row gap="xs">
-      <Text color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
+      <Text color="textSecondary" isTabular>
         {value}
       </Text>
       <Icon source={ChevronRight} size={18} color="textSecondary" />

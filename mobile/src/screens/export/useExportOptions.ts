@@ -19,16 +19,18 @@ interface ExportOptions {
   setClipStart(instant: number): void;
 }
 
-/** The start of the first note's item, else of its minute, so that the default skips no note. */
-function getDefaultClipStart(
-  notes: MarkerOptions['notes'],
-  timedItems: readonly TimedItem[],
-): number {
-  const firstTime = notes.reduce((time, { capturedAt }) => Math.min(time, capturedAt), Infinity);
-  const context = findNoteContext(timedItems, firstTime);
+/**
+ * The start of the first note's item, else of its minute, so that the default skips no note. A
+ * moved note was taken before its item was shifted, so the item's start says nothing about its clip.
+ */
+function getDefaultClipStart(notes: FieldNote[], timedItems: readonly TimedItem[]): number {
+  const { capturedAt, shiftMinutes } = notes.reduce((first, note) =>
+    note.capturedAt < first.capturedAt ? note : first,
+  );
+  const context = shiftMinutes === 0 ? findNoteContext(timedItems, capturedAt) : null;
   return context?.relation === 'during'
     ? context.timedItem.start
-    : firstTime - (firstTime % MINUTE_MS);
+    : capturedAt - (capturedAt % MINUTE_MS);
 }
 
 /** Combines the remembered choices with the job's notes, of which there must be at least one. */

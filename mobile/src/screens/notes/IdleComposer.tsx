@@ -4,6 +4,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { useStampFormatter } from '../../components/notes/useStampFormatter';
 import { useNow } from '../../hooks/useNow';
+import { usePermissionAction } from '../../hooks/usePermissionAction';
 import { useDevice } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { Button } from '../../ui/Button';
@@ -29,6 +30,7 @@ function StampClock({ job }: { job: JobSummary }): ReactElement {
 
 export function IdleComposer({ job }: { job: JobSummary }): ReactElement {
   const { notes, services } = useSession();
+  const fixPermission = usePermissionAction();
   const isMicrophoneDenied = useDevice((state) => state.permissions.microphone === 'denied');
 
   function startNote(source: FieldNote['source']): void {
@@ -44,10 +46,7 @@ export function IdleComposer({ job }: { job: JobSummary }): ReactElement {
         <Notice
           icon={MicOff}
           message="Microphone access is off."
-          action={{
-            label: 'Settings',
-            onPress: () => void services.permissions.openSettings('microphone'),
-          }}
+          action={{ label: 'Open settings', onPress: () => void fixPermission('microphone') }}
         />
       </>
     );

@@ -11,10 +11,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoteJobLoader, type NoteJob } from '../../components/notes/NoteJobLoader';
 import { useNotes } from '../../components/notes/useNotes';
 import { SyncStatus } from '../../components/SyncStatus';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useDevice } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen, SCREEN_MARGIN } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -41,9 +43,19 @@ function Notices({ isFormer }: Pick<NoteJob, 'isFormer'>): ReactElement | null {
   );
 }
 
+function ExportButton({ jobId }: { jobId: string }): ReactElement {
+  const navigation = useNavigation();
+  const props = {
+    label: 'Export',
+    icon: Share,
+    onPress: () => navigation.navigate('Export', { jobId }),
+  };
+  const isNarrow = useIsNarrowLayout();
+  return isNarrow ? <IconButton {...props} /> : <Button {...props} variant="outline" isCompact />;
+}
+
 function Notes(noteJob: NoteJob): ReactElement {
   const { job, isFormer } = noteJob;
-  const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const notes = useNotes(job.id);
   const subtitle =
@@ -54,15 +66,7 @@ function Notes(noteJob: NoteJob): ReactElement {
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <Screen>
         <ScreenHeader title="Notes" subtitle={subtitle} exit="back">
-          {notes.length > 0 && (
-            <Button
-              label="Export"
-              icon={Share}
-              variant="outline"
-              isCompact
-              onPress={() => navigation.navigate('Export', { jobId: job.id })}
-            />
-          )}
+          {notes.length > 0 && <ExportButton jobId={job.id} />}
         </ScreenHeader>
         <Notices isFormer={isFormer} />
         <NoteList {...noteJob} notes={notes} />
