@@ -1,9 +1,15 @@
-import { addDays, DAY_MS, getLocalDate, HOUR_MS, isTimeZone, LIMITS } from '@cuelight/domain';
+import { addDays, getLocalDate, HOUR_MS, isTimeZone, LIMITS } from '@cuelight/domain';
 import type { calendar_v3 } from '@googleapis/calendar';
 
 const UNTITLED_EVENT_TITLE = 'Untitled event';
 /** A recurring event that is shorter than this is taken for a meeting. */
 const MINIMUM_RECURRING_DURATION_MS = 2 * HOUR_MS;
+
+/** The interval `[startsAt, endsAt)`. */
+interface EventTimes {
+  startsAt: number;
+  endsAt: number;
+}
 
 /** What a job takes from its event. */
 export interface EventDetails {
@@ -13,6 +19,8 @@ export interface EventDetails {
   endDate: string;
   /** The event's own zone. A calendar's zone follows its owner's travels, so it never moves a job. */
   timeZone: string | null;
+  /** `null` for an all-day event. A stored link can lack it. */
+  times?: EventTimes | null;
 }
 
 export interface CalendarEvent {
@@ -28,7 +36,7 @@ export interface CalendarEvent {
 interface EventSpan {
   startDate: string;
   endDate: string;
-  durationMs: number;
+  times: EventTimes | null;
 }
 
 /** Both kinds of end are exclusive, so an event that ends at midnight gains no day. */
@@ -40,7 +48,7 @@ function getEventSpan(
     return {
       startDate: start.date,
       endDate: end?.date ? addDays(end.date, -1) : start.date,
-      durationMs: DAY_MS,
+      times: null,
     };
   }
   if (!start?.dateTime) return null;
@@ -49,7 +57,7 @@ function getEventSpan(
   return {
     startDate: getLocalDate(startsAt, timeZone),
     endDate: getLocalDate(endsAt - 1, timeZone),
-    durationMs: endsAt - startsAt,
+    times: { startsAt, endsAt },
   };
 }
 
@@ -81,20 +89,21 @@ export function convertEvent(
   const timeZone =
     event.start?.timeZone && isTimeZone(event.start.timeZone) ? event.start.timeZone : null;
   const span = isAttended(event) ? getEventSpan(event, timeZone ?? calendarTimeZone) : null;
+  const durationMs = span?.times ? span.times.endsAt - span.times.startsAt : Infinity;
   const seriesId = event.recurringEventId ?? null;
   return {
     id: event.id ?? '',
     calendarId,
     calendarTimeZone,
     seriesId,
-    isRecurringMeeting:
-      seriesId !== null && span !== null && span.durationMs < MINIMUM_RECURRING_DURATION_MS,
+    isRecurringMeeting: seriesId !== null && durationMs < MINIMUM_RECURRING_DURATION_MS,
     details: span && {
       title: normalizeText(event.summary, LIMITS.titleCharacters) || UNTITLED_EVENT_TITLE,
       venueAddress: normalizeText(event.location, LIMITS.addressCharacters),
       startDate: span.startDate,
       endDate: clampEndDate(span.startDate, span.endDate),
       timeZone,
+      times: span.times,
     },
   };
 }

@@ -36,7 +36,8 @@ export function createCalendarFunctions({ calendar }: FunctionServices): Functio
   const options = {
     secrets: calendar.secrets,
     timeoutSeconds: CALENDAR_TIMEOUT_MS / SECOND_MS,
-    memory: '512MiB' as const,
+    // A sync can load the gazetteer to find the zone of an address.
+    memory: '1GiB' as const,
   };
 
   function serveSync<Request>(
@@ -83,7 +84,7 @@ export function createCalendarFunctions({ calendar }: FunctionServices): Functio
       options,
     ),
     syncDueCalendars: onSchedule(
-      { ...options, schedule: 'every 10 minutes', timeoutSeconds: 540, memory: '1GiB' },
+      { ...options, schedule: 'every 10 minutes', timeoutSeconds: 540 },
       () => syncDueCalendars(calendar.getSettings()),
     ),
   };

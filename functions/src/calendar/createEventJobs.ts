@@ -1,6 +1,7 @@
 import { buildClientDetails, buildJob, COLLECTION_PATHS } from '@cuelight/domain';
 import { getClientDetailsReference } from '../common/documents';
 import { getDatabase } from '../common/firebaseAdmin';
+import { findAddressTimeZone } from '../travel/findAddressTimeZone';
 import type { AttendedEvent } from './eventChanges';
 import { getLinkReference, type EventLink } from './eventLinks';
 
@@ -12,13 +13,21 @@ async function commitBatch(uid: string, events: AttendedEvent[]): Promise<void> 
   const batch = getDatabase().batch();
   for (const { id: eventId, calendarId, calendarTimeZone, seriesId, details } of events) {
     const jobReference = getDatabase().collection(COLLECTION_PATHS.jobs()).doc();
+    const { title, venueAddress, startDate, endDate } = details;
+    const timeZone =
+      details.timeZone ??
+      (await findAddressTimeZone(venueAddress, calendarTimeZone)) ??
+      calendarTimeZone;
     const job = buildJob({
-      ...details,
       id: jobReference.id,
       ownerId: uid,
       source: 'calendar',
-      timeZone: details.timeZone ?? calendarTimeZone,
-      isWedding: WEDDING_PATTERN.test(details.title),
+      title,
+      venueAddress,
+      startDate,
+      endDate,
+      timeZone,
+      isWedding: WEDDING_PATTERN.test(title),
     });
     const link: EventLink = {
       eventId,
@@ -26,6 +35,7 @@ async function commitBatch(uid: string, events: AttendedEvent[]): Promise<void> 
       seriesId,
       jobId: job.id,
       details,
+      jobTimeZone: timeZone,
       isRemoved: false,
       isHidden: false,
     };

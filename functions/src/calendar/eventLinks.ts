@@ -11,6 +11,8 @@ export interface EventLink {
   jobId: string;
   /** The event as last synced, which is the base of the three-way merge. */
   details: EventDetails;
+  /** The zone that a sync last gave the job. Any other is the user's. A stored link can lack it. */
+  jobTimeZone?: string;
   isRemoved: boolean;
   /** The user said "Not a job". */
   isHidden: boolean;

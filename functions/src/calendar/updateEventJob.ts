@@ -3,7 +3,6 @@ import {
   clientDetailsSchema,
   COLLECTION_PATHS,
   countDaysBetween,
-  countMovedDays,
   moveInstantToSchedule,
   moveItemsToSchedule,
   rebaseDayOffsets,
@@ -14,9 +13,10 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import { getClientDetailsReference, getJobReference, readJob } from '../common/documents';
 import { getDatabase } from '../common/firebaseAdmin';
-import type { CalendarEvent } from './calendarEvents';
+import { findAddressTimeZone } from '../travel/findAddressTimeZone';
+import type { CalendarEvent, EventDetails } from './calendarEvents';
 import { getLinkReference, type EventLink } from './eventLinks';
-import { mergeEvent } from './mergeEvent';
+import { countMovedEventDays, mergeEvent } from './mergeEvent';
 
 /**
  * Moves the items and a chosen client reminder by `movedDayCount` days, into the zone of
@@ -50,42 +50,48 @@ async function moveJobContents(
   }
 }
 
+/** Moves the job's contents as `event` requires, and resolves to the job's new field values. */
 async function applyEvent(
   transaction: Transaction,
   job: Job,
-  link: EventLink,
-  event: CalendarEvent,
-): Promise<boolean> {
-  const details = event.details ?? link.details;
-  // The job of an event without a zone was created in its calendar's.
-  const base = { ...link.details, timeZone: link.details.timeZone ?? event.calendarTimeZone };
-  const fields = mergeEvent(job, base, details);
+  base: EventDetails,
+  event: EventDetails | null,
+  venueTimeZone: string | null,
+): Promise<Partial<Job>> {
+  const fields = event ? mergeEvent(job, base, event, venueTimeZone) : {};
   const { startDate, timeZone } = { ...job, ...fields };
-  if (startDate !== job.startDate || timeZone !== job.timeZone) {
-    const movedDayCount = startDate === job.startDate ? 0 : countMovedDays(base, details);
+  if (event && (startDate !== job.startDate || timeZone !== job.timeZone)) {
+    const movedDayCount = startDate === job.startDate ? 0 : countMovedEventDays(base, event);
     await moveJobContents(transaction, job, { startDate, timeZone }, movedDayCount);
   }
-  const isRemoved = event.details === null;
+  const isRemoved = event === null;
   if (isRemoved !== job.isRemovedFromCalendar) fields.isRemovedFromCalendar = isRemoved;
-
-  const hasChanges = Object.keys(fields).length > 0;
-  if (hasChanges) transaction.update(getJobReference(job.id), fields);
-  return hasChanges;
+  return fields;
 }
 
 /** Applies a changed, cancelled or restored event to its job. Resolves to whether the job changed. */
-export function updateEventJob(
+export async function updateEventJob(
   uid: string,
   link: EventLink,
-  event: CalendarEvent,
+  { calendarId, calendarTimeZone, details }: CalendarEvent,
 ): Promise<boolean> {
+  const baseTimeZone = link.details.timeZone ?? link.jobTimeZone ?? calendarTimeZone;
+  const base = { ...link.details, timeZone: baseTimeZone };
+  const venueTimeZone =
+    details?.timeZone === null && details.venueAddress !== base.venueAddress
+      ? await findAddressTimeZone(details.venueAddress, calendarTimeZone)
+      : null;
+
   return getDatabase().runTransaction(async (transaction) => {
     const job = await readJob(link.jobId, transaction);
-    const hasJobChanged = job ? await applyEvent(transaction, job, link, event) : false;
+    const fields = job ? await applyEvent(transaction, job, base, details, venueTimeZone) : {};
+    const hasJobChanged = Object.keys(fields).length > 0;
+    if (hasJobChanged) transaction.update(getJobReference(link.jobId), fields);
     transaction.update(getLinkReference(uid, link.eventId), {
-      calendarId: event.calendarId,
-      details: event.details ?? link.details,
-      isRemoved: event.details === null,
+      calendarId,
+      details: details ?? link.details,
+      jobTimeZone: fields.timeZone ?? baseTimeZone,
+      isRemoved: details === null,
     });
     return hasJobChanged;
   });

@@ -3,9 +3,11 @@ import {
   COLLECTION_PATHS,
   deleteJobCallable,
   getInstant,
+  HOUR_MS,
   type Job,
   type RunSheetItem,
 } from '@cuelight/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { describe, expect, it } from 'vitest';
 import {
   buildGoogleEvent,
@@ -13,7 +15,9 @@ import {
   getFutureDate,
   setGoogleEvents,
 } from '../../../dev/seeds/googleEvents';
+import type { GoogleEvent } from '../../../dev/servers/google/FakeGoogleAccount';
 import { updateGoogleAccount } from '../../../dev/servers/google/fakeGoogleClient';
+import { getLinkReference } from '../../../functions/src/calendar/eventLinks';
 import {
   getClientDetailsReference,
   getJobReference,
@@ -31,10 +35,20 @@ import {
 const GALA = buildGoogleEvent('Gala', 30, { location: 'Town Hall' });
 const MOVED_GALA = buildGoogleEvent('Gala', 37, { location: 'Town Hall' });
 const EXTENDED_GALA = { ...GALA, start: { date: getFutureDate(29) } };
+const ITALIAN_GALA = { ...GALA, location: 'Villa Cimbrone, 84010 Ravello SA, Italy' };
+const CALIFORNIAN_GALA = { ...GALA, location: 'Napa, CA 94558, USA' };
 const CANCELLED_GALA = { ...GALA, status: 'cancelled' };
 
-function getNoon(dayOffset: number): number {
-  return getInstant({ date: getFutureDate(dayOffset), minuteOfDay: 720 }, SAMPLE_TIME_ZONE);
+function getNoon(dayOffset: number, timeZone = SAMPLE_TIME_ZONE): number {
+  return getInstant({ date: getFutureDate(dayOffset), minuteOfDay: 720 }, timeZone);
+}
+
+/** The hours count from noon on the day `dayOffset`. */
+function buildTimedGala(dayOffset: number, startHours: number, endHours: number): GoogleEvent {
+  const [start, end] = [startHours, endHours].map((hours) => ({
+    dateTime: new Date(getNoon(dayOffset) + hours * HOUR_MS).toISOString(),
+  }));
+  return { ...GALA, start, end };
 }
 
 async function addItem(user: { id: string }, fields: Partial<RunSheetItem>) {
@@ -61,6 +75,12 @@ describe('a new event', () => {
       endDate: getFutureDate(32),
       timeZone: SAMPLE_TIME_ZONE,
       source: 'calendar',
+    });
+  });
+
+  it('takes the zone of its address when it is all-day', async () => {
+    expect(await getOnlyJob(await createConnectedUser([ITALIAN_GALA]))).toMatchObject({
+      timeZone: 'Europe/Rome',
     });
   });
 
@@ -146,6 +166,44 @@ describe('a changed event', () => {
     const item = await addItem(user, { dayOffset: 0 });
     await syncEvents(user, [EXTENDED_GALA]);
     expect((await item.get()).get('dayOffset')).toBe(1);
+  });
+
+  it('moves the items when it moves to the night before and ends on its former date', async () => {
+    const user = await createConnectedUser([buildTimedGala(30, 0, 6)]);
+    const item = await addItem(user, { originalStart: getNoon(30) });
+    await syncEvents(user, [buildTimedGala(29, 6, 14)]);
+    expect((await item.get()).get('originalStart')).toBe(getNoon(29));
+  });
+
+  it('moves its job and items to the zone of its new address', async () => {
+    const user = await createConnectedUser([ITALIAN_GALA]);
+    const item = await addItem(user, { originalStart: getNoon(30, 'Europe/Rome') });
+    await syncEvents(user, [CALIFORNIAN_GALA]);
+    expect(await getOnlyJob(user)).toMatchObject({ timeZone: 'America/Los_Angeles' });
+    expect((await item.get()).get('originalStart')).toBe(getNoon(30, 'America/Los_Angeles'));
+  });
+
+  it('keeps a zone that the user chose when its address changes', async () => {
+    const user = await createConnectedUser([ITALIAN_GALA]);
+    await getJobReference((await getOnlyJob(user)).id).update({ timeZone: SAMPLE_TIME_ZONE });
+    await syncEvents(user, [CALIFORNIAN_GALA]);
+    expect(await getOnlyJob(user)).toMatchObject({ timeZone: SAMPLE_TIME_ZONE });
+  });
+
+  it('keeps its job’s zone when its new address is ambiguous', async () => {
+    const user = await createConnectedUser([ITALIAN_GALA]);
+    await syncEvents(user, [{ ...GALA, location: 'Villa Cimbrone' }]);
+    expect(await getOnlyJob(user)).toMatchObject({ timeZone: 'Europe/Rome' });
+  });
+
+  it('updates the job of a stored link that has no zone and no times', async () => {
+    const user = await createConnectedUser([GALA]);
+    await getLinkReference(user.id, 'Gala').update({
+      jobTimeZone: FieldValue.delete(),
+      'details.times': FieldValue.delete(),
+    });
+    await syncEvents(user, [ITALIAN_GALA]);
+    expect(await getOnlyJob(user)).toMatchObject({ timeZone: 'Europe/Rome' });
   });
 
   it('gives its job the zone that it gains when it is no longer all-day', async () => {
