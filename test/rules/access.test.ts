@@ -38,6 +38,7 @@ const ALLOWED_ROLES = {
   'calendarConnections/owner': {},
   'calendarLocks/owner': {},
   'storeTransactions/transaction': {},
+  'storeTransactionTombstones/transaction': {},
   'revokedShareLinks/link': {},
   'sentReminders/reminder': {},
   'rateLimits/limit': {},

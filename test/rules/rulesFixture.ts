@@ -90,6 +90,7 @@ export const DOCUMENTS = {
   'calendarConnections/owner': {},
   'calendarLocks/owner': {},
   'storeTransactions/transaction': {},
+  'storeTransactionTombstones/transaction': {},
   'revokedShareLinks/link': {},
   'sentReminders/reminder': {},
   'rateLimits/limit': { id: 'limit' },

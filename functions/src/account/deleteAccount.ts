@@ -60,7 +60,8 @@ export async function deleteAccount(
   await disconnectCalendar(uid, services.calendar);
   await deleteOwnedJobs(uid);
   await leaveSharedJobs(uid);
-  await deletePurchaseData(uid);
   await getDatabase().recursiveDelete(getUserReference(uid));
+  // While the user's document exists, a store notification can write a record again.
+  await deletePurchaseData(uid);
   if (await findAuthUser({ uid })) await getAdminAuth().deleteUser(uid);
 }

@@ -5,7 +5,7 @@ import { getDatabase } from '../common/firebaseAdmin';
 import type { PurchaseServices } from './PurchaseServices';
 import { recordPurchase } from './recordPurchase';
 import type { StorePurchase } from './StoreVerifier';
-import { readRecord, type TransactionRecord } from './transactionRecords';
+import { getTombstoneReference, readRecord, type TransactionRecord } from './transactionRecords';
 import { updatePlan } from './updatePlan';
 
 async function findUidByAccountToken(accountToken: string | null): Promise<string | undefined> {
@@ -14,18 +14,20 @@ async function findUidByAccountToken(accountToken: string | null): Promise<strin
   return (await users.where('purchaseAccountToken', '==', accountToken).limit(1).get()).docs[0]?.id;
 }
 
-/**
- * The account token decides. A purchase without one (a promo code), or a deleted account's
- * subscription that is still billed, belongs to the first account that presents it.
- */
+/** True for a deleted account's subscription, which is still billed, and for an unused promo code. */
+async function isClaimable({ receipt, accountToken }: StorePurchase): Promise<boolean> {
+  if (isSubscription(receipt.productId)) return true;
+  return accountToken === null && !(await getTombstoneReference(receipt).get()).exists;
+}
+
+/** The account token decides. A claimable purchase belongs to the first account that presents it. */
 async function findOwnerId(
   purchase: StorePurchase,
   record: TransactionRecord | undefined,
   presenterId: string | null,
 ): Promise<string | null> {
-  const isClaimable = purchase.accountToken === null || isSubscription(purchase.receipt.productId);
-  const claimantId = isClaimable ? presenterId : null;
-  return (await findUidByAccountToken(purchase.accountToken)) ?? record?.uid ?? claimantId;
+  const ownerId = (await findUidByAccountToken(purchase.accountToken)) ?? record?.uid;
+  return ownerId ?? ((await isClaimable(purchase)) ? presenterId : null);
 }
 
 /**

@@ -23,19 +23,27 @@ export interface TransactionRecord {
   nextVerificationAt: number | null;
 }
 
+type RecordKey = Pick<Receipt, 'store' | 'token'>;
+
 export function getTransactionRecords(): CollectionReference {
   return getDatabase().collection('storeTransactions');
 }
 
-export function getRecordReference({
-  store,
-  token,
-}: Pick<Receipt, 'store' | 'token'>): DocumentReference {
-  return getTransactionRecords().doc(hashText(`${store}:${token}`));
+function getRecordId({ store, token }: RecordKey): string {
+  return hashText(`${store}:${token}`);
+}
+
+export function getRecordReference(receipt: RecordKey): DocumentReference {
+  return getTransactionRecords().doc(getRecordId(receipt));
+}
+
+/** An empty document that marks a promo code's consumable as granted to an account since deleted. */
+export function getTombstoneReference(receipt: RecordKey): DocumentReference {
+  return getDatabase().collection('storeTransactionTombstones').doc(getRecordId(receipt));
 }
 
 export async function readRecord(
-  receipt: Pick<Receipt, 'store' | 'token'>,
+  receipt: RecordKey,
   transaction?: Transaction,
 ): Promise<TransactionRecord | undefined> {
   const snapshot = await readDocument(getRecordReference(receipt), transaction);

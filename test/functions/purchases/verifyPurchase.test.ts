@@ -1,8 +1,8 @@
+import { deleteAccountCallable } from '@cuelight/domain';
 import { describe, expect, it } from 'vitest';
 import { createDevelopmentPurchaseServices } from '../../../dev/functions/src/services/createDevelopmentPurchaseServices';
 import { readFakePurchase, saveFakePurchase } from '../../../dev/servers/stores/fakeStoreClient';
-import { getUserReference, readUser } from '../../../functions/src/common/documents';
-import { deletePurchaseData } from '../../../functions/src/purchases/deletePurchaseData';
+import { readUser } from '../../../functions/src/common/documents';
 import { refreshPurchase } from '../../../functions/src/purchases/refreshPurchase';
 import { createTestUser, type TestUser } from '../../support';
 import {
@@ -13,9 +13,8 @@ import {
   submitReceipt,
 } from '../../support/purchases';
 
-async function deleteAccountData(user: TestUser): Promise<void> {
-  await deletePurchaseData(user.id);
-  await getUserReference(user.id).delete();
+async function deleteAccount(user: TestUser): Promise<void> {
+  await user.call(deleteAccountCallable, { appleAuthorizationCode: null });
 }
 
 describe.each(STORES)('verifyPurchase with %s', (store) => {
@@ -107,7 +106,7 @@ describe.each(STORES)('verifyPurchase with %s', (store) => {
   it('moves a deleted account’s subscription to the account that restores it', async () => {
     const [buyer, newUser] = await Promise.all([createTestUser(), createTestUser()]);
     const purchase = await buyProduct(buyer, store, 'solo_month');
-    await deleteAccountData(buyer);
+    await deleteAccount(buyer);
     await submitReceipt(newUser, purchase);
     expect(await readUser(newUser.id)).toMatchObject({ planTier: 'solo' });
   });
@@ -115,7 +114,16 @@ describe.each(STORES)('verifyPurchase with %s', (store) => {
   it('does not grant a deleted account’s consumable again', async () => {
     const [buyer, newUser] = await Promise.all([createTestUser(), createTestUser()]);
     const purchase = await buyProduct(buyer, store, 'event');
-    await deleteAccountData(buyer);
+    await deleteAccount(buyer);
+    await expect(submitReceipt(newUser, purchase)).rejects.toMatchObject({
+      details: { reason: 'otherAccount' },
+    });
+  });
+
+  it('does not grant a deleted account’s promo code again', async () => {
+    const [buyer, newUser] = await Promise.all([createTestUser(), createTestUser()]);
+    const purchase = await buyProduct(buyer, store, 'event', { accountToken: null });
+    await deleteAccount(buyer);
     await expect(submitReceipt(newUser, purchase)).rejects.toMatchObject({
       details: { reason: 'otherAccount' },
     });
