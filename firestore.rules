@@ -18,8 +18,10 @@ service cloud.firestore {
         && exists(/databases/$(database)/documents/jobs/$(jobId)/crew/$(request.auth.uid));
     }
 
+    // The schemas count code points, and `size()` counts an emoji as two UTF-16 units.
     function isText(value, minimumLength, maximumLength) {
-      return value is string && value.size() >= minimumLength && value.size() <= maximumLength;
+      return value is string && value.size() >= minimumLength && (value.size() <= maximumLength
+        || value.replace('[\\x{10000}-\\x{10FFFF}]', '_').size() <= maximumLength);
     }
 
     function isInteger(value, minimum, maximum) {
@@ -130,9 +132,10 @@ service cloud.firestore {
     match /jobs/{jobId} {
       function isValidJob(job) {
         return changesOnly(['title', 'startDate', 'endDate', 'timeZone', 'venueAddress', 'venueLat', 'venueLng',
-            'isVenueApproximate', 'isWedding', 'shiftMinutes', 'itemShiftMinutes'])
+            'isVenueApproximate', 'isWedding', 'shiftMinutes', 'itemShiftMinutes', 'hasPlaceholderDate'])
           && isText(job.title, 1, 200)
           && isDateRange(job.startDate, job.endDate)
+          && job.get('hasPlaceholderDate', false) in [false, resource.data.get('hasPlaceholderDate', false)]
           && isText(job.timeZone, 1, 64)
           && isText(job.venueAddress, 0, 300)
           && isPosition(job.venueLat, job.venueLng)

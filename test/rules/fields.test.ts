@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS, LIMITS } from '@cuelight/domain';
+import { addDays, HOUR_MS, LIMITS, titleSchema } from '@cuelight/domain';
 import { deleteField, doc, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DOCUMENTS, isAllowed, UPDATED_AT, setUpRulesFixture } from './rulesFixture';
@@ -194,6 +194,30 @@ describe.each([
     ).toBe(false);
   });
 });
+
+describe('hasPlaceholderDate', () => {
+  it.each([{ hasPlaceholderDate: false }, { title: 'Renamed' }])(
+    'accepts %j while it is set',
+    async (fields) => {
+      await resetDocuments({ 'jobs/job': { ...DOCUMENTS['jobs/job'], hasPlaceholderDate: true } });
+      expect(await updateDocument('jobs/job', fields)).toBe(true);
+    },
+  );
+
+  it.each([true, 'false'])('refuses the value %j', async (hasPlaceholderDate) => {
+    expect(await updateDocument('jobs/job', { hasPlaceholderDate })).toBe(false);
+  });
+});
+
+it.each(['x', '式', '💍'])(
+  'agrees with the schema on the length of a title of "%s"',
+  async (character) => {
+    for (const characterCount of [100, 101, 200, 201]) {
+      const title = character.repeat(characterCount);
+      expect(await updateDocument(ITEM_PATH, { title })).toBe(titleSchema.safeParse(title).success);
+    }
+  },
+);
 
 it('refuses a new item with an unknown field', async () => {
   const item = { ...DOCUMENTS[ITEM_PATH], id: 'new', extra: 1 };

@@ -20,6 +20,7 @@ function getJobFields({ rows, shouldResetShift }: ApplyUploadRequest, job: Job):
   return {
     hasAppliedUpload: true,
     endDate: lastEventDate > job.endDate ? lastEventDate : job.endDate,
+    ...(job.hasPlaceholderDate ? { hasPlaceholderDate: false } : {}),
     ...(shouldResetShift ? NO_SHIFT : {}),
   };
 }

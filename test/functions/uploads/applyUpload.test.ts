@@ -77,6 +77,14 @@ describe('applyUpload', () => {
     expect(await readStoredJob(job.id)).toMatchObject({ hasAppliedUpload: true, updatedAt: 5 });
   });
 
+  it('confirms a placeholder date', async () => {
+    const { job, applyUpload } = await seedReview({ hasPlaceholderDate: true });
+
+    await applyUpload();
+
+    expect(await readStoredJob(job.id)).toMatchObject({ hasPlaceholderDate: false });
+  });
+
   it('adds the rows once on a retry', async () => {
     const { job, applyUpload } = await seedReview();
 

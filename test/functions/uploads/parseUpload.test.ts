@@ -192,6 +192,18 @@ describe('parseUpload without a job', () => {
       venueAddress: 'Rosewood House',
       isWedding: true,
       source: 'upload',
+      hasPlaceholderDate: false,
+    });
+  });
+
+  it('gives the job of an undated sheet today as a placeholder date', async () => {
+    const user = await createTestUser({ planTier: 'solo' });
+
+    const { jobId } = await user.call(parseUploadCallable, buildRequest(null));
+
+    expect(await readStoredJob(jobId)).toMatchObject({
+      startDate: SAMPLE_DATE,
+      hasPlaceholderDate: true,
     });
   });
 

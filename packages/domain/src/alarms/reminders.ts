@@ -61,7 +61,7 @@ function listClientReminders(job: Job, clientDetails: ClientDetails): Reminder[]
 
 /** Lists the owner's reminders for `job`, past ones included. */
 export function listReminders(job: Job, clientDetails: ClientDetails | null): Reminder[] {
-  if (job.deleted || job.isRemovedFromCalendar) return [];
+  if (job.deleted || job.isRemovedFromCalendar || job.hasPlaceholderDate) return [];
   const clientReminders = clientDetails ? listClientReminders(job, clientDetails) : [];
   return [...listRunSheetReminders(job), ...clientReminders];
 }

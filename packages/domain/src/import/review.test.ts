@@ -92,6 +92,27 @@ describe('the date question of a review', () => {
     expect(reviewRows(ROWS, null, { source: 'upload' }).dateQuestion?.kind).toBe('jobDate');
   });
 
+  it.each([
+    [true, 'jobDate'],
+    [false, undefined],
+  ])('for an undated sheet and hasPlaceholderDate %s is %s', (hasPlaceholderDate, kind) => {
+    const review = reviewRows(ROWS, null, { source: 'upload', hasPlaceholderDate });
+
+    expect(review.dateQuestion?.kind).toBe(kind);
+  });
+
+  it('offers a sheet’s date to a job whose placeholder date has passed', () => {
+    const date = '2026-03-14';
+    const job = {
+      source: 'upload',
+      hasPlaceholderDate: true,
+      startDate: date,
+      endDate: date,
+    } as const;
+
+    expect(reviewRows(ROWS, '2027-06-05', job).dateQuestion?.kind).toBe('conflict');
+  });
+
   it('asks for the date of a job that a sheet created in the past', () => {
     const date = '2026-03-14';
     const review = reviewRows(ROWS, date, { source: 'upload', startDate: date, endDate: date });

@@ -17,6 +17,15 @@ export interface SheetDates {
   dateQuestion: DateQuestion | null;
 }
 
+/** A dated sheet for a job with a placeholder date is a conflict instead, which offers its date. */
+function needsJobDate(job: Job, sheetDate: string | null, today: string): boolean {
+  if (job.hasPlaceholderDate) return sheetDate === null;
+  const isDatedByUpload = job.source === 'upload' && !job.hasAppliedUpload;
+  // A stored job can lack `hasPlaceholderDate` and still have one.
+  const isDateUnknown = sheetDate === null && job.hasPlaceholderDate === undefined;
+  return isDatedByUpload && (isDateUnknown || job.endDate < today);
+}
+
 /**
  * A sheet that shares a day with the job keeps its own dates, so a Friday rehearsal does not push
  * a Saturday ceremony to Sunday. Any other sheet begins on the job's first day.
@@ -26,8 +35,7 @@ export function getSheetDates(
   job: Job,
   today: string,
 ): SheetDates {
-  const isDatedByUpload = job.source === 'upload' && !job.hasAppliedUpload;
-  if (isDatedByUpload && (sheetDate === null || job.endDate < today)) {
+  if (needsJobDate(job, sheetDate, today)) {
     return { firstDayOffset: 0, dateQuestion: { kind: 'jobDate', sheetDate } };
   }
   if (sheetDate === null) {

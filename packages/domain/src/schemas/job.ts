@@ -26,6 +26,8 @@ export type JobSummary = z.infer<typeof jobSummarySchema>;
 
 export const jobSchema = editableDocumentSchema.extend({
   ...jobSummarySchema.shape,
+  /** True while the dates are the day of an undated sheet's upload. The owner can only clear it. */
+  hasPlaceholderDate: z.boolean().optional(),
   venueAddress: addressSchema,
   venueLat: latitudeSchema.nullable(),
   venueLng: longitudeSchema.nullable(),
