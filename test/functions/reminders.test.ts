@@ -62,6 +62,15 @@ it('mails on the next run after a failure', async () => {
   expect(await collectMail(owner, getMorning(job, 1) + HOUR_MS)).toHaveLength(1);
 });
 
+it('mails on the next run after a run that ended before its mail was sent', async () => {
+  const { owner, job } = await seedOwnerAndJob();
+  await new Promise<void>((onSend) => {
+    const stalledService = { secrets: [], send: () => new Promise<void>(() => onSend()) };
+    void mailDueReminders(stalledService, getMorning(job, 1));
+  });
+  expect(await collectMail(owner, getMorning(job, 1) + 30 * MINUTE_MS)).toHaveLength(1);
+});
+
 it('puts the reminders of one morning in one mail', async () => {
   const { owner, job } = await seedOwnerAndJob({ clientDetails: { clientName: 'Hazel' } });
   expect(await collectMail(owner, getMorning(job, 3))).toMatchObject([
@@ -75,13 +84,15 @@ it('mails no client reminder at the default time once it has been moved', async 
   expect(await collectMail(owner, getMorning(job, 3))).toEqual([]);
 });
 
-it.each([{ hasAppliedUpload: true }, { deleted: true }, { isRemovedFromCalendar: true }])(
-  'mails no run sheet reminder for a job with %o',
-  async (fields) => {
-    const { owner, job } = await seedOwnerAndJob(fields);
-    expect(await collectMail(owner, getMorning(job, 7))).toEqual([]);
-  },
-);
+it.each([
+  { hasAppliedUpload: true },
+  { deleted: true },
+  { isRemovedFromCalendar: true },
+  { hasPlaceholderDate: true },
+])('mails no run sheet reminder for a job with %o', async (fields) => {
+  const { owner, job } = await seedOwnerAndJob(fields);
+  expect(await collectMail(owner, getMorning(job, 7))).toEqual([]);
+});
 
 it('mails nothing to an owner who turned the mail off', async () => {
   const { owner, job } = await seedOwnerAndJob({}, { isReminderMailEnabled: false });

@@ -1,6 +1,15 @@
 import type { Secrets } from '../common/callables';
 import type { MailService } from './MailService';
 
+/** Nodemailer waits minutes by default, which is longer than a callable function runs. */
+const TIMEOUT_MS = 15_000;
+const TIMEOUTS = {
+  dnsTimeout: TIMEOUT_MS,
+  connectionTimeout: TIMEOUT_MS,
+  greetingTimeout: TIMEOUT_MS,
+  socketTimeout: TIMEOUT_MS,
+};
+
 interface SmtpSettings {
   url: string;
   sender: string;
@@ -16,7 +25,7 @@ export function createSmtpMailService(
     async send(mail) {
       const { createTransport } = await import('nodemailer');
       const { url, sender } = getSettings();
-      await createTransport(url).sendMail({ ...mail, from: sender });
+      await createTransport({ url, ...TIMEOUTS }).sendMail({ ...mail, from: sender });
     },
   };
 }
