@@ -1,11 +1,5 @@
-import type { UserPreferences } from '@cuelight/domain';
 import { z } from 'zod';
-import {
-  ACCOUNT_SCOPE_ID,
-  DOCUMENT_SCHEMAS,
-  type AnyDocument,
-  type DocumentOf,
-} from './collections';
+import { DOCUMENT_SCHEMAS, type AnyDocument, type DocumentOf } from './collections';
 
 const creatableCollectionSchema = z.enum([
   'items',
@@ -53,10 +47,6 @@ export function buildUpdatePatch<Name extends EditableCollection>(
   const fieldSchemas: Record<string, z.ZodType> = DOCUMENT_SCHEMAS[collection].shape;
   for (const [name, value] of Object.entries(fields)) fieldSchemas[name]?.parse(value);
   return { operation: 'update', scopeId: jobId, collection, id, fields };
-}
-
-export function buildPreferencesPatch(uid: string, fields: Partial<UserPreferences>): Patch {
-  return buildUpdatePatch('users', ACCOUNT_SCOPE_ID, uid, fields);
 }
 
 export function isSameDocument(first: Patch, second: Patch): boolean {

@@ -1,13 +1,16 @@
 import { deleteAccountCallable, type UserPreferences } from '@cuelight/domain';
+import { ACCOUNT_SCOPE_ID } from '../../sync/collections';
 import { RequestError } from '../../sync/createFunctionCaller';
-import { buildPreferencesPatch } from '../../sync/patches';
+import { buildUpdatePatch } from '../../sync/patches';
 import type { SessionContext } from '../SessionContext';
 
 export function updatePreferences(
   session: SessionContext,
   changes: Partial<UserPreferences>,
 ): Promise<void> {
-  return session.write('Your change in Settings', [buildPreferencesPatch(session.uid, changes)]);
+  return session.write('Your change in Settings', [
+    buildUpdatePatch('users', ACCOUNT_SCOPE_ID, session.uid, changes),
+  ]);
 }
 
 async function requestAppleAuthorizationCode({ services }: SessionContext): Promise<string | null> {
