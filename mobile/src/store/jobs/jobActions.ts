@@ -69,7 +69,9 @@ export function updateJob(
     ...rebaseDayOffsets(items, countDaysBetween(editedJob.startDate, startDate)),
   ].map(({ id, ...fields }) => buildUpdatePatch('items', job.id, id, fields));
   if (Object.keys(jobFields).length > 0) {
-    patches.push(buildUpdatePatch('jobs', job.id, job.id, jobFields));
+    const isDateChosen = job.hasPlaceholderDate && jobFields.startDate !== undefined;
+    const fields = isDateChosen ? { ...jobFields, hasPlaceholderDate: false } : jobFields;
+    patches.push(buildUpdatePatch('jobs', job.id, job.id, fields));
   }
 
   const clientFields: ClientDetailsFields = {};

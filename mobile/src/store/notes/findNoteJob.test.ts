@@ -1,24 +1,13 @@
-import { buildJob } from '@cuelight/domain';
 import { expect, it } from 'vitest';
+import { buildJobData } from '../../../../test/fixtures/alarmFixtures';
 import type { JobData } from '../../sync/AccountState';
 import { findNoteJob } from './findNoteJob';
 
-function buildJobData(date: string): JobData {
-  const summary = { id: date, title: date, startDate: date, endDate: date, timeZone: 'UTC' };
-  return {
-    job: buildJob({ ...summary, ownerId: 'owner' }),
-    role: 'owner',
-    isLoaded: true,
-    clientDetails: null,
-    items: [],
-    checklistEntries: [],
-    alarmOverrides: [],
-    crew: [],
-    crewSyncStates: [],
-  };
+function buildJobOn(date: string): JobData {
+  return buildJobData([], { id: date, startDate: date, timeZone: 'UTC' });
 }
 
-const JOBS = { first: buildJobData('2027-03-13'), second: buildJobData('2027-03-20') };
+const JOBS = { first: buildJobOn('2027-03-13'), second: buildJobOn('2027-03-20') };
 
 it.each([
   ['the job in progress', '2027-03-20T12:00Z', '2027-03-20'],

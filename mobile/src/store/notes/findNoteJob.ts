@@ -11,6 +11,7 @@ export function findNoteJob(jobs: Record<string, JobData>, now: number): JobData
   const current = findCurrentJob(jobs, now);
   if (current?.isInProgress) return current.jobData;
   const [last] = Object.values(jobs)
+    .filter(({ job }) => !job.hasPlaceholderDate)
     .map((jobData) => ({ jobData, end: getJobSchedule(jobData).span.end }))
     .filter(({ end }) => end <= now)
     .sort((first, second) => second.end - first.end);

@@ -1,44 +1,27 @@
-import type { Job } from '@cuelight/domain';
 import { expect, it } from 'vitest';
-import {
-  buildTestItems,
-  buildTestJob,
-  getJobInstant,
-  type ItemFixture,
-} from '../../../../test/fixtures/alarmFixtures';
+import { buildJobData, getJobInstant } from '../../../../test/fixtures/alarmFixtures';
 import type { JobData } from '../../sync/AccountState';
 import { findCurrentJob } from './findCurrentJob';
-
-function buildJobData(fields: Partial<Job>, fixtures: ItemFixture[] = []): JobData {
-  const job = buildTestJob(fields);
-  return {
-    job,
-    role: 'owner',
-    isLoaded: true,
-    clientDetails: null,
-    items: buildTestItems(job, fixtures),
-    checklistEntries: [],
-    alarmOverrides: [],
-    crew: [],
-    crewSyncStates: [],
-  };
-}
 
 function findJobId(jobs: JobData[], now: number): string | undefined {
   const jobsById = Object.fromEntries(jobs.map((jobData) => [jobData.job.id, jobData]));
   return findCurrentJob(jobsById, now)?.jobData.job.id;
 }
 
-const SATURDAY_JOB = buildJobData({ id: 'saturday' }, [
-  { title: 'Vows', start: '15:00' },
-  { title: 'Pack down', start: '01:00', end: '01:30', dayOffset: 1 },
-]);
-const SUNDAY_JOB = buildJobData({ id: 'sunday', startDate: '2027-03-14' }, [
-  { title: 'Brunch', start: '10:00' },
-]);
-const MORNING_JOB = buildJobData({ id: 'morning' }, [
-  { title: 'Headshots', start: '09:00', end: '11:00' },
-]);
+const SATURDAY_JOB = buildJobData(
+  [
+    { title: 'Vows', start: '15:00' },
+    { title: 'Pack down', start: '01:00', end: '01:30', dayOffset: 1 },
+  ],
+  { id: 'saturday' },
+);
+const SUNDAY_JOB = buildJobData([{ title: 'Brunch', start: '10:00' }], {
+  id: 'sunday',
+  startDate: '2027-03-14',
+});
+const MORNING_JOB = buildJobData([{ title: 'Headshots', start: '09:00', end: '11:00' }], {
+  id: 'morning',
+});
 
 it('selects the earliest upcoming job', () => {
   expect(findJobId([SUNDAY_JOB, SATURDAY_JOB], getJobInstant('12:00', -3))).toBe('saturday');
@@ -63,11 +46,16 @@ it('keeps a finished job until its date ends', () => {
 });
 
 it('prefers a job with a run sheet to one without on the same day', () => {
-  expect(findJobId([buildJobData({ id: 'empty' }), SATURDAY_JOB], getJobInstant('08:00'))).toBe(
+  expect(findJobId([buildJobData([], { id: 'empty' }), SATURDAY_JOB], getJobInstant('08:00'))).toBe(
     'saturday',
   );
 });
 
 it('finds nothing when every job is past', () => {
   expect(findJobId([SATURDAY_JOB], getJobInstant('01:30', 1))).toBeUndefined();
+});
+
+it('ignores a job that has no date yet', () => {
+  const undatedJob = buildJobData([], { hasPlaceholderDate: true });
+  expect(findJobId([undatedJob, SUNDAY_JOB], getJobInstant('12:00'))).toBe('sunday');
 });

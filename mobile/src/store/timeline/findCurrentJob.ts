@@ -35,7 +35,7 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 /** The job in progress, else the next one. Of two on one day, it is the one with the next item. */
 export function findCurrentJob(jobs: Record<string, JobData>, now: number): CurrentJob | null {
   const [candidate] = Object.values(jobs)
-    .filter((jobData) => now < getJobSchedule(jobData).span.end)
+    .filter((jobData) => !jobData.job.hasPlaceholderDate && now < getJobSchedule(jobData).span.end)
     .map((jobData) => buildCandidate(jobData, now))
     .sort(compareCandidates);
   return candidate ? { jobData: candidate.jobData, isInProgress: candidate.isInProgress } : null;
