@@ -1,6 +1,7 @@
 import '../../../dev/backend/emulatorEnvironment';
 import { configure } from '@testing-library/react-native';
 import { runCleanups } from '../cleanups';
+import { waitUntil } from '../waitUntil';
 
 // Long enough for the app to replace a stalled Firestore connection on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
@@ -14,3 +15,11 @@ beforeEach(() => {
 });
 
 afterEach(runCleanups);
+
+function hasOpenSocket(): boolean {
+  return process.getActiveResourcesInfo().includes('TCPSocketWrap');
+}
+
+// `terminate` and `deleteApp` resolve before the emulators have ended Firestore's streams and
+// answered the calls in flight. Until then, their sockets would keep Jest from exiting.
+afterAll(() => waitUntil(() => !hasOpenSocket()));
