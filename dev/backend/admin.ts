@@ -1,3 +1,3 @@
 import './emulatorEnvironment';
 
-export { getAdminApp, getAdminAuth, getDatabase } from '../../functions/src/common/firebaseAdmin';
+export { getAdminAuth, getDatabase } from '../../functions/src/common/firebaseAdmin';

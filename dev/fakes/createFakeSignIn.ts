@@ -4,22 +4,15 @@ import type { SignInService } from '../../mobile/src/services/SignInService';
 export const SIGN_IN_OUTCOMES = ['success', 'cancel', 'failure'] as const;
 export type SignInOutcome = (typeof SIGN_IN_OUTCOMES)[number];
 
-export interface ProviderAccount {
-  email: string;
-  name: string;
-}
-
 export interface FakeSignIn extends SignInService {
   getOutcome(): SignInOutcome;
   setOutcome(outcome: SignInOutcome): void;
-  /** Sets the account that the dialogs return. A seeded user's `email` signs in as that user. */
-  setAccount(account: ProviderAccount): void;
   setCalendarAuthCode(code: string): void;
 }
 
 export function createFakeSignIn(): FakeSignIn {
   let outcome: SignInOutcome = 'success';
-  let account: ProviderAccount = {
+  const account = {
     email: `${Math.random().toString(36).slice(2)}@example.com`,
     name: 'Alex Morgan',
   };
@@ -49,9 +42,6 @@ export function createFakeSignIn(): FakeSignIn {
     getOutcome: () => outcome,
     setOutcome(value) {
       outcome = value;
-    },
-    setAccount(value) {
-      account = value;
     },
     setCalendarAuthCode(code) {
       calendarAuthCode = code;

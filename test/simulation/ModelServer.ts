@@ -2,7 +2,7 @@ import { buildItem, buildJob, MINUTE_MS } from '@cuelight/domain';
 
 export const UID = 'owner';
 export const JOB_ID = 'job';
-export const START_TIME = Date.parse('2027-03-13T00:00:00Z');
+const START_TIME = Date.parse('2027-03-13T00:00:00Z');
 
 const getKey = ({ scopeId, collection }) => `${scopeId}/${collection}`;
 

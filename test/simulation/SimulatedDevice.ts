@@ -6,7 +6,7 @@ import { JOB_ID, UID, type ModelServer } from './ModelServer';
  * The real sync engine on a phone whose storage and network advance only when told to, so that a
  * test can disconnect or kill it between any two steps.
  */
-export class SimulatedDevice {
+class SimulatedDevice {
   engine;
   isOnline = true;
   clockErrorMs = 0;

@@ -1,4 +1,4 @@
-export { getAdminAuth, getDatabase } from '../../dev/backend/admin';
+export { getDatabase } from '../../dev/backend/admin';
 export * from '../../dev/seeds';
 export * from './functions';
 export * from './mail';

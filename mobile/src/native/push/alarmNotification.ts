@@ -14,7 +14,7 @@ import { isRingingAlarm, SNOOZE_MINUTES } from './alarmRules';
 export const CHANNEL_IDS = { sound: 'alarms', vibrate: 'vibrating-alarms', reminder: 'reminders' };
 export const ALARM_CATEGORY_ID = 'alarm';
 export const SNOOZE_ACTION = { id: 'snooze', title: `Snooze ${SNOOZE_MINUTES} min` };
-export const STOP_ACTION = { id: 'stop', title: 'Stop' };
+const STOP_ACTION = { id: 'stop', title: 'Stop' };
 
 export const alarmSchema = z.object({
   id: z.string(),
