@@ -1,19 +1,42 @@
-import { deleteAccountCallable, startSessionCallable } from '@cuelight/domain';
+import {
+  deleteAccountCallable,
+  startSessionCallable,
+  type FieldNote,
+  type Job,
+} from '@cuelight/domain';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getFakeServerUrl } from '../../dev/backend/addresses';
 import { findAuthUser } from '../../functions/src/account/findAuthUser';
 import { getJobReference, getUserReference, readJob } from '../../functions/src/common/documents';
-import { createId, createTestUser, seedCrewMember, seedJob, seedNote, seedUser } from '../support';
+import {
+  createId,
+  createTestUser,
+  seedCrewMember,
+  seedJob,
+  seedNote,
+  seedUser,
+  type SeededUser,
+  type TestUser,
+} from '../support';
 
-const deleteAccount = (user, appleAuthorizationCode = null) =>
-  user.call(deleteAccountCallable, { appleAuthorizationCode });
+function deleteAccount(
+  user: TestUser,
+  appleAuthorizationCode: string | null = null,
+): Promise<unknown> {
+  return user.call(deleteAccountCallable, { appleAuthorizationCode });
+}
 
-async function hasData(reference) {
+async function hasData(reference: DocumentReference): Promise<boolean> {
   return (await reference.get()).exists || (await reference.listCollections()).length > 0;
 }
 
 describe('deleting an account', () => {
-  let user, colleague, ownJob, colleagueJob, colleagueNote;
+  let user: TestUser;
+  let colleague: SeededUser;
+  let ownJob: Job;
+  let colleagueJob: Job;
+  let colleagueNote: FieldNote;
 
   beforeAll(async () => {
     [user, colleague] = await Promise.all([createTestUser({ planTier: 'solo' }), seedUser()]);
@@ -40,7 +63,7 @@ describe('deleting an account', () => {
   });
 
   it('removes the user from the jobs of others', async () => {
-    expect((await readJob(colleagueJob.id)).memberIds).toEqual([colleague.id]);
+    expect((await readJob(colleagueJob.id))?.memberIds).toEqual([colleague.id]);
     expect(await hasData(getJobReference(colleagueJob.id).collection('crew').doc(user.id))).toBe(
       false,
     );

@@ -1,8 +1,10 @@
 import {
+  addDays,
   buildJobDetails,
   COLLECTION_PATHS,
   createJobCallable,
   deleteJobCallable,
+  LIMITS,
   type CreateJobRequest,
   type JobDetails,
 } from '@cuelight/domain';
@@ -106,6 +108,24 @@ describe('createJob', () => {
     await expect(
       user.call(createJobCallable, { ...buildRequest(), jobId: job.id }),
     ).rejects.toMatchObject({ details: { reason: 'jobIdInUse' } });
+  });
+
+  it('accepts a job of 31 days', async () => {
+    const user = await createTestUser({ planTier: 'solo' });
+    const endDate = addDays(SAMPLE_DATE, LIMITS.daysPerJob - 1);
+
+    await user.call(createJobCallable, buildRequest({ endDate }));
+
+    expect(await readOwnedJobs(user.id)).toMatchObject([{ endDate }]);
+  });
+
+  it('refuses a job of 32 days, and names the limit', async () => {
+    const user = await createTestUser({ planTier: 'solo' });
+    const endDate = addDays(SAMPLE_DATE, LIMITS.daysPerJob);
+
+    await expect(user.call(createJobCallable, buildRequest({ endDate }))).rejects.toThrow(
+      '31 days',
+    );
   });
 
   it('applies the form’s rules', async () => {

@@ -4,7 +4,7 @@ import {
   startSessionCallable,
 } from '@cuelight/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { signInWithCustomToken } from 'firebase/auth';
+import { signInWithCustomToken, type User } from 'firebase/auth';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   getSignInCodeReference,
@@ -14,21 +14,26 @@ import { getUserReference, readUser } from '../../functions/src/common/documents
 import { createId, createTestClient, createTestUser, seedUser, waitForMail } from '../support';
 
 const client = createTestClient();
-let email;
+let email: string;
 
 beforeEach(() => {
   email = `${createId()}@example.com`.toLowerCase();
 });
 
-async function requestCode() {
+async function requestCode(): Promise<string> {
   await client.call(requestSignInCodeCallable, { email });
-  return (await waitForMail(email)).text.match(/\d{6}/)[0];
+  return (await waitForMail(email)).text.match(/\d{6}/)?.[0] ?? '';
 }
 
-const redeemCode = (code) => client.call(redeemSignInCodeCallable, { email, code });
-const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
+function redeemCode(code: string): Promise<{ customToken: string }> {
+  return client.call(redeemSignInCodeCallable, { email, code });
+}
 
-async function signIn(code) {
+function getWrongCode(code: string): string {
+  return code === '000000' ? '000001' : '000000';
+}
+
+async function signIn(code: string): Promise<User> {
   return (await signInWithCustomToken(client.auth, (await redeemCode(code)).customToken)).user;
 }
 
@@ -47,7 +52,7 @@ describe('an e-mailed code', () => {
   it('is stored without the code or the address', async () => {
     const code = await requestCode();
     const snapshot = await getSignInCodeReference(email).get();
-    const storedText = [snapshot.id, ...Object.values(snapshot.data()).map(String)].join();
+    const storedText = [snapshot.id, ...Object.values(snapshot.data() ?? {}).map(String)].join();
     expect(storedText).not.toMatch(new RegExp(`\\b${code}\\b|${email}`));
   });
 

@@ -10,16 +10,25 @@ import {
   where,
 } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
-import { DOCUMENTS, isAllowed, ROLES, UPDATED_AT, setUpRulesFixture } from './rulesFixture';
+import {
+  DOCUMENTS,
+  isAllowed,
+  ROLES,
+  UPDATED_AT,
+  setUpRulesFixture,
+  type Database,
+} from './rulesFixture';
 
 const { getDatabase, resetDocuments } = setUpRulesFixture();
+
+type Operation = 'get' | 'list' | 'create' | 'update' | 'delete';
 
 const OWNER = ['owner'];
 const CREW = ['crew'];
 const MEMBERS = ['owner', 'crew'];
 
 /** The roles that each operation admits. An omitted operation admits nobody. */
-const ALLOWED_ROLES = {
+const ALLOWED_ROLES: Record<string, Partial<Record<Operation, string[]>>> = {
   'users/owner': { get: OWNER, update: OWNER },
   'users/owner/notes/note': { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   'users/crew/alarmOverrides/item': { get: CREW, list: CREW, create: CREW, update: CREW },
@@ -44,7 +53,7 @@ const ALLOWED_ROLES = {
   'rateLimits/limit': {},
 };
 
-const OPERATIONS = {
+const OPERATIONS: Record<Operation, (database: Database, path: string) => Promise<unknown>> = {
   get: (database, path) => getDoc(doc(database, path)),
   list: (database, path) => getDocs(doc(database, path).parent),
   create: (database, path) => setDoc(doc(database, path), DOCUMENTS[path]),
@@ -52,9 +61,9 @@ const OPERATIONS = {
   delete: (database, path) => deleteDoc(doc(database, path)),
 };
 
-async function listAllowedRoles(operation, path) {
+async function listAllowedRoles(operation: Operation, path: string): Promise<string[]> {
   const overrides = operation === 'create' ? { [path]: null } : {};
-  const allowedRoles = [];
+  const allowedRoles: string[] = [];
   await resetDocuments(overrides);
   for (const role of ROLES) {
     if (!(await isAllowed(OPERATIONS[operation](getDatabase(role), path)))) continue;
@@ -65,17 +74,16 @@ async function listAllowedRoles(operation, path) {
 }
 
 describe.each(Object.entries(ALLOWED_ROLES))('%s', (path, rolesByOperation) => {
-  const cases = Object.keys(OPERATIONS).map((operation) => [
-    operation,
-    rolesByOperation[operation] ?? [],
-  ]);
+  const cases = (Object.keys(OPERATIONS) as Operation[]).map(
+    (operation) => [operation, rolesByOperation[operation] ?? []] as const,
+  );
   it.each(cases)('allows %s to %j only', async (operation, expectedRoles) => {
     expect(await listAllowedRoles(operation, path)).toEqual(expectedRoles);
   });
 });
 
 describe('the jobs query', () => {
-  function listJobs(role, memberId) {
+  function listJobs(role: string, memberId: string) {
     return getDocs(
       query(collection(getDatabase(role), 'jobs'), where('memberIds', 'array-contains', memberId)),
     );

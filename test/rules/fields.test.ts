@@ -8,14 +8,14 @@ beforeEach(() => resetDocuments());
 
 const ITEM_PATH = 'jobs/job/items/item';
 
-function updateDocument(path, fields) {
+function updateDocument(path: string, fields: object): Promise<boolean> {
   const role = path.includes('/crew') ? 'crew' : 'owner';
   return isAllowed(
     updateDoc(doc(getDatabase(role), path), { updatedAt: UPDATED_AT + 1, ...fields }),
   );
 }
 
-const buildTextCase = (limit) => ({
+const buildTextCase = (limit: number) => ({
   valid: 'x'.repeat(limit),
   invalid: ['x'.repeat(limit + 1), 7],
 });
@@ -23,17 +23,19 @@ const buildTitleCase = () => ({
   valid: 'x'.repeat(LIMITS.titleCharacters),
   invalid: ['x'.repeat(LIMITS.titleCharacters + 1), ''],
 });
-const buildIntegerCase = (minimum, maximum) => ({
+const buildIntegerCase = (minimum: number, maximum: number) => ({
   valid: maximum,
   invalid: [maximum + 1, minimum - 1, 0.5],
 });
+const buildItemShifts = (itemCount: number) =>
+  Object.fromEntries(Array.from({ length: itemCount }, (_, index) => [`item${index}`, 25]));
 const BOOLEAN_CASE = { valid: true, invalid: ['true'] };
 const INSTANT_CASE = { valid: 1_800_000_000_000, invalid: [-1, '2027-03-13'] };
 const SHIFT_CASE = buildIntegerCase(-LIMITS.shiftMinutes, LIMITS.shiftMinutes);
 const LEAD_CASE = buildIntegerCase(0, LIMITS.alarmLeadMinutes);
 
 /** Every field that a client can change, with a value at its limit and values beyond it. */
-const EDITABLE_FIELDS = {
+const EDITABLE_FIELDS: Record<string, Record<string, { valid: unknown; invalid: unknown[] }>> = {
   'users/owner': {
     displayName: buildTextCase(LIMITS.nameCharacters),
     profession: buildTextCase(LIMITS.nameCharacters),
@@ -61,7 +63,10 @@ const EDITABLE_FIELDS = {
     isVenueApproximate: BOOLEAN_CASE,
     isWedding: BOOLEAN_CASE,
     shiftMinutes: SHIFT_CASE,
-    itemShiftMinutes: { valid: { item: 25 }, invalid: [[25]] },
+    itemShiftMinutes: {
+      valid: buildItemShifts(2 * LIMITS.itemsPerJob),
+      invalid: [buildItemShifts(2 * LIMITS.itemsPerJob + 1), [25]],
+    },
   },
   'jobs/job/private/clientDetails': {
     clientName: buildTextCase(LIMITS.nameCharacters),
@@ -168,7 +173,7 @@ describe('fields that a client cannot change', () => {
     [ITEM_PATH]: { id: 'other', jobId: 'other' },
   };
   const cases = Object.entries(protectedValues).flatMap(([path, values]) =>
-    Object.entries(values).map(([field, value]) => [field, path, value]),
+    Object.entries(values).map(([field, value]) => [field, path, value] as const),
   );
 
   it.each(cases)('refuses %s on %s', async (field, path, value) => {

@@ -1,22 +1,36 @@
 import { readFileSync } from 'node:fs';
-import { buildClientDetails, buildItem, buildJob, buildUser } from '@cuelight/domain';
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import {
+  buildClientDetails,
+  buildItem,
+  buildJob,
+  buildUser,
+  type CrewMember,
+  type CrewSyncState,
+  type User,
+} from '@cuelight/domain';
+import {
+  initializeTestEnvironment,
+  type RulesTestContext,
+  type RulesTestEnvironment,
+} from '@firebase/rules-unit-testing';
+import { doc, setLogLevel, writeBatch, type FirestoreError } from 'firebase/firestore';
 import { afterAll, beforeAll } from 'vitest';
 import { createId } from '../../dev/seeds/createId';
+
+export type Database = ReturnType<RulesTestContext['firestore']>;
 
 export const UPDATED_AT = 1000;
 
 export const ROLES = ['owner', 'crew', 'revokedCrew', 'stranger', 'signedOut'];
 
-const buildSyncState = (id) => ({
+const buildSyncState = (id: string): CrewSyncState => ({
   id,
   tickedEntryIds: [],
   scheduleHash: '',
   syncedAt: 0,
   updatedAt: UPDATED_AT,
 });
-const buildCrewMember = (id) => ({
+const buildCrewMember = (id: string): CrewMember => ({
   id,
   jobId: 'job',
   userId: id,
@@ -25,11 +39,11 @@ const buildCrewMember = (id) => ({
   role: 'crew',
   joinedAt: 0,
 });
-const buildAccount = (id) =>
+const buildAccount = (id: string): User =>
   buildUser({ id, purchaseAccountToken: 'token', createdAt: 0, updatedAt: UPDATED_AT });
 
 /** The user ids are the role names. */
-export const DOCUMENTS = {
+export const DOCUMENTS: Record<string, object> = {
   'users/owner': buildAccount('owner'),
   'users/crew': buildAccount('crew'),
   'users/owner/notes/note': {
@@ -98,8 +112,8 @@ export const DOCUMENTS = {
 
 /** Loads the rules into a project of this test file's own. */
 export function setUpRulesFixture() {
-  let environment;
-  const databasesByRole = new Map();
+  let environment: RulesTestEnvironment;
+  const databasesByRole = new Map<string, Database>();
 
   beforeAll(async () => {
     // The SDK logs every denied write, and denials are what these tests provoke.
@@ -111,20 +125,21 @@ export function setUpRulesFixture() {
   });
   afterAll(() => environment.cleanup());
 
+  function createContext(role: string): RulesTestContext {
+    return role === 'signedOut'
+      ? environment.unauthenticatedContext()
+      : environment.authenticatedContext(role);
+  }
+
   return {
-    getDatabase(role) {
-      if (!databasesByRole.has(role)) {
-        const context =
-          role === 'signedOut'
-            ? environment.unauthenticatedContext()
-            : environment.authenticatedContext(role);
-        databasesByRole.set(role, context.firestore());
-      }
-      return databasesByRole.get(role);
+    getDatabase(role: string): Database {
+      const database = databasesByRole.get(role) ?? createContext(role).firestore();
+      databasesByRole.set(role, database);
+      return database;
     },
 
     /** Restores `DOCUMENTS`. `overrides` replaces documents by path, and `null` deletes one. */
-    resetDocuments(overrides = {}) {
+    resetDocuments(overrides: Record<string, object | null> = {}): Promise<void> {
       return environment.withSecurityRulesDisabled(async (context) => {
         const database = context.firestore();
         const batch = writeBatch(database);
@@ -138,12 +153,12 @@ export function setUpRulesFixture() {
   };
 }
 
-export async function isAllowed(request) {
+export async function isAllowed(request: Promise<unknown>): Promise<boolean> {
   try {
     await request;
     return true;
   } catch (error) {
-    if (error.code === 'permission-denied') return false;
+    if ((error as FirestoreError).code === 'permission-denied') return false;
     throw error;
   }
 }

@@ -7,12 +7,12 @@ import type { MailService } from '../mail/MailService';
 import { findAuthUser } from './findAuthUser';
 import { CODE_LIFETIME_MINUTES, consumeSignInCode, createSignInCode } from './signInCodes';
 
-const HOURLY_ADDRESS_LIMIT: RateLimit = {
+export const HOURLY_ADDRESS_LIMIT: RateLimit = {
   name: 'signInAddressHour',
   maximumCount: 5,
   windowMs: HOUR_MS,
 };
-const DAILY_ADDRESS_LIMIT: RateLimit = {
+export const DAILY_ADDRESS_LIMIT: RateLimit = {
   name: 'signInAddressDay',
   maximumCount: 15,
   windowMs: DAY_MS,
