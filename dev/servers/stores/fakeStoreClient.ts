@@ -4,7 +4,7 @@ import { FAKE_APP_ID, type FakePurchase } from './FakePurchase';
 
 const PERIOD_DAYS = { month: 30, year: 365 };
 
-export function getFakeExpiry(productId: ProductId, purchasedAt: number): number | null {
+function getFakeExpiry(productId: ProductId, purchasedAt: number): number | null {
   return isSubscription(productId)
     ? purchasedAt + PERIOD_DAYS[SUBSCRIPTIONS[productId].period] * DAY_MS
     : null;

@@ -1,6 +1,6 @@
 export { MAXIMUM_EDL_EVENT_COUNT } from './edlFormat';
 export * from './exportMarkers';
-export { FRAME_RATES, frameRateSchema, supportsDropFrame, type FrameRate } from './frameRates';
+export { FRAME_RATES, frameRateSchema, supportsDropFrame } from './frameRates';
 export * from './noteTimes';
 export * from './planMarkers';
 export { formatTimecode } from './timecode';
