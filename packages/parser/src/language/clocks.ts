@@ -1,3 +1,4 @@
+import { getPairs } from '../statistics';
 import { findSpokenClocks } from './spokenClocks';
 
 /** From the most to the least certain to be a time: `2pm`, `2:30`, `2.30`, `1430`, `2`. */
@@ -23,7 +24,7 @@ export const NOON = 720;
 
 const NOT_INSIDE_WORD_OR_NUMBER = String.raw`(?<![\p{L}\d$£€#]|\d[:.,/])`;
 const NAMED_HOUR = String.raw`(?:12(?:[:.]00)? ?)?(?<name>noon|midday|midnight|minuit|(?<=12(?:[:.]00)? ?)(?:nn|mn))`;
-const DIGITS = String.raw`(?<prefix>kl\.? ?|ore )?(?<hour>\d{1,2})(?:(?<separator> ?: ?|[.;h]| h )(?<minute>\d\d)(?::\d\d)?|(?<packedMinute>\d\d))?`;
+const DIGITS = String.raw`(?<prefix>kl\.? ?|ore )?(?<hour>\d{1,2})(?:(?<separator> ?:(?: (?!\d\d[:.]\d))?|[.;h]| h |-(?=(?:00|1[3-9]|[2-5]\d) ?[ap]\.?m))(?<minute>\d\d)(?::\d\d)?|(?<packedMinute>\d\d))?`;
 const MERIDIEM = String.raw`\.? ?(?<meridiem>[ap])\.? ?m\.?|(?<letter>[ap])`;
 const UNIT = String.raw` ?(?<unit>hs|(?<=h\d\d)min|h(?! \d\d? ?m(?:ins?)?\b)|uhr|uur|o['’]?clock)|(?<=\d\d[:.]?\d\d) ?(?<hours>hrs?|hours)`;
 const END_OF_TOKEN = String.raw`(?=ish\b|(?![\p{L}\d%°]|(?<=\d)[.:/,]\d))`;
@@ -94,6 +95,11 @@ export function getShortestInterval(start: Clock, end: Clock): number {
       listReadings(end).map((to) => getForwardMinutes(from, to)),
     ),
   );
+}
+
+/** Returns the fewest minutes that can pass from each of `clocks` to the next. */
+export function listIntervals(clocks: Clock[]): number[] {
+  return getPairs(clocks).map(([start, end]) => getShortestInterval(start, end));
 }
 
 export function formatMinutes(minutes: number): string {

@@ -141,9 +141,13 @@ export function findDay(text: string): DayMention | null {
 
 const FRACTION = /^\d\d?\/\d\d?$/;
 
+export function isFraction(text: string): boolean {
+  return FRACTION.test(text);
+}
+
 /** With no weekday or year, 2/8 may as well be a fraction or a page number. */
 export function mayBeFraction(text: string, day: DayMention): boolean {
-  return FRACTION.test(text.slice(day.startIndex, day.endIndex));
+  return isFraction(text.slice(day.startIndex, day.endIndex));
 }
 
 /** Returns the day that `text` announces, or null when it only refers to one in passing. */

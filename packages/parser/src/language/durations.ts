@@ -1,3 +1,5 @@
+import { getMedian } from '../statistics';
+
 const HOURS = String.raw`(?<hours>\d{1,2}(?:[.,]\d{1,2})?) ?(?:hours?|hrs?|h)`;
 const MINUTE_UNIT = String.raw` ?(?:minutes?|mins?|m|['’′])`;
 const AMOUNT = String.raw`(?:${HOURS}(?:,? ?(?:and )?(?<extraMinutes>\d{1,2})(?:${MINUTE_UNIT})?)?|(?<minutes>\d{1,3})${MINUTE_UNIT})\.?`;
@@ -12,6 +14,7 @@ const DURATION_IN_TITLE = new RegExp(
   'g',
 );
 const COLON_DURATION = /^(?<first>\d{0,2}):(?<second>\d\d)(?::\d\d)?$/;
+const PRIME_DURATION = /^(?<minutes>\d{1,3})['’′] ?(?<seconds>\d\d)(?:["”]|['′]{2})?$/;
 const PLAIN_NUMBER = /^\d{1,3}(?:[.,]\d+)?$/;
 
 function parseDecimal(text: string | undefined): number {
@@ -41,17 +44,27 @@ export type DurationUnit = 'minutes' | 'hours' | 'hoursAndMinutes' | 'minutesAnd
 
 const HOURS_HEADER = /\b(?:hours|hrs?|h)\b/i;
 const LONGEST_PLAUSIBLE_HOURS = 9;
+const MOST_OVERLAPPING_ROWS = 15;
 
-export function detectDurationUnit(header: string, cells: string[]): DurationUnit {
+/** `usualInterval`, the median minutes between the starts of rows, settles what `header` does not. */
+export function detectDurationUnit(
+  header: string,
+  cells: string[],
+  usualInterval: number,
+): DurationUnit {
   const clocks = cells.filter((cell) => COLON_DURATION.test(cell));
   if (clocks.length === 0) return HOURS_HEADER.test(header) ? 'hours' : 'minutes';
   const firstNumbers = clocks.map((cell) => Number(cell.split(':')[0]));
-  const hasSeconds = Math.max(...firstNumbers) > LONGEST_PLAUSIBLE_HOURS;
+  const hasSeconds =
+    Math.max(...firstNumbers) > LONGEST_PLAUSIBLE_HOURS ||
+    (usualInterval > 0 && getMedian(firstNumbers) * 60 > usualInterval * MOST_OVERLAPPING_ROWS);
   return hasSeconds ? 'minutesAndSeconds' : 'hoursAndMinutes';
 }
 
 export function parseDurationCell(cell: string, unit: DurationUnit): number | null {
   if (PLAIN_NUMBER.test(cell)) return Math.round(parseDecimal(cell) * (unit === 'hours' ? 60 : 1));
+  const primed = PRIME_DURATION.exec(cell)?.groups;
+  if (primed) return Math.round(Number(primed.minutes) + Number(primed.seconds) / 60);
   const groups = COLON_DURATION.exec(cell)?.groups;
   if (!groups) return parseDuration(cell);
   const total = Number(groups.first) * 60 + Number(groups.second);

@@ -1,6 +1,6 @@
 import { getShare } from '../statistics';
 import { findDay } from './days';
-import { IN_BRACKETS } from './phrases';
+import { hasDigit, IN_BRACKETS } from './phrases';
 import { findLeadingTime } from './times';
 import { PLACE, TEAM } from './vocabulary';
 
@@ -34,7 +34,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'start',
-    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
+    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|ko|kick ?off|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|air|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
   ],
   ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
   [
@@ -47,7 +47,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'title',
-    /^(?:(?:the|key|agenda|schedule|programme|program|running) )?(?:events?|activity|activities|items?|what|whats|sessions?|segments?|actions?|function|title|tasks?|acts?|artists?|band|performer|performance|moments?|topic|subject|agenda|programme|program|schedule|element|happening|milestone|formality|plan|summary|activité|événement|déroulé|programm|programmpunkt|was|actividad|evento)(?: (?:happens|happening|is happening|on|name|title|description|details?|event|activity|item|action|task|topic|segment|session|act))?$/,
+    /^(?:(?:the|key|agenda|schedule|programme|program|running) )?(?:events?|activity|activities|items?|what|whats|sessions?|segments?|actions?|function|title|tasks?|acts?|artists?|band|performer|performance|moments?|topic|subject|agenda|programme|program|schedule|element|happening|milestone|formality|plan|summary|slug|fixture|activité|événement|déroulé|programm|programmpunkt|was|actividad|evento)(?: (?:happens|happening|is happening|on|name|title|description|details?|event|activity|item|action|task|topic|segment|session|act))?$/,
   ],
   [
     'description',
@@ -60,7 +60,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
 ];
 const LONGEST_NAME = 40;
 const BRACKETED = /\([^)]*\)/g;
-const LABELLED_VALUE = /^(?<label>[\p{L} ]{2,20}?) ?(?::|\t|\s[-–—]\s)\s*(?<value>\S.*)$/u;
+const LABELLED_VALUE = /^(?<label>[\p{L} ]{2,20}?) ?(?::-?|\t|\s[-–—]\s)\s*(?<value>\S.*)$/u;
 const LOCATION_MARKER = /^(?:📍|@)\s*(?<value>\S.*)$/u;
 
 export function classifyFieldName(name: string): Field | null {
@@ -109,6 +109,13 @@ export function isHeaderRow(cells: string[]): boolean {
   const hasTitle =
     fields.includes('title') || (fields.includes('description') && fields.includes('day'));
   return isCastListHeader(names) || (hasTitle && knownCount >= 3);
+}
+
+/** True for the row above a table's first time, where two known names show that it is a header. */
+export function mayBeHeaderRow(cells: string[]): boolean {
+  const names = cells.filter((cell) => cell !== '');
+  const knownCount = names.filter(classifyFieldName).length;
+  return knownCount >= 2 && !names.some((name) => hasDigit(name) || name.endsWith(':'));
 }
 
 /** A call sheet's cast list gives several times for each person. It is not the schedule. */

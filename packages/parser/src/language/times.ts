@@ -18,7 +18,7 @@ const PLACEHOLDER =
 /** The remains of a time that was mistyped or misread, at the start of a row: `7:5pm`, `6:75`. */
 const MALFORMED_TIME =
   /^(?:\d\d?[:;]\w{1,3}(?: ?[ap]m)?|(?:\S{0,5}\d\S{0,4}|[^\s\p{L}]{0,3})[ap]m|\S{1,2}pm)(?=\s+[-–—|]\s|\t|:? \p{Lu}|$)/u;
-const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|A[ECW][SD]T|NZ[SD]T|GMT|BST|UTC|CES?T|IST)\b`;
+const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|(?:A[ECWK]|NZ|[AHN])[SD]T|GMT|BST|UTC|[CEW]ES?T|(?:[GIJK]S|SG|HK|SAS)T)\b`;
 const RANGE_CONNECTOR = new RegExp(
   String.raw`^(?:ish)?\s*(?:[-–—~〜→>]{1,2}|to|until|till?|'til|thru|through|bis|tot|alle|às|à|a|[|,]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
   'i',
@@ -47,7 +47,9 @@ const SUPERSEDED_BEFORE =
 const NUMBERED_NOUN_BEFORE = /\b(?:part|act|set|session|round|scene|room|shuttle|bus|group) $/i;
 const HIGHEST_PART_NUMBER = 5;
 const LONGEST_PART_MINUTES = 3 * 60;
-const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b\d{3}-)\d{3}-\d{4}\b/;
+/** North American numbers, and any that start with 0 and end in groups of three or more digits. */
+const PHONE_NUMBER =
+  /(?:\(\d{3}\) ?|\b\d{3}-)\d{3}-\d{4}\b|\b[1-9]\d\d-0\d{3}\b|\b0\d{2,4} \d{3} \d{3,4}\b/;
 /** The characters before the last group of "(555) 410-2200", and those of the whole number. */
 const PHONE_PREFIX_LENGTH = 10;
 const PHONE_NUMBER_LENGTH = 14;
@@ -77,6 +79,8 @@ function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
   // "3 - 4:30pm Drinks" is a range, "2pm - 3 course meal" and "11pm - Midnight snack" are not.
   if (notation === 'bare') return FIELD_END.test(rest) || WORD.test(connector);
   if (notation === 'digits') return start.clock.notation === 'digits';
+  // In "Look back at 2026 - 9:20am", the year is part of the title.
+  if (start.clock.notation === 'digits' && WORD.test(getTextBefore(text, start))) return false;
   return !isNamedTitle(text, end);
 }
 

@@ -18,6 +18,10 @@ export const ALMANAC = /^(?:sun ?rise|sun ?set|dawn|dusk|weather|forecast|(?:hig
 /** The label of the hours for which a supplier is booked. */
 export const BOOKED_HOURS = /^(?:\p{L}+ )?(?:hours|coverage)\W*$/iu;
 
+/** An instruction or a condition, whose time is not the start of an item. */
+export const REMARK =
+  /^\W*(?:\(|please\b|note\b|nb\b|ps\b|remember\b|if\b)|\b(?:must|should|no later than|by \d)/i;
+
 export const SUPPLIER = matchAnyWord(`
   florists? caterers? catering dj band photographers? videographers? planner coordinator rentals
   baker officiant celebrant mc hmua? av security driver crew staff all everyone
@@ -30,11 +34,12 @@ export const PLACE = matchAnyWord(`
   restaurant café cafe club dock bay gate entrance park beach lake pier rooftop meadow orchard
   vineyard grove yard field level floor cent(?:re|er) atrium conservatory orangery gazebo porch
   verandah? drive driveway steps backstage office base home venue boardroom plaza square salon
-  court castle farm lodge resort winery ranch cellar pool loft street road avenue lane track saal raum salle sala
+  court castle farm lodge resort winery ranch cellar pool loft street road avenue lane track pitch lab classroom
+  cafeteria gym hallway garage lot saal raum salle sala
 `);
 
 export const STREET_ADDRESS =
-  /\b\d{1,5}[a-z]? (?:[\p{L}'’.]+ ){1,3}(?:street|st|road|rd|avenue|ave|lane|ln|drive|dr|way|boulevard|blvd|highway|hwy|court|ct|place|pl|parade|crescent)\b|\b\d{1,4},? (?:rue|route|chemin|esplanade)\b/iu;
+  /\b\d{1,5}[a-z]? (?:[\p{L}'’.]+ |\d+(?:st|nd|rd|th) ){1,3}(?:street|st|road|rd|avenue|ave|lane|ln|drive|dr|way|boulevard|blvd|highway|hwy|court|ct|place|pl|parade|crescent)\b|\b\d{1,4},? (?:rue|route|chemin|esplanade)\b/iu;
 
 export const WEDDING = matchAnyWord(`
   wedding weds bride bridal bridesmaids? groom groomsmen elopement nuptials? baraat mehndi nikah

@@ -1,15 +1,13 @@
 import { splitWhere } from '../statistics';
+import { analyzeTableWithoutHeader } from './headerlessTables';
 import { findHeaderSpans, joinHeaderLevels, joinHeaderLines } from './headers';
 import { groupLines } from './lines';
 import { alignMirroredLines } from './mirroredLines';
 import { findPageFurniture } from './pageFurniture';
 import { findPanelSplit } from './panels';
-import { findSidebarSplit } from './sidebars';
-import {
-  analyzeContinuedTable,
-  analyzeTableUnderHeader,
-  analyzeTableWithoutHeader,
-} from './tables';
+import { findSidebarSplit, type SidebarSplit } from './sidebars';
+import { joinStackedRanges } from './stackedRanges';
+import { analyzeContinuedTable, analyzeTableUnderHeader } from './tables';
 import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
 
@@ -34,25 +32,37 @@ function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
   if (transposed) return transposed;
   const aligned = alignMirroredLines(lines);
   if (aligned) return [{ kind: 'list', lines: aligned }];
-  const split = findPanelSplit(lines) ?? findSidebarSplit(lines);
-  if (!split) {
-    return analyzeSections(
-      lines,
-      (rest) =>
-        (earlierHeader && analyzeContinuedTable(earlierHeader, rest)) ??
-        analyzeTableWithoutHeader(rest),
-    );
+  const split = findPanelSplit(lines);
+  if (split) {
+    return [
+      ...analyzeLines(split.above, earlierHeader),
+      { kind: 'panels', panels: [analyzeLines(split.left, null), analyzeLines(split.right, null)] },
+      ...analyzeLines(split.below, null),
+    ];
   }
-  return [
-    ...analyzeLines(split.above, earlierHeader),
-    { kind: 'panels', panels: [analyzeLines(split.left, null), analyzeLines(split.right, null)] },
-    ...analyzeLines(split.below, null),
-  ];
+  const sidebarSplit = findSidebarSplit(lines);
+  if (sidebarSplit) return analyzeBesideSidebar(sidebarSplit, earlierHeader);
+  return analyzeSections(
+    lines,
+    (rest) =>
+      (earlierHeader && analyzeContinuedTable(earlierHeader, rest)) ??
+      analyzeTableWithoutHeader(rest),
+  );
+}
+
+function analyzeBesideSidebar(split: SidebarSplit, earlierHeader: TextRun[] | null): Block[] {
+  const { above, left, right, below, isSidebarOnLeft } = split;
+  const sides: Block[] = isSidebarOnLeft
+    ? [{ kind: 'sidebar', lines: left }, ...analyzeLines(right, earlierHeader)]
+    : [...analyzeLines(left, earlierHeader), { kind: 'sidebar', lines: right }];
+  return [...analyzeLines(above, earlierHeader), ...sides, ...analyzeLines(below, null)];
 }
 
 /** Finds the tables, lists and side-by-side panels in the positioned text of a PDF or photos. */
 export function analyzePages(pages: TextRun[][]): Block[] {
-  const linesByPage = pages.map((runs) => joinHeaderLevels(joinHeaderLines(groupLines(runs))));
+  const linesByPage = pages.map((runs) =>
+    joinStackedRanges(joinHeaderLevels(joinHeaderLines(groupLines(runs)))),
+  );
   const furniture = findPageFurniture(linesByPage);
   const blocks: Block[] = [];
   let lastHeader: TextRun[] | null = null;

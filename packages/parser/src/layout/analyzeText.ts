@@ -5,6 +5,7 @@ import { analyzeSections } from './analyzePages';
 import { createGridBlock, findDelimitedTable } from './grids';
 import { createLine } from './lines';
 import { findPanelSplit } from './panels';
+import { joinStackedRanges } from './stackedRanges';
 import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
 
@@ -18,7 +19,8 @@ const TAB_AS_SPACES = '    ';
 const WORDS_WITH_SINGLE_SPACES = /\S+(?: \S+)*/g;
 const QUOTE_MARKERS = /^(?:> ?)+/;
 const CHAT_TIMESTAMP =
-  /^(?:\[(?=[^\]]*\d[/.-]\d+[/.-]\d|[^\]]*\d\/\d)(?=[^\]]*\d:\d\d)[^\]]{8,30}\]|\d\d?\/\d\d?\/\d{2,4}, \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
+  /^(?:\[(?=[^\]]*\d[/.-]\d+[/.-]\d|[^\]]*\d\/\d)(?=[^\]]*\d:\d\d)[^\]]{8,30}\]|\d\d?\/\d\d?\/\d{2,4}, \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}: |^\[(?:yesterday|today),? [^\]]{4,12}\]/i;
+const EMOJI_SHORTCODE = /(?<![\p{L}\d]):[a-z+][a-z\d_+-]+:/gu;
 /** Copying from a web page can lose the space in "2:30pmCeremony". */
 const TIME_BEFORE_TITLE = /(\d ?(?:[ap]m|[AP]M)|\d:\d\d)(?![AP]m\b)(?=\p{Lu}\p{Ll})/u;
 const RULE = /^[\s\-=_*+|:~─-╿]*$/;
@@ -68,7 +70,9 @@ function analyzeTextLines(lines: Line[]): Block[] {
 }
 
 function cleanLine(text: string): string {
-  return removeEmphasis(text.replace(QUOTE_MARKERS, '').replace(CHAT_TIMESTAMP, ''))
+  return removeEmphasis(
+    text.replace(QUOTE_MARKERS, '').replace(CHAT_TIMESTAMP, '').replace(EMOJI_SHORTCODE, ''),
+  )
     .replace(TIME_BEFORE_TITLE, '$1 ')
     .replace(VERTICAL_BAR, '|');
 }
@@ -91,6 +95,6 @@ export function analyzeText(text: string): Block[] {
     (section) =>
       section.every(isBoxedRow)
         ? createGridBlock(section.filter((row) => !RULE.test(row)).map(splitBoxedRow))
-        : analyzeTextLines(createTextLines(section)),
+        : analyzeTextLines(joinStackedRanges(createTextLines(section))),
   );
 }

@@ -11,7 +11,7 @@ interface Strip {
 }
 
 /** The share of lines that may run through a gap between columns. */
-const OVERFLOW_SHARE = 0.1;
+export const OVERFLOW_SHARE = 0.1;
 
 function listStrips(spans: TextRun[]): Strip[] {
   const edges = spans
@@ -59,10 +59,10 @@ export function findBoundariesUnderHeader(header: TextRun[], lines: Line[]): num
   });
 }
 
-/** Returns an x in each vertical gap that runs through nearly all of `lines`. */
-export function findBoundaries(lines: Line[]): number[] {
+/** Returns an x in each vertical gap that no more than `overflowShare` of `lines` cross. */
+export function findBoundaries(lines: Line[], overflowShare = OVERFLOW_SHARE): number[] {
   const size = lines[0]?.size ?? 0;
-  const allowedCount = Math.floor(lines.length * OVERFLOW_SHARE);
+  const allowedCount = Math.floor(lines.length * overflowShare);
   const boundaries: number[] = [];
   let gap: Strip[] | null = null;
   for (const strip of listStrips(lines.flatMap((line) => line.spans))) {

@@ -7,6 +7,8 @@ import { isTimeHeader, transposeTable } from './transposeTable';
 import type { Block } from './types';
 
 const DELIMITERS = ['\t', '|', ';', ','];
+/** Titles and ranges have these too, so they delimit only where a header and the rows agree. */
+const SPACED_DELIMITERS = [' / ', ' · ', ' • ', ' - ', ' – ', ' — '];
 const HEADER_SEARCH_LINE_COUNT = 60;
 const SAMPLE_LINE_COUNT = 100;
 const RULE_CELL = /^[\s:=+-]*$/;
@@ -43,6 +45,13 @@ function hasHeader(lines: string[], delimiter: string): boolean {
     );
 }
 
+function hasRowsLikeHeader(lines: string[], delimiter: string): boolean {
+  const rows = lines.slice(0, HEADER_SEARCH_LINE_COUNT).map((line) => splitCells(line, delimiter));
+  const header = rows.find((cells) => cells.length > 2 && isHeaderRow(cells));
+  const timedRows = header ? rows.filter((cells) => cells.some(findLeadingTime)) : [];
+  return getShare(timedRows, (cells) => cells.length === header?.length) >= 0.8;
+}
+
 /** The times are on one line, and the next has as many cells. */
 function hasTimesAcross(lines: string[], delimiter: string): boolean {
   const rows = lines.slice(0, HEADER_SEARCH_LINE_COUNT).map((line) => splitCells(line, delimiter));
@@ -66,6 +75,7 @@ export function findDelimitedTable(lines: string[]): string[][] | null {
   const filledLines = lines.filter((line) => line.trim() !== '');
   const delimiter =
     DELIMITERS.find((candidate) => hasHeader(filledLines, candidate)) ??
+    SPACED_DELIMITERS.find((candidate) => hasRowsLikeHeader(filledLines, candidate)) ??
     DELIMITERS.find(
       (candidate) =>
         candidate !== '|' &&

@@ -1,13 +1,9 @@
 import { hasWord } from '../language/phrases';
-import { findLeadingTime } from '../language/times';
 import { getPairs, getShare } from '../statistics';
-import type { Line, TextRun } from './types';
+import { isOnlyTime } from './timeColumns';
+import type { Line } from './types';
 
 const FEWEST_ROWS = 4;
-
-function isTimeSpan({ text }: TextRun): boolean {
-  return findLeadingTime(text)?.text === text;
-}
 
 /**
  * In a timeline around a central line, the time and the title change sides on every row. Returns
@@ -15,7 +11,7 @@ function isTimeSpan({ text }: TextRun): boolean {
  */
 export function alignMirroredLines(lines: Line[]): Line[] | null {
   const rows = lines.flatMap((line) => {
-    const [time, ...otherTimes] = line.spans.filter(isTimeSpan);
+    const [time, ...otherTimes] = line.spans.filter(({ text }) => isOnlyTime(text));
     const titles = line.spans.filter((span) => span !== time && hasWord(span.text));
     const [title] = titles;
     if (!time || !title || titles.length > 1 || otherTimes.length > 0) return [];
@@ -25,7 +21,10 @@ export function alignMirroredLines(lines: Line[]): Line[] | null {
     getPairs(rows),
     ([row, next]) => row.isTimeFirst !== next.isTimeFirst,
   );
-  if (rows.length < FEWEST_ROWS || alternatingShare < 0.8) return null;
+  const timeCount = lines
+    .flatMap(({ spans }) => spans)
+    .filter(({ text }) => isOnlyTime(text)).length;
+  if (rows.length < Math.max(FEWEST_ROWS, timeCount * 0.7) || alternatingShare < 0.8) return null;
   const texts = new Map(rows.map(({ line, text }) => [line, text]));
   return lines.map((line) => ({ ...line, left: 0, text: texts.get(line) ?? line.text }));
 }

@@ -14,10 +14,15 @@ function getMarginLines(lines: Line[]): Line[] {
   );
 }
 
+/** A detail of a row, such as its location, can recur on each page, but not at the same height. */
+function isRepetition(line: Line, earlier: Line): boolean {
+  return line.text === earlier.text && Math.abs(line.middle - earlier.middle) < line.size * 2;
+}
+
 /** Returns the running headers and footers, which would otherwise interrupt a schedule. */
 export function findPageFurniture(pages: Line[][]): Set<Line> {
   const furniture = new Set<Line>();
-  const earlierTexts = new Set<string>();
+  const earlierLines: Line[] = [];
   for (const lines of pages) {
     const marginLines = getMarginLines(lines).filter(
       (line) => !findLeadingTime(line.text) && !findHeaderSpans(line),
@@ -27,9 +32,10 @@ export function findPageFurniture(pages: Line[][]): Set<Line> {
       const isStamp =
         (line === lines[0] && PRINT_TIMESTAMP.test(line.text)) ||
         (isOutermost && (PAGE_NUMBER.test(line.text) || METADATA.test(line.text)));
-      if (isStamp || earlierTexts.has(line.text)) furniture.add(line);
+      if (isStamp || earlierLines.some((earlier) => isRepetition(line, earlier)))
+        furniture.add(line);
     }
-    for (const line of marginLines) earlierTexts.add(line.text);
+    earlierLines.push(...marginLines);
   }
   return furniture;
 }

@@ -1,9 +1,11 @@
+import { parseDuration } from '../language/durations';
 import { classifyFieldName } from '../language/fieldNames';
 import { hasWord } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { findMaximum, getPairs, getShare, splitWhere } from '../statistics';
 import { findHeaderSpans } from './headers';
 import { getCenter, getLineGap, groupLines } from './lines';
+import { groupTimeColumns, isTimeSpan } from './timeColumns';
 import type { Line, TextRun } from './types';
 
 /** The lines of a page around, and on either side of, a gutter between two schedules. */
@@ -17,27 +19,18 @@ export interface PanelSplit {
 const FEWEST_CARDS_IN_ROW = 2;
 /** In font sizes. */
 const WIDEST_GAP_TO_TITLE = 2.6;
+const WIDEST_GAP_TO_CARD_TITLE = 5;
 const WIDEST_OUTDENT = 2;
 const MOST_GUTTER_CANDIDATES = 12;
 
-function isTimeSpan(span: TextRun): boolean {
-  return Boolean(findLeadingTime(span.text)?.start);
-}
-
 function hasTitle(span: TextRun): boolean {
-  return hasWord(span.text.slice(findLeadingTime(span.text)?.endIndex ?? 0));
-}
-
-/** Groups times that are above one another, from left to right. */
-function groupTimeColumns(times: TextRun[], fewestTimes: number): TextRun[][] {
-  return splitWhere(
-    times.toSorted((a, b) => a.left - b.left),
-    (previous, next) => next.left > previous.right || next.left - previous.left > next.size * 5,
-  ).filter((column) => column.length >= fewestTimes);
+  const rest = span.text.slice(findLeadingTime(span.text)?.endIndex ?? 0);
+  return hasWord(rest) && parseDuration(rest) === null;
 }
 
 /** A column of end times or durations fails this test: it has no titles or starts near 0:00. */
-function isSchedule(lines: Line[], fewestTimes: number): boolean {
+export function isSchedule(lines: Line[], fewestTimes: number): boolean {
+  const widestGap = fewestTimes === 1 ? WIDEST_GAP_TO_CARD_TITLE : WIDEST_GAP_TO_TITLE;
   const clocks = lines
     .flatMap((line) => line.spans)
     .flatMap((span) => findLeadingTime(span.text)?.start ?? []);
@@ -46,9 +39,7 @@ function isSchedule(lines: Line[], fewestTimes: number): boolean {
     lines
       .slice(Math.max(0, index - 1), index + 2)
       .some(
-        (line) =>
-          line.spans.some(hasTitle) &&
-          Math.abs(getLineGap(line, lines[index])) < WIDEST_GAP_TO_TITLE,
+        (line) => line.spans.some(hasTitle) && Math.abs(getLineGap(line, lines[index])) < widestGap,
       ),
   );
   return (

@@ -2,7 +2,7 @@ import { findDayHeading } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { startsInLowerCase } from '../language/phrases';
 import { findTimes, isBareNumber } from '../language/times';
-import { findMaximum, getMedian, getPairs, getShare, splitWhere } from '../statistics';
+import { findMaximum, getMedian, getPairs, splitWhere } from '../statistics';
 import { crossesBoundary, splitIntoColumns } from './columns';
 import { getLineGap } from './lines';
 import { findMergedLines } from './mergedCells';
@@ -43,7 +43,7 @@ function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
   const cellsByLine = lines.map((line) => splitIntoColumns(line, boundaries));
   const timeColumn = findTimeColumn(cellsByLine);
   let previousTime = '';
-  const tableLines = lines.map((line, index): TableLine => {
+  return lines.map((line, index): TableLine => {
     const cells = cellsByLine[index] ?? [];
     const time = cells[timeColumn];
     const isAlone = line.spans.length === 1;
@@ -64,21 +64,6 @@ function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
     if (continuesTime) return { line, cells, role: 'continuation' };
     return { line, cells, role: isAlone && !hasTime(time) ? 'banner' : 'anchor' };
   });
-  return joinStackedRanges(tableLines);
-}
-
-/** Calendar apps print the end under the start, so that the distances between times alternate. */
-function joinStackedRanges(lines: TableLine[]): TableLine[] {
-  const anchors = lines.filter(({ role }) => role === 'anchor');
-  const pitches = getPairs(anchors).map(([a, b]) => (b.line.middle - a.line.middle) / a.line.size);
-  const innerPitches = pitches.filter((_, index) => index % 2 === 0);
-  const outerPitch = getMedian(pitches.filter((_, index) => index % 2 === 1));
-  const isStacked =
-    anchors.length >= 6 &&
-    getShare(innerPitches, (pitch) => pitch < 1.9 && pitch < outerPitch * 0.85) === 1;
-  if (!isStacked) return lines;
-  const ends = new Set(anchors.filter((_, index) => index % 2 === 1));
-  return lines.map((line) => (ends.has(line) ? { ...line, role: 'continuation' } : line));
 }
 
 /** The distance between two lines, reduced when the second one reads as a continuation. */

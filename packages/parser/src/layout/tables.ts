@@ -1,26 +1,17 @@
 import { findDayHeading } from '../language/days';
-import { areTrackNames } from '../language/fieldNames';
-import { endsMidSentence } from '../language/phrases';
 import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
 import { getShare } from '../statistics';
-import {
-  crossesBoundary,
-  findBoundaries,
-  findBoundariesUnderHeader,
-  splitRunsAtBoundaries,
-} from './columns';
+import { crossesBoundary, findBoundariesUnderHeader, splitRunsAtBoundaries } from './columns';
 import { createGridBlock } from './grids';
 import { getLineGap } from './lines';
 import { buildTableRows } from './tableRows';
+import { findMainTimeColumn, isTimeSpan } from './timeColumns';
 import type { Block, Line, TextRun } from './types';
 
-const FEWEST_ROWS_WITH_TIME_FIRST = 3;
-/** More than the key times in the header of a call sheet, which also follow their labels. */
-const FEWEST_ROWS_WITH_TIME_LAST = 8;
 const WIDEST_PITCH_IN_ROW = 1.9;
-const LONGEST_TIME_CELL = 22;
+export const LONGEST_TIME_CELL = 22;
 
-function isTimedLine(line: Line): boolean {
+export function isTimedLine(line: Line): boolean {
   return line.spans.some((span) => findLeadingTime(span.text));
 }
 
@@ -38,7 +29,7 @@ function fitsColumns(lines: Line[], boundaries: number[]): boolean {
 }
 
 /** Returns the range of `lines` from the first to the last timed row, wrapped lines included. */
-function findBodyRange(lines: Line[], timedLines: Line[]): [number, number] {
+export function findBodyRange(lines: Line[], timedLines: Line[]): [number, number] {
   const timed = new Set(timedLines);
   const laterSpans = timedLines.flatMap(({ spans }) => spans.slice(1));
   function startsInLaterColumn(line: Line | undefined): boolean {
@@ -63,15 +54,36 @@ function findBodyRange(lines: Line[], timedLines: Line[]): [number, number] {
   return [startIndex, endIndex];
 }
 
-function createTable(header: TextRun[], lines: Line[], boundaries: number[]): Block {
+export function createTable(header: TextRun[], lines: Line[], boundaries: number[]): Block {
   const headerRow = { cells: header.map((name) => name.text), confidences: [], middle: 0 };
   const rows = buildTableRows(lines, boundaries);
   return { kind: 'table', rows: header.length > 0 ? [headerRow, ...rows] : rows };
 }
 
+/** Returns the lines with a time, up to the last that has it in the table's column of times. */
+function listTimedRows(lines: Line[]): Line[] {
+  const timedLines = lines.filter((line) => isTimedLine(line) || mentionsTimeInRow(line));
+  const column = findMainTimeColumn(timedLines);
+  const [first] = column;
+  if (!first || column.length < timedLines.length * 0.7) return timedLines;
+  const hasDigitTimes = findLeadingTime(first.text)?.start?.notation === 'digits';
+  const lastIndex = timedLines.findLastIndex(({ spans }) =>
+    spans.some(
+      (span) =>
+        span.left < first.right &&
+        span.right > first.left &&
+        (span.text.length <= LONGEST_TIME_CELL || isTimeSpan(span)) &&
+        findTimes(span.text).some(
+          (time) => !isBareNumber(time) && (hasDigitTimes || time.start?.notation !== 'digits'),
+        ),
+    ),
+  );
+  return timedLines.slice(0, lastIndex + 1);
+}
+
 /** Reads the `lines` below `header` as its table. Returns null when they do not fit its columns. */
 export function analyzeTableUnderHeader(header: TextRun[], lines: Line[]): Block[] | null {
-  const timedLines = lines.filter((line) => isTimedLine(line) || mentionsTimeInRow(line));
+  const timedLines = listTimedRows(lines);
   const [, endIndex] = findBodyRange(lines, timedLines);
   const body = lines.slice(0, endIndex);
   const rest: Block = { kind: 'list', lines: lines.slice(endIndex) };
@@ -93,76 +105,4 @@ export function analyzeContinuedTable(header: TextRun[], lines: Line[]): Block[]
   const [startIndex] = findBodyRange(lines, rowLines);
   const table = analyzeTableUnderHeader(header, lines.slice(startIndex));
   return table && [{ kind: 'list', lines: lines.slice(0, startIndex) }, ...table];
-}
-
-function isTimeCell(span: TextRun | undefined): boolean {
-  return (
-    span !== undefined &&
-    span.text.length <= LONGEST_TIME_CELL &&
-    findLeadingTime(span.text) !== null
-  );
-}
-
-/** The boundaries of a table with the times in its first column, and not above their titles. */
-function findTimeFirstBoundaries(body: Line[], timedLines: Line[]): number[] | null {
-  const timeRight = Math.min(...timedLines.map((line) => line.spans[0]?.right ?? 0));
-  const boundaries = findBoundaries(
-    body.filter((line) => isTimedLine(line) || line.left > timeRight),
-  );
-  const [boundary = -Infinity] = boundaries;
-  const firstColumn = body.flatMap(({ spans }) => spans.filter((span) => span.left < boundary));
-  const isTable =
-    getShare(
-      timedLines,
-      ({ spans: [span] }) => isTimeCell(span) && (span?.right ?? 0) <= boundary,
-    ) > 0.7 &&
-    getShare(firstColumn, isTimeCell) > 0.45 &&
-    getShare(body, ({ spans }) => isTimeCell(spans[1]) && !isTimeCell(spans[0])) < 0.25;
-  return isTable ? boundaries : null;
-}
-
-/** A timetable's header may name only its rooms or days, with nothing above the times. */
-function analyzeTimetable(lines: Line[], [firstRow]: Line[]): Block[] | null {
-  const time = firstRow?.spans[0];
-  const headerIndex = lines.findLastIndex(
-    (line) =>
-      time &&
-      line.middle < time.middle &&
-      line.left > time.right &&
-      getLineGap(line, time) < 6 &&
-      areTrackNames(line.spans.map((span) => span.text)),
-  );
-  const names = lines[headerIndex]?.spans;
-  const table =
-    time &&
-    names &&
-    analyzeTableUnderHeader([{ ...time, text: 'Time' }, ...names], lines.slice(headerIndex + 1));
-  return table ? [{ kind: 'list', lines: lines.slice(0, headerIndex) }, ...table] : null;
-}
-
-/** Finds a table by its column of times, which is the first or the last. */
-export function analyzeTableWithoutHeader(lines: Line[]): Block[] | null {
-  const timeFirst = lines.filter(
-    (line, index) =>
-      findLeadingTime(line.spans[0]?.text ?? '') &&
-      !(line.spans.length === 1 && endsMidSentence(lines[index - 1]?.text ?? '')),
-  );
-  const timeLast = lines.filter(({ spans }) => spans.length > 1 && isTimeCell(spans.at(-1)));
-  const isTimeLast =
-    timeLast.length >= FEWEST_ROWS_WITH_TIME_LAST && timeLast.length > timeFirst.length * 1.5;
-  if (!isTimeLast && timeFirst.length < FEWEST_ROWS_WITH_TIME_FIRST) return null;
-
-  const [startIndex, endIndex] = findBodyRange(lines, isTimeLast ? timeLast : timeFirst);
-  const timetable = analyzeTimetable(lines, timeFirst);
-  if (timetable) return timetable;
-  const body = lines.slice(startIndex, endIndex);
-  const boundaries = isTimeLast
-    ? findBoundaries(timeLast)
-    : findTimeFirstBoundaries(body, timeFirst);
-  if (!boundaries?.length) return null;
-  return [
-    { kind: 'list', lines: lines.slice(0, startIndex) },
-    createTable([], body, boundaries),
-    { kind: 'list', lines: lines.slice(endIndex) },
-  ];
 }

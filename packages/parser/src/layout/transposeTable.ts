@@ -4,19 +4,15 @@ import { collapseWhitespace, hasWord } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { PLACE } from '../language/vocabulary';
 import { getShare } from '../statistics';
+import { isOnlyTime } from './timeColumns';
 import type { TableRow } from './types';
 
 const FEWEST_TIMES_ACROSS = 3;
-const LONGEST_TIME = 24;
-
-function isTime(cell: string): boolean {
-  return cell.length <= LONGEST_TIME && findLeadingTime(cell)?.text === cell;
-}
 
 /** True when every cell after the first is a time. The last cell rules out most rows. */
 export function isTimeHeader(cells: string[]): boolean {
   const names = cells.slice(1).filter(Boolean);
-  return names.length >= FEWEST_TIMES_ACROSS && names.toReversed().every(isTime);
+  return names.length >= FEWEST_TIMES_ACROSS && names.toReversed().every(isOnlyTime);
 }
 
 function getLabel({ cells: [label = ''] }: TableRow): string {
@@ -81,18 +77,18 @@ function transposeTracks(times: TableRow, rows: TableRow[]): TableRow[] {
 function fitsUnderTimes(row: TableRow): boolean {
   if (findLeadingTime(getLabel(row))) return false;
   const field = classifyFieldName(getLabel(row));
-  return field === 'end' || field === 'duration' || !row.cells.some(isTime);
+  return field === 'end' || field === 'duration' || !row.cells.some(isOnlyTime);
 }
 
 /** Gives a table with the times across the top a row for each item. Returns null for any other. */
 export function transposeTable(rows: TableRow[]): TableRow[] | null {
   const timesIndex = rows.findIndex(({ cells }) => isTimeHeader(cells));
   const times = rows[timesIndex];
-  if (!times || isTime(getLabel(times))) return null;
+  if (!times || isOnlyTime(getLabel(times))) return null;
   const [above, below] = [rows.slice(0, timesIndex), rows.slice(timesIndex + 1)];
   const body = below.filter(hasValues);
   const hasTitles = body.some(({ cells }) =>
-    cells.slice(1).some((cell) => hasWord(cell) && !isTime(cell)),
+    cells.slice(1).some((cell) => hasWord(cell) && !isOnlyTime(cell)),
   );
   if (!hasTitles || !below.every(fitsUnderTimes) || above.some(({ cells }) => isHeaderRow(cells)))
     return null;

@@ -35,5 +35,7 @@ export interface TableRow {
 export type Block =
   | { kind: 'list'; lines: Line[] }
   | { kind: 'table'; rows: TableRow[] }
+  /** Text beside a schedule, which has no rows. */
+  | { kind: 'sidebar'; lines: Line[] }
   /** Schedules that are side by side. */
   | { kind: 'panels'; panels: Block[][] };

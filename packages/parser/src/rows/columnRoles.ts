@@ -1,8 +1,8 @@
-import { findDay } from '../language/days';
+import { findDay, isFraction } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { areTrackNames, classifyFieldName, type Field } from '../language/fieldNames';
 import { countWords, hasLetterOrDigit, hasWord } from '../language/phrases';
-import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
+import { findLeadingTime, findTimes, isBareNumber, isCertainTime } from '../language/times';
 import { PLACE } from '../language/vocabulary';
 import { findMaximum, getMedian, getShare } from '../statistics';
 
@@ -18,6 +18,8 @@ export interface Column {
 const CUE_NUMBER = /^\w{1,5} ?\d+\w?$/;
 const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
 const NUMBER = /^\d{1,3}\.?$/;
+const MAY_NAME_LOCATION =
+  /^(?:at|in|set|setting|position|spot|destination|meet(?:ing point| at))$/i;
 const LONGEST_PLACE_WORDS = 5;
 
 function isTime(value: string): boolean {
@@ -28,6 +30,11 @@ function isTime(value: string): boolean {
 function isDay(value: string): boolean {
   const day = findDay(value);
   return day?.startIndex === 0 && !hasLetterOrDigit(value.slice(day.endIndex));
+}
+
+/** Under a header such as "Pages", 3/8 is a fraction. */
+function isDayColumn({ name, values }: Column): boolean {
+  return getShare(values, isDay) > 0.7 && !(name !== '' && values.every(isFraction));
 }
 
 function isDurationColumn({ values }: Column): boolean {
@@ -48,6 +55,14 @@ export function isPlaceList(values: string[]): boolean {
   );
 }
 
+/** The best column for the start is not of durations, then so named, then not of plain numbers. */
+function rankStartColumn(column: Column): number {
+  const hasClocks = getShare(column.values, (value) => findTimes(value).some(isCertainTime)) > 0.5;
+  return (
+    4 * Number(!isDurationColumn(column)) + 2 * Number(column.role === 'start') + Number(hasClocks)
+  );
+}
+
 function assignTimeRoles(columns: Column[]): void {
   const timeColumns = columns.filter(
     ({ role, values }) =>
@@ -56,14 +71,11 @@ function assignTimeRoles(columns: Column[]): void {
   );
   const mostValues = Math.max(...timeColumns.map(({ values }) => values.length));
   const candidates = timeColumns.filter(({ values }) => values.length >= mostValues / 2);
-  const start =
-    candidates.find((column) => column.role === 'start' && !isDurationColumn(column)) ??
-    candidates.find((column) => !isDurationColumn(column)) ??
-    candidates[0];
+  const start = findMaximum(candidates, rankStartColumn);
   for (const column of columns) {
     if (column === start) column.role = 'start';
     else if (column.role !== null && column.role !== 'start') continue;
-    else if (getShare(column.values, isDay) > 0.7) column.role = 'day';
+    else if (isDayColumn(column)) column.role = 'day';
     else if (isDurationColumn(column)) column.role = 'duration';
     else if (column.name === '' && start && column.index > start.index && isEndColumn(column)) {
       column.role = 'end';
@@ -143,7 +155,12 @@ export function assignColumnRoles(header: string[], rows: string[][]): Column[] 
     column.role = areMinutes ? 'duration' : 'index';
   }
   if (!columns.some(({ role }) => role === 'location')) {
-    const location = unnamed.find(({ role, values }) => role === null && isPlaceList(values));
+    const location = columns.find(
+      ({ role, name, values }) =>
+        ((role === null && name === '') || MAY_NAME_LOCATION.test(name)) &&
+        role !== 'title' &&
+        isPlaceList(values),
+    );
     if (location) location.role = 'location';
   }
   return columns;

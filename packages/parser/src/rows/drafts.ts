@@ -13,7 +13,7 @@ import type { Draft, Entry } from './types';
 
 const NUMBERED_NAME = /^\p{L}+\.? ?\d+\w?$/u;
 const LOCATION_IN_TITLE =
-  /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|venue|where|room|place): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
+  /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|loc|venue|where|room|place|ort|lieu|lugar): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
 const END_IN_TITLE = /[(,]? ?\b(?:and )?(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
 const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
 const LEADING_BRACKETS = /^\s*\((?<remark>[^()]+ [^()]+)\)(?=.*\p{L})/u;
@@ -76,9 +76,13 @@ function moveEndTime(draft: Draft): void {
   if (connector && setEndTime(draft, end.text)) draft.title = draft.title.slice(0, connector.index);
 }
 
+export function hasLocationMarker(text: string): boolean {
+  return hasWord(text.slice(0, Math.max(0, text.search(LOCATION_IN_TITLE))));
+}
+
 function moveLocation(draft: Draft): void {
   const match = LOCATION_IN_TITLE.exec(draft.title);
-  if (!match || draft.location !== null || !hasWord(draft.title.slice(0, match.index))) return;
+  if (!match || draft.location !== null || !hasLocationMarker(draft.title)) return;
   draft.location = trimDecoration(match.groups?.location ?? '');
   addDetail(draft, trimDecoration(draft.title.slice(match.index + match[0].length)));
   draft.title = draft.title.slice(0, match.index);

@@ -19,7 +19,7 @@ const OCCASIONAL_SEPARATORS = [
   /,\s(?=\p{Lu})/u,
 ];
 const TITLE_LABEL =
-  /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?:: ?|\t)/i;
+  /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?: ?:-? ?|\t)/i;
 const LONGEST_PLACE_NAME_WORDS = 3;
 const USUAL_SHARE = 0.6;
 
@@ -73,7 +73,7 @@ export function moveLocations(drafts: Draft[]): void {
 }
 
 /** True for "Town Hall" and "Room 2", and not for "Bar opens". */
-function isPlaceName(text: string): boolean {
+export function isPlaceName(text: string): boolean {
   return (
     countWords(text) <= LONGEST_PLACE_NAME_WORDS &&
     PLACE.test(text.split(' ').findLast(hasWord) ?? '')

@@ -1,9 +1,10 @@
-import { getShortestInterval } from '../language/clocks';
-import { findLeadingTime } from '../language/times';
-import type { Block } from '../layout/types';
-import { getPairs, getSum } from '../statistics';
+import { listIntervals } from '../language/clocks';
+import { findLeadingTime, type TimeMention } from '../language/times';
+import type { Block, TableRow } from '../layout/types';
+import { getSum } from '../statistics';
+import { detectConventions } from './conventions';
 import { classifyLines, type ListLine } from './listLines';
-import { detectListStyle } from './markItemLines';
+import { applyColumnHeadings, applyLocationHeadings } from './locationHeadings';
 import { readList } from './readList';
 import { readTable } from './readTable';
 import { type Draft, type Entry, isDraft, TRACK_BREAK } from './types';
@@ -17,13 +18,18 @@ function flattenBlocks(blocks: Block[]): Block[] {
   );
 }
 
+function findFirstTime({ cells }: TableRow): TimeMention | [] {
+  return findLeadingTime(cells.find(findLeadingTime) ?? '') ?? [];
+}
+
 function measureElapsedMinutes(drafts: Draft[]): number {
   const clocks = drafts.flatMap((draft) => draft.time?.start ?? []);
-  return getSum(getPairs(clocks).map(([start, end]) => getShortestInterval(start, end)));
+  return getSum(listIntervals(clocks));
 }
 
 /** Panels are read down and then across, unless their times only run in order across. */
 function mergePanels(panels: Entry[][]): Entry[] {
+  applyColumnHeadings(panels);
   const entries = panels.flatMap((panel) => [TRACK_BREAK, ...panel]);
   const down = entries.filter(isDraft);
   const across = down.toSorted((a, b) =>
@@ -38,18 +44,20 @@ function mergePanels(panels: Entry[][]): Entry[] {
 /** Reads the rows of a document in order. */
 export function readBlocks(blocks: Block[]): Entry[] {
   const linesByList = new Map<Block, ListLine[]>();
-  let tableRowCount = 0;
+  const tableTimes: TimeMention[] = [];
   for (const block of flattenBlocks(blocks)) {
     if (block.kind === 'list') linesByList.set(block, classifyLines(block.lines));
-    if (block.kind === 'table')
-      tableRowCount += block.rows.filter(({ cells }) => cells.some(findLeadingTime)).length;
+    if (block.kind === 'table') tableTimes.push(...block.rows.flatMap(findFirstTime));
   }
-  const style = detectListStyle([...linesByList.values()].flat(), tableRowCount);
+  const conventions = detectConventions([...linesByList.values()].flat(), tableTimes);
 
   function readBlock(block: Block): Entry[] {
     if (block.kind === 'table') return readTable(block.rows);
-    if (block.kind === 'list') return readList(linesByList.get(block) ?? [], style);
+    if (block.kind === 'list') return readList(linesByList.get(block) ?? [], conventions);
+    if (block.kind === 'sidebar') return block.lines.map(({ text }) => ({ kind: 'text', text }));
     return mergePanels(block.panels.map((panel) => panel.flatMap(readBlock)));
   }
-  return blocks.flatMap(readBlock);
+  const entries = blocks.flatMap(readBlock);
+  applyLocationHeadings(entries);
+  return entries;
 }

@@ -179,6 +179,27 @@ describe('fields', () => {
     expect(await formatItems(sheet)).toContain('09:00 Setup 1: Wide');
   });
 
+  it('makes an item of each line with a location under one time', async () => {
+    const sheet = parseLines(
+      '11am',
+      'Zines @ Room 3',
+      'Grants @ Room 4',
+      '',
+      '1pm',
+      'Lunch @ Hall',
+    );
+    expect(await formatItems(sheet)).toEqual([
+      '11:00 Zines @ Room 3',
+      '11:00 Grants @ Room 4',
+      '13:00 Lunch @ Hall',
+    ]);
+  });
+
+  it('does not read a year in a title as the start of a range', async () => {
+    const sheet = parseLines('Welcome - 9am', 'Plans for 2028 - 9:20am', 'Lunch - 1pm');
+    expect(await formatItems(sheet)).toContain('09:20 Plans for 2028');
+  });
+
   it('joins a wrapped title', async () => {
     const { items } = await parseLines('2pm  Photos with the', '     grandparents', '3pm  Drinks');
     expect(items[0]?.title).toBe('Photos with the grandparents');

@@ -4,11 +4,12 @@ import { countWords, getBullet, isUpperCase } from '../language/phrases';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import { isWrappedHeadline } from '../layout/wrapping';
-import { getPairs, getQuantile, splitWhere } from '../statistics';
-import { createLooseEntry } from './drafts';
+import { getMedian, getPairs, getQuantile, splitWhere } from '../statistics';
+import type { Conventions, ListStyle } from './conventions';
+import { createLooseEntry, hasLocationMarker } from './drafts';
 import { distributeFields } from './listFields';
 import type { ListLine } from './listLines';
-import { type ListStyle, markItemLines } from './markItemLines';
+import { markItemLines } from './markItemLines';
 import { readListItem } from './readListItem';
 import { areTitlesAboveTimes, joinTitlesToBylines, moveTimesAboveTitles } from './titlesAboveTimes';
 import { type Entry, isDraft } from './types';
@@ -20,11 +21,33 @@ function isHeading({ text }: ListLine): boolean {
   return countWords(text) <= LONGEST_HEADING_WORDS && (isUpperCase(text) || text.endsWith(':'));
 }
 
+/** The distances between lines, in font sizes, beyond which a line is not part of the item above. */
+interface WidestGaps {
+  text: number;
+  /** Above a labelled field. */
+  field: number;
+}
+
+function measureWidestGaps(lines: ListLine[], style: ListStyle): WidestGaps {
+  const pairs = getPairs(lines);
+  const usualGap = getQuantile(
+    pairs.map((pair) => getLineGap(...pair)),
+    0.35,
+  );
+  const text = style === 'alone' ? PARAGRAPH_GAP : Math.max(PARAGRAPH_GAP, usualGap * 1.3);
+  const fieldGaps = pairs
+    .filter(([, line]) => !line.startsItem && parseLabelledValue(line.text))
+    .map((pair) => getLineGap(...pair));
+  const itemCount = lines.filter((line) => line.startsItem).length;
+  const areFieldsUsual = fieldGaps.length >= Math.max(2, itemCount / 2);
+  return { text, field: areFieldsUsual ? Math.max(text, getMedian(fieldGaps) * 1.2) : text };
+}
+
 /** Counts the lines under an item that belong to it. After the last item, a footer may follow. */
 function countDetailLines(
   itemLine: ListLine,
   following: ListLine[],
-  widestGap: number,
+  widestGaps: WidestGaps,
   isLast: boolean,
 ): number {
   const needsTitle = itemLine.timed?.position === 'alone';
@@ -37,7 +60,8 @@ function countDetailLines(
     if (needsTitle && index === 0) return false;
     const above = following[index - 1] ?? itemLine;
     if (needsTitle && isWrappedHeadline(above, line)) return false;
-    const isApart = getLineGap(above, line) > widestGap;
+    const isApart = getLineGap(above, line) > widestGaps[field ? 'field' : 'text'];
+    if (field === 'location') return isApart;
     if (field || hasBullet || isIndented) return isLast && isApart;
     const isFooter = isLast && (METADATA.test(line.text) || CONTACT_DETAILS.test(line.text));
     return isApart || isFooter || isHeading(line);
@@ -45,11 +69,13 @@ function countDetailLines(
   return endIndex === -1 ? following.length : endIndex;
 }
 
-/** Bullets directly under a time that has no title are separate items at that time. */
+/** Under a time that has no title, bullets and lines with their own location are separate items. */
 function groupDetails(itemLine: ListLine, details: ListLine[]): ListLine[][] {
   const [first] = details;
-  if (itemLine.timed?.position !== 'alone' || !first || !getBullet(first.text)) return [details];
-  if (parseLabelledValue(first.text)) return [details];
+  if (itemLine.timed?.position !== 'alone' || !first) return [details];
+  if (hasLocationMarker(first.text))
+    return splitWhere(details, (_, next) => hasLocationMarker(next.text));
+  if (!getBullet(first.text) || parseLabelledValue(first.text)) return [details];
   return splitWhere(
     details,
     (_, next) =>
@@ -60,25 +86,22 @@ function groupDetails(itemLine: ListLine, details: ListLine[]): ListLine[][] {
 }
 
 /** Reads lines that are not in a table. */
-export function readList(listLines: ListLine[], style: ListStyle): Entry[] {
-  const marked = markItemLines(listLines, style);
+export function readList(listLines: ListLine[], conventions: Conventions): Entry[] {
+  const { style } = conventions;
+  const marked = markItemLines(listLines, conventions);
   const lines =
     style === 'alone' && areTitlesAboveTimes(marked)
       ? moveTimesAboveTitles(marked)
       : joinTitlesToBylines(marked);
   const groups = splitWhere(lines, (_, next) => next.startsItem);
-  const usualGap = getQuantile(
-    getPairs(lines).map(([previous, line]) => getLineGap(previous, line)),
-    0.35,
-  );
-  const widestGap = style === 'alone' ? PARAGRAPH_GAP : Math.max(PARAGRAPH_GAP, usualGap * 1.3);
+  const widestGaps = measureWidestGaps(lines, style);
   const bodyLines = groups.filter(([first]) => first?.startsItem).flat();
   const wrapRight = bodyLines.reduce((right, line) => Math.max(right, line.right), 0);
 
   const entries = groups.flatMap((group): Entry[] => {
     const [itemLine, ...following] = group;
     if (!itemLine?.startsItem) return group.map((line) => createLooseEntry(line.text));
-    const detailCount = countDetailLines(itemLine, following, widestGap, group === groups.at(-1));
+    const detailCount = countDetailLines(itemLine, following, widestGaps, group === groups.at(-1));
     const day = itemLine.timed?.day;
     return [
       ...(day ? [{ kind: 'day', day, text: '' } as const] : []),

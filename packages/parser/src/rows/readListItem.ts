@@ -58,6 +58,8 @@ export function readListItem(itemLine: ListLine, details: ListLine[], wrapRight:
     if (isTitle) draft.title = index === 0 ? text : text.slice(getBullet(text).length);
     else addDetail(draft, text);
   }
-  draft.title ||= getTimeLabel(itemLine.text);
+  const boilerplate = timed?.boilerplate ?? '';
+  if (boilerplate && draft.title) draft.notes.push(boilerplate);
+  draft.title ||= boilerplate || getTimeLabel(itemLine.text);
   return draft;
 }

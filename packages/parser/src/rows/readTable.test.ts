@@ -90,3 +90,28 @@ it('reads the end from a column of dates and times', async () => {
   );
   expect(await formatItems(sheet)).toEqual(['14:00-15:00 Vows']);
 });
+
+it('reads durations as minutes and seconds when the rows are minutes apart', async () => {
+  const sheet = parseLines(
+    'Start,Dur,Item',
+    '19:00,02:00,Titles',
+    '19:02,06:00,Chat',
+    '19:08,04:00,News',
+  );
+  expect(await formatItems(sheet)).toContain('19:02-19:08 Chat');
+});
+
+it('does not read a named column of fractions as days', async () => {
+  const sheet = parseLines(
+    'Time,Scene,Pgs',
+    '0800,Toast burns,4/8',
+    '1000,Kids race,2/8',
+    '1300,Wrap,',
+  );
+  expect(await formatItems(sheet)).toEqual(['08:00 Toast burns', '10:00 Kids race', '13:00 Wrap']);
+});
+
+it('reads columns that slashes separate under a header', async () => {
+  const sheet = parseLines('Hora / Actividad / Lugar', '17:30 / Ceremonia / San Telmo');
+  expect(await formatItems(sheet)).toEqual(['17:30 Ceremonia @ San Telmo']);
+});

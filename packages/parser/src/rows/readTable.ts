@@ -1,15 +1,17 @@
+import { listIntervals } from '../language/clocks';
 import { detectDurationUnit } from '../language/durations';
 import {
   areTrackNames,
   classifyFieldName,
   isCastListHeader,
   isHeaderRow,
+  mayBeHeaderRow,
 } from '../language/fieldNames';
 import { hasWord } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import type { TableRow } from '../layout/types';
-import { getShare, splitWhere } from '../statistics';
-import { assignColumnRoles } from './columnRoles';
+import { getMedian, getShare, splitWhere } from '../statistics';
+import { assignColumnRoles, type Column } from './columnRoles';
 import { createLooseEntry } from './drafts';
 import { countCells, readRowsAsList, readTableBody } from './readTableBody';
 import { formatRow } from './readTableRow';
@@ -70,9 +72,18 @@ function isTimetableHeader({ cells: [corner, ...names] }: TableRow): boolean {
   return corner === '' && areTrackNames(names.filter(Boolean));
 }
 
+function canBeHeader(row: TableRow): boolean {
+  return isHeaderRow(row.cells) || mayBeHeaderRow(row.cells) || isTimetableHeader(row);
+}
+
+function measureUsualInterval(columns: Column[]): number {
+  const cells = columns.find(({ role }) => role === 'start')?.values ?? [];
+  return getMedian(listIntervals(cells.flatMap((cell) => findLeadingTime(cell)?.start ?? [])));
+}
+
 function readSection(section: TableRow[]): Entry[] {
   const [first] = section;
-  const hasHeader = first !== undefined && (isHeaderRow(first.cells) || isTimetableHeader(first));
+  const hasHeader = first !== undefined && canBeHeader(first);
   const header = hasHeader ? first.cells : [];
   const rows = section.slice(hasHeader ? 1 : 0).map(joinMeridiemCells);
   if (isCastListHeader(header)) return readLooseRows(section);
@@ -85,10 +96,10 @@ function readSection(section: TableRow[]): Entry[] {
   const bodyCells = rows.filter((row) => countCells(row) > 1).map((row) => row.cells);
   const columns = assignColumnRoles(header, bodyCells);
   const duration = columns.find(({ role }) => role === 'duration');
-  const table = {
-    columns,
-    durationUnit: detectDurationUnit(duration?.name ?? '', duration?.values ?? []),
-  };
+  const durationUnit = duration
+    ? detectDurationUnit(duration.name, duration.values, measureUsualInterval(columns))
+    : 'minutes';
+  const table = { columns, durationUnit };
   const roles = columns.map(({ role }) => role);
   if (roles.includes('start') && roles.includes('track')) return readTimetable(rows, table);
   if (roles.includes('start') && roles.includes('title')) return readTableBody(rows, table);
@@ -100,7 +111,7 @@ export function readTable(rows: TableRow[]): Entry[] {
   const headers = new Set(rows.filter((row) => isHeaderRow(row.cells)));
   const firstTimedIndex = rows.findIndex((row) => row.cells.some(findLeadingTime));
   const aboveTimes = rows[firstTimedIndex - 1];
-  if (headers.size === 0 && aboveTimes && isTimetableHeader(aboveTimes)) headers.add(aboveTimes);
+  if (headers.size === 0 && aboveTimes && canBeHeader(aboveTimes)) headers.add(aboveTimes);
 
   const sections = splitWhere(rows, (_, next) => headers.has(next));
   return sections.flatMap((section) => {

@@ -1,14 +1,22 @@
 import { findDayHeading } from '../language/days';
-import { hasLetterOrDigit, hasWord, isUpperCase, startsInLowerCase } from '../language/phrases';
+import { parseLabelledValue } from '../language/fieldNames';
+import {
+  countWords,
+  endsMidSentence,
+  hasLetterOrDigit,
+  hasWord,
+  isUpperCase,
+  startsInLowerCase,
+} from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { createTextLines } from '../layout/analyzeText';
 import type { TableRow } from '../layout/types';
 import { moveCenteredDays } from './centeredDays';
+import { detectConventions } from './conventions';
 import { addDetail, createLooseEntry } from './drafts';
 import { moveLocations } from './listFields';
 import { classifyLines } from './listLines';
-import { detectListStyle } from './markItemLines';
 import { readList } from './readList';
 import {
   findRowDay,
@@ -22,6 +30,7 @@ import { type Draft, type Entry, isDraft } from './types';
 
 const MERIDIEM = /[ap]m/gi;
 const MISREAD_TIME = /^\S{0,2}\d\S{0,7}(?: [ap]m)?$/i;
+const LONGEST_HEADING_WORDS = 8;
 const SUMMARY_ROW = /^(?:notes?|nb|total)\b/i;
 
 export function countCells(row: TableRow): number {
@@ -33,7 +42,7 @@ export function readRowsAsList(rows: TableRow[]): Entry[] {
   const texts = rows.flatMap(({ cells }) => cells.filter(Boolean).join('\t').split('\n'));
   const confidence = Math.min(1, ...rows.map((row) => Math.min(1, ...row.confidences)));
   const lines = classifyLines(createTextLines(texts).map((line) => ({ ...line, confidence })));
-  return readList(lines, detectListStyle(lines, 0));
+  return readList(lines, detectConventions(lines, []));
 }
 
 /** A row without a time is an item when it fills other columns as the timed rows do. */
@@ -50,15 +59,26 @@ function isUntimedItem(row: TableRow, table: Table): boolean {
   );
 }
 
+function isItemInOneCell(row: TableRow): boolean {
+  const text = formatRow(row);
+  return (
+    countCells(row) === 1 &&
+    Boolean(findLeadingTime(text)?.start) &&
+    hasWord(text.replace(MERIDIEM, ''))
+  );
+}
+
 function isNoteRow(row: TableRow): boolean {
   const text = formatRow(row);
-  return row.cells.length > 1 && row.cells[0] === '' && !isUpperCase(text) && !findDayHeading(text);
+  if (isUpperCase(text) || findDayHeading(text)) return false;
+  if (row.cells.length > 1) return row.cells[0] === '';
+  return parseLabelledValue(text) !== null || countWords(text) > LONGEST_HEADING_WORDS;
 }
 
 function addNoteRow(draft: Draft, row: TableRow, table: Table): void {
   draft.sourceLines.push(formatRow(row));
   for (const [index, cell] of row.cells.entries()) {
-    const role = table.columns[index]?.role;
+    const role = row.cells.length > 1 ? table.columns[index]?.role : null;
     if (role === 'title' && (draft.title === '' || startsInLowerCase(cell))) {
       draft.title = `${draft.title} ${cell}`.trim();
     } else if (role === 'location' && cell !== '') {
@@ -86,11 +106,7 @@ export function readTableBody(rows: TableRow[], table: Table): Entry[] {
       entries.push(...[findRowDay(row, table) ?? []].flat(), readTableRow(row, table));
     } else if (isTimed[index] && row.cells.length > 1 && isNoteRow(rows[index + 1] ?? row)) {
       entries.push(readTableRow(row, table));
-    } else if (
-      countCells(row) === 1 &&
-      findLeadingTime(formatRow(row))?.start &&
-      hasWord(formatRow(row).replace(MERIDIEM, ''))
-    ) {
+    } else if (isItemInOneCell(row) && !endsMidSentence(formatRow(rows[index - 1] ?? row))) {
       entries.push(...readRowsAsList([row]));
     } else if (previous && isDraft(previous) && isInBody && isNoteRow(row)) {
       addNoteRow(previous, row, table);

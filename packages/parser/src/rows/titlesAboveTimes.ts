@@ -13,6 +13,14 @@ function isLoneTime(line: ListLine): boolean {
   return line.startsItem && line.timed?.position === 'alone';
 }
 
+/** True for a time between a possible title and a location, which does not precede its title. */
+function isUnderTitle(above?: ListLine, below?: ListLine): boolean {
+  if (!above || above.startsItem) return false;
+  const field = parseLabelledValue(below?.text ?? '')?.field;
+  const aboveField = parseLabelledValue(above.text)?.field;
+  return field === 'location' && (aboveField === undefined || aboveField === 'title');
+}
+
 /** In a sheet with each time on its own line, the spacing shows which title a time belongs to. */
 export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   const indexes = lines.flatMap((line, index) => (isLoneTime(line) ? [index] : []));
@@ -23,6 +31,10 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   });
   if (getShare(gapRatios, (ratio) => ratio > 1.15) > 0.6) return true;
   if (getShare(gapRatios, (ratio) => ratio < 0.87) > 0.4) return false;
+  const underTitleShare = getShare(indexes, (index) =>
+    isUnderTitle(lines[index - 1], lines[index + 1]),
+  );
+  if (underTitleShare > 0.8) return true;
   const lastIndex = indexes.at(-1) ?? 0;
   const [above, last, below] = [lines[lastIndex - 1], lines[lastIndex], lines[lastIndex + 1]];
   return getLineGap(last, below) > getLineGap(above, last) * 1.5;

@@ -127,6 +127,7 @@ describe('other documents', () => {
     ['song lengths', 'Harvest Moon 5:03\nDreams 4:17\nBanana Pancakes 3:12'],
     ['video chapters', '0:00 Intro\n1:42 Lenses\n4:18 Lighting'],
     ['opening hours', 'Monday 9:00 - 17:00\nTuesday 9:00 - 17:00\nFriday 9:00 - 19:00'],
+    ['a log', '2:41 PM Delivered\n8:12 AM Out for delivery\n4:55 AM Sorted\n3:18 AM Received'],
   ])('refuses %s', async (_, text) => {
     await expect(parseLines(text)).rejects.toMatchObject({ reason: 'notRunSheet' });
   });

@@ -1,4 +1,5 @@
 import { LIMITS, type ParsedRunSheet } from '@cuelight/domain';
+import type { Clock } from '../language/clocks';
 import { collapseWhitespace, hasLetterOrDigit } from '../language/phrases';
 import { type Draft, type Entry, isDraft } from '../rows/types';
 import { RunSheetError } from '../RunSheetError';
@@ -12,12 +13,16 @@ import { markShortDateHeadings } from './shortDateHeadings';
 
 const ARROW = /[→>]/;
 
-/** A sheet uses the 24-hour clock when it has an hour past 12, or pads hours and has no am or pm. */
+function is24HourClock({ hour, hasLeadingZero, meridiem, notation }: Clock): boolean {
+  const isMilitary = hasLeadingZero && !meridiem && notation !== 'colon' && notation !== 'dot';
+  return hour > 12 || hour === 0 || isMilitary;
+}
+
+/** A sheet uses the 24-hour clock when it has an hour past 12, or one padded as in 0430. */
 function uses24HourClock(drafts: Draft[]): boolean {
   const clocks = drafts.flatMap(({ time }) => [time?.start ?? [], time?.end ?? []].flat());
   return (
-    getShare(clocks, ({ hour }) => hour > 12 || hour === 0) >
-    getShare(clocks, ({ meridiem }) => meridiem !== null) / 2
+    getShare(clocks, is24HourClock) > getShare(clocks, ({ meridiem }) => meridiem !== null) / 2
   );
 }
 

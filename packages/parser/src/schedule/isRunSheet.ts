@@ -1,31 +1,34 @@
-import { type Clock, getShortestInterval } from '../language/clocks';
+import { type Clock, listIntervals, MINUTES_PER_DAY } from '../language/clocks';
 import { countWords, hasWord } from '../language/phrases';
 import { isCertainTime } from '../language/times';
 import { COMMERCIAL } from '../language/vocabulary';
 import { type Entry, isDraft } from '../rows/types';
-import { getMedian, getPairs, getShare } from '../statistics';
+import { getMedian, getShare, getSum } from '../statistics';
 
 const FEWEST_DOUBTFUL_ROWS = 3;
 const LONGEST_USUAL_INTERVAL = 5 * 60;
 const LONGEST_USUAL_ROW_WORDS = 9;
 
 function getOrderedShare(clocks: Clock[]): number {
-  return getShare(
-    getPairs(clocks),
-    ([start, end]) => getShortestInterval(start, end) <= LONGEST_USUAL_INTERVAL,
-  );
+  return getShare(listIntervals(clocks), (minutes) => minutes <= LONGEST_USUAL_INTERVAL);
 }
 
 function getRoundShare(clocks: Clock[]): number {
   return getShare(clocks, (clock) => clock.minute % 5 === 0);
 }
 
-/** Minutes and seconds are seldom round. Song lengths are in no order, and chapters start at 0:00. */
-function areMinutesAndSeconds(clocks: Clock[]): boolean {
-  if (getRoundShare(clocks) >= 0.5 || clocks.some(({ notation }) => notation !== 'colon'))
-    return false;
-  const startsAtZero = clocks[0]?.hour === 0 && clocks[0].minute === 0;
-  return startsAtZero || (getOrderedShare(clocks) < 0.7 && clocks.every(({ hour }) => hour < 10));
+/**
+ * Planned times are round or in order. The times of a log and the lengths of songs are neither, and
+ * the chapters of a recording start at 0:00.
+ */
+function arePlannedTimes(clocks: Clock[]): boolean {
+  if (getRoundShare(clocks) >= 0.65) return true;
+  const [first] = clocks;
+  const startsAtZero = first?.notation === 'colon' && first.hour === 0 && first.minute === 0;
+  const ascendsInOneDay =
+    clocks.every(({ meridiem }) => meridiem !== null) &&
+    getSum(listIntervals(clocks)) < MINUTES_PER_DAY;
+  return !startsAtZero && (ascendsInOneDay || getOrderedShare(clocks) >= 0.7);
 }
 
 /** Numbers such as 2.30 and 1430 are times when they are round, and in order or clearly no prices. */
@@ -56,6 +59,6 @@ export function isRunSheet(entries: Entry[]): boolean {
   if (getShare(times, isCertainTime) < 0.3) {
     return areUsualTimes(clocks, entries) && !(isCommercial && (isProse || !startWithTime));
   }
-  if (drafts.length >= FEWEST_DOUBTFUL_ROWS) return !areMinutesAndSeconds(clocks);
+  if (drafts.length >= FEWEST_DOUBTFUL_ROWS) return arePlannedTimes(clocks);
   return !isCommercial && (startWithTime || (!isProse && looseTexts.length <= drafts.length));
 }

@@ -1,0 +1,65 @@
+import { expect, it } from 'vitest';
+import {
+  createPdfFile,
+  formatItems,
+  layOutTable,
+  parseFiles,
+  type PdfText,
+} from '../../fixtures/builders';
+
+const TITLES = ['Rig', 'Focus', 'Lunch', 'Rehearse', 'Dinner', 'Doors', 'Show', 'Strike'];
+const ROWS = TITLES.map((title, index) => [`${index + 10}:00`, title]);
+const EXPECTED = ROWS.map((cells) => cells.join(' '));
+
+function parsePages(...pages: PdfText[][]): Promise<string[]> {
+  return formatItems(parseFiles(createPdfFile(pages)));
+}
+
+it('reads a table with a label before the time on some rows', async () => {
+  const rows = ROWS.map((cells, index) => [index % 3 === 0 ? 'Phase' : '', ...cells]);
+  expect(await parsePages(layOutTable([50, 140, 220], rows))).toEqual(EXPECTED);
+});
+
+it('ends a table before a menu that mentions a time', async () => {
+  const page = [
+    ...layOutTable([50, 140, 300], [['Time', 'Function', 'Setup'], ...ROWS]),
+    ...layOutTable(
+      [50, 310],
+      [
+        ['Menu', 'Bar'],
+        ['104 Short rib', '10:45 PM close'],
+      ],
+      300,
+    ),
+  ];
+  expect(await parsePages(page)).toEqual(EXPECTED);
+});
+
+it('uses a header whose name for the time is unknown', async () => {
+  const rows = [
+    ['Go', 'Venue', 'Act'],
+    ...ROWS.map(([time, title], index) => [time, `Elms ${index}`, title]),
+  ];
+  expect((await parsePages(layOutTable([50, 140, 300], rows)))[0]).toBe('10:00 Rig @ Elms 0');
+});
+
+it('joins an end time that is under its start, after the title', async () => {
+  const page = ROWS.flatMap(([time, title], index) =>
+    layOutTable(
+      [50, 300],
+      [
+        [title, time],
+        ['', time.replace(':00', ':45')],
+      ],
+      100 + index * 40,
+      12,
+    ),
+  );
+  expect((await parsePages(page))[0]).toBe('10:00-10:45 Rig');
+});
+
+it('keeps a detail that recurs in the margins of two pages', async () => {
+  const first = layOutTable([50], [['Plan'], ['Crew'], ['2pm Vows'], ['Location: Elms']], 700, 12);
+  const second = layOutTable([50], [['3pm Drinks'], ['Location: Elms']], 60, 12);
+  expect(await parsePages(first, second)).toEqual(['14:00 Vows @ Elms', '15:00 Drinks @ Elms']);
+});

@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { formatItems, parseLines } from '../../fixtures/builders';
+
+const TIME_FIRST = ['2pm Vows', '3pm Drinks', '6pm Dinner', '7pm Toasts', '8pm Band'];
+const TIME_LAST = ['Vows: 2pm', 'Drinks: 3pm', 'Dinner: 6pm', 'Toasts: 7pm', 'Band: 8pm'];
+const EXPECTED = ['14:00 Vows', '15:00 Drinks', '18:00 Dinner', '19:00 Toasts', '20:00 Band'];
+
+it.each([
+  ['the hours of a supplier', ['Second shooter: 1pm-7pm', '', ...TIME_LAST]],
+  ['the hours of the event', ['Saturday 13 March · 2pm - 9pm', 'No refunds', '', ...TIME_FIRST]],
+  ['the time of a message', ['Kim Lee', '7:05 AM', 'Here is the plan', ...TIME_FIRST]],
+  ['a footer in another pattern', [...TIME_LAST, '', 'Overtime applies after 11pm']],
+  ['a packing list', [...TIME_FIRST, '', 'To bring', '9 tapers']],
+  [
+    'a count above a table',
+    ['112 adults', '', 'Time   Item', ...TIME_FIRST.map((row) => row.replace(' ', '    '))],
+  ],
+])('does not make an item of %s', async (_, lines) => {
+  expect(await formatItems(parseLines(...lines))).toEqual(EXPECTED);
+});
+
+it('keeps a row in another pattern that is in order among the rest', async () => {
+  const sheet = parseLines(...TIME_LAST, 'Last song at 11pm');
+  expect(await formatItems(sheet)).toEqual([...EXPECTED, '23:00 Last song']);
+});
+
+it('reads "Finish" after a dash as a title', async () => {
+  const sheet = parseLines('2pm - Vows', '3pm - Drinks', '11pm - Finish');
+  expect(await formatItems(sheet)).toContain('23:00 Finish');
+});

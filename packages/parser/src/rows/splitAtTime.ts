@@ -1,0 +1,92 @@
+import type { DayMention } from '../language/days';
+import { parseDuration } from '../language/durations';
+import { parseLabelledValue } from '../language/fieldNames';
+import { getBullet, hasDigit, hasLetterOrDigit, hasWord } from '../language/phrases';
+import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
+import { STREET_ADDRESS } from '../language/vocabulary';
+import { extractLeadingDay } from './lineDays';
+
+/** A line without its list marker, on either side of the time that it would have as an item. */
+export interface TimeSplit {
+  before: string;
+  time: TimeMention;
+  after: string;
+  /** A day that the line names, as in "Sat 2pm Ceremony". */
+  day: DayMention | null;
+  /** Text that most rows repeat beside their time, which is therefore not a title. */
+  boilerplate: string;
+}
+
+export const WORD_AFTER = /^ \p{L}/u;
+const ROW_NUMBER =
+  /^(?:#?\d{1,3}[.):]?|(?:cue|item|q|lx|sq) ?#?\d{1,3}\w?[.):]?)\s+(?:[-–—|]\s+)?$/i;
+/** OCR reads an empty checkbox as round letters. */
+const MISREAD_CHECKBOX = /^[([]?[OoC0©J]{1,3}[)\]]?\s$/;
+const QUANTITY_BEFORE =
+  /\b(?:room|suite|table|level|track|gate|channel|no|v|version|scene|rev)\.? $/i;
+const TIME_PREPOSITION = /^(?:at|from|around) /i;
+const DETAIL_LABEL =
+  /^\W*(?:notes?|nb|comments?|details?|description|location|where|venue|address|duration|length|ends?|end time|finish|until)\b ?:/i;
+const TIME_LABEL_BEFORE = /\b(?:start time|time|when|starts?)(?:: ?|(?<=\ttime)\t)$/i;
+/** With no other title, "11pm - Finish" is an item and not an open range. */
+const CLOSING_TITLE = / [-–—] (?:[Ff]inish|FINISH|End|END|Close|CLOSE)$/;
+const BRACKET_BEFORE = /[([]\s*$/;
+const BRACKET_AFTER = /^[)\]]/;
+/** A time this far into a line is part of a paragraph. */
+const LONGEST_SEARCHED_TEXT = 400;
+
+function isAddress(text: string, time: TimeMention): boolean {
+  const isNumber = isBareNumber(time) || time.start?.notation === 'digits';
+  return isNumber && STREET_ADDRESS.test(text.slice(time.startIndex, time.endIndex + 30));
+}
+
+function chooseTime(text: string): TimeMention | undefined {
+  const times = findTimes(text).filter((time) => !isAddress(text, time));
+  const [first, second] = times;
+  if (first && !hasLetterOrDigit(text.slice(0, first.startIndex))) {
+    const isRowNumber =
+      second && !isBareNumber(second) && ROW_NUMBER.test(text.slice(0, second.startIndex));
+    if (isRowNumber && !isCertainTime(first)) return second;
+    // In "Midnight snacks 10pm" and "3 course dinner 7pm", the first mention is part of the title.
+    const mayBeTitle =
+      isBareNumber(first) || (!hasDigit(first.text) && WORD_AFTER.test(text.slice(first.endIndex)));
+    if (!mayBeTitle || !times.slice(1).some(isCertainTime)) return first;
+  }
+  const others = times.filter(
+    (time) =>
+      (!isBareNumber(time) || TIME_PREPOSITION.test(time.text)) &&
+      !QUANTITY_BEFORE.test(text.slice(0, time.startIndex)) &&
+      !(parseDuration(time.text) !== null && text.includes(`(${time.text}`)),
+  );
+  const certain = others.filter(isCertainTime);
+  return certain.find((time) => hasDigit(time.text)) ?? certain[0] ?? others.at(-1);
+}
+
+function removeMarker(text: string): string {
+  const labelled = parseLabelledValue(text);
+  const isTimeLabel = labelled?.field === 'start' || labelled?.field === 'day';
+  return isTimeLabel ? labelled.value : text.slice(getBullet(text).length);
+}
+
+export function splitAtTime(lineText: string): TimeSplit | null {
+  if (DETAIL_LABEL.test(lineText)) return null;
+  const dated = extractLeadingDay(removeMarker(lineText));
+  const text = dated.text.trim();
+  const time = chooseTime(text.slice(0, LONGEST_SEARCHED_TEXT));
+  if (!time) return null;
+
+  const prefix = text
+    .slice(0, time.startIndex)
+    .replace(BRACKET_BEFORE, '')
+    .replace(TIME_LABEL_BEFORE, '');
+  const isMarker = ROW_NUMBER.test(prefix) || MISREAD_CHECKBOX.test(prefix) || !hasWord(prefix);
+  const after = text.slice(time.endIndex).replace(BRACKET_AFTER, '');
+  const closingTitle = isMarker && !hasWord(after) ? CLOSING_TITLE.exec(time.text)?.[0] : '';
+  return {
+    before: isMarker ? '' : prefix,
+    time,
+    after: closingTitle || after,
+    day: dated.day,
+    boilerplate: '',
+  };
+}
