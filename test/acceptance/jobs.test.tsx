@@ -9,6 +9,7 @@ import {
   seedWedding,
 } from '../../dev/seeds';
 import { buildGoogleEvent } from '../../dev/seeds/googleEvents';
+import { seedUpload } from '../../dev/seeds/seedUpload';
 import { NoJobs } from '../../mobile/src/screens/jobs/NoJobs';
 import { createConnectedUser } from '../support/calendar';
 import { launchApp } from '../support/launchApp';
@@ -39,6 +40,17 @@ describe('Jobs', () => {
     const { screen } = await launchApp({ user: owner, now: SAMPLE_NOW });
 
     expect(await screen.findByText('Next: Family photos')).toBeOnTheScreen();
+  });
+
+  it('marks a job whose run sheet awaits review', async () => {
+    const user = await seedUser();
+    const { job } = await seedJob(user);
+    await seedUpload(job, { rows: [{ title: 'Ceremony', startTime: '14:00' }] });
+    const { screen } = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+
+    expect(
+      await screen.findByRole('button', { name: /^Test job.*Check run sheet/ }),
+    ).toBeOnTheScreen();
   });
 
   it('never shows the first-job state to an account whose jobs are all old', async () => {
@@ -115,6 +127,16 @@ describe('Add job', () => {
     await app.press('Save job');
 
     expect(await app.screen.findByText('Give the job a title.')).toBeOnTheScreen();
+  });
+
+  it('refuses an end date before the start date', async () => {
+    const app = await openForm();
+
+    await app.press(/^End date/);
+    await app.type('Date (YYYY-MM-DD)', addDays(SAMPLE_DATE, -1));
+    await app.press('Done');
+
+    expect(await app.screen.findByText('Must be on or after the start date.')).toBeOnTheScreen();
   });
 
   it('keeps a job typed offline across a restart', async () => {

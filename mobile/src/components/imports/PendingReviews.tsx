@@ -15,17 +15,14 @@ interface PendingReviewRowProps {
 function PendingReviewRow({ upload, hasJobTitle }: PendingReviewRowProps): ReactElement {
   const navigation = useNavigation();
   const jobTitle = useAccount((state) => state.jobs[upload.jobId]?.job.title);
-  const details = [
-    hasJobTitle && jobTitle,
-    upload.fileName ?? 'Pasted text',
-    formatCount(upload.runSheet.items.length, 'row'),
-  ];
+  const rowCount = formatCount(upload.runSheet.items.length, 'row');
+  const name = (hasJobTitle && jobTitle) || (upload.fileName ?? 'Pasted text');
   return (
     <ListRow
       icon={FileCheck}
       tone="warning"
       title="Run sheet ready to check"
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={`${name} · ${rowCount}`}
       onPress={() => navigation.navigate('Review', { uploadId: upload.id })}
     />
   );

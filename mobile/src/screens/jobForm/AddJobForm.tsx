@@ -47,7 +47,11 @@ export function AddJobForm({
     } catch (error) {
       if (error instanceof RequestError && error.reason === 'jobIdInUse')
         setJobId(session.createId());
-      if (error instanceof RequestError && error.reason === 'planRequired') {
+      if (
+        error instanceof RequestError &&
+        error.reason === 'planRequired' &&
+        navigation.isFocused()
+      ) {
         navigation.navigate('PlanGate', { action: { kind: 'addJob' } });
       }
       throw error;

@@ -48,6 +48,7 @@ export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
     resolver: zodResolver(jobDetailsSchema),
     defaultValues: initialDetails,
   });
+  const [isDateChosen, setIsDateChosen] = useState(!job.hasPlaceholderDate);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const [startDate, endDate, timeZone] = useWatch({
     control: form.control,
@@ -58,7 +59,12 @@ export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
     timeZone !== initialDetails.timeZone;
 
   async function saveJob(details: JobDetails): Promise<void> {
-    await updateJob(session, jobData, getChangedDetails(initialDetails, details));
+    // The first date that the user chooses is written even if it equals the placeholder.
+    const firstDates = job.hasPlaceholderDate && isDateChosen && { startDate, endDate };
+    await updateJob(session, jobData, {
+      ...getChangedDetails(initialDetails, details),
+      ...firstDates,
+    });
     allowLeaving();
     navigation.goBack();
   }
@@ -91,7 +97,10 @@ export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
         />
       </ScreenHeader>
       <ScreenScroll>
-        <JobFields form={form} />
+        <JobFields
+          form={form}
+          onChooseFirstDate={isDateChosen ? undefined : () => setIsDateChosen(true)}
+        />
       </ScreenScroll>
       <ScreenFooter>
         {isRescheduled && items.length > 0 && (

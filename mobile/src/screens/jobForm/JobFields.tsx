@@ -15,13 +15,13 @@ import { ListGroup } from '../../ui/ListGroup';
 import { Section } from '../../ui/Section';
 import { Column } from '../../ui/Stack';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { ScheduleFields } from './ScheduleFields';
+import { ScheduleFields, type ScheduleFieldsProps } from './ScheduleFields';
 
-interface FieldsProps {
+function VenueField({
+  form: { control, setValue },
+}: {
   form: UseFormReturn<JobDetails>;
-}
-
-function VenueField({ form: { control, setValue } }: FieldsProps): ReactElement {
+}): ReactElement {
   const [venueAddress, venueLat, venueLng, isVenueApproximate] = useWatch({
     control,
     name: ['venueAddress', 'venueLat', 'venueLng', 'isVenueApproximate'],
@@ -50,7 +50,7 @@ function VenueField({ form: { control, setValue } }: FieldsProps): ReactElement 
   );
 }
 
-export function JobFields({ form }: FieldsProps): ReactElement {
+export function JobFields({ form, onChooseFirstDate }: ScheduleFieldsProps): ReactElement {
   const { control } = form;
   const isWedding = useController({ control, name: 'isWedding' }).field;
   return (
@@ -59,16 +59,15 @@ export function JobFields({ form }: FieldsProps): ReactElement {
         control={control}
         name="title"
         label="Title"
-        placeholder="The couple or the event"
+        placeholder="Couple or event"
         autoCapitalize="words"
         maxLength={LIMITS.titleCharacters}
       />
       <VenueField form={form} />
-      <ScheduleFields form={form} />
+      <ScheduleFields form={form} onChooseFirstDate={onChooseFirstDate} />
       <ListGroup>
         <SwitchRow
           icon={Sunset}
-          tone="warning"
           title="Wedding"
           subtitle="Shows golden hour and sunset"
           value={isWedding.value}

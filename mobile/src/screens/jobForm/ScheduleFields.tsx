@@ -10,13 +10,22 @@ import { useState, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { FieldButton } from '../../ui/FieldButton';
-import { Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
 type OpenPicker = 'startDate' | 'endDate' | 'timeZone' | null;
 
-export function ScheduleFields({ form }: { form: UseFormReturn<JobDetails> }): ReactElement {
+export interface ScheduleFieldsProps {
+  form: UseFormReturn<JobDetails>;
+  /** Present while the form's dates are a placeholder, which is not shown. */
+  onChooseFirstDate?(): void;
+}
+
+export function ScheduleFields({ form, onChooseFirstDate }: ScheduleFieldsProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const Stack = isNarrow ? Column : Row;
   const { control } = form;
   const start = useController({ control, name: 'startDate' });
   const end = useController({ control, name: 'endDate' });
@@ -28,6 +37,7 @@ export function ScheduleFields({ form }: { form: UseFormReturn<JobDetails> }): R
     start.field.onChange(startDate);
     end.field.onChange(endDate);
     void form.trigger(['startDate', 'endDate']);
+    onChooseFirstDate?.();
   }
 
   function moveStartDate(startDate: string): void {
@@ -37,24 +47,33 @@ export function ScheduleFields({ form }: { form: UseFormReturn<JobDetails> }): R
 
   return (
     <>
-      <Row align="flex-start" wraps>
-        <View style={styles.date}>
-          <FieldButton
-            label="Start date"
-            value={formatDate(start.field.value, 'shortWithYear')}
-            errorMessage={start.fieldState.error?.message}
-            onPress={() => setOpenPicker('startDate')}
-          />
-        </View>
-        <View style={styles.date}>
-          <FieldButton
-            label="End date"
-            value={formatDate(end.field.value, 'shortWithYear')}
-            errorMessage={end.fieldState.error?.message}
-            onPress={() => setOpenPicker('endDate')}
-          />
-        </View>
-      </Row>
+      {onChooseFirstDate ? (
+        <FieldButton
+          label="Start date"
+          value={null}
+          placeholder="Choose the date"
+          onPress={() => setOpenPicker('startDate')}
+        />
+      ) : (
+        <Stack gap={isNarrow ? 'lg' : 'sm'} align={isNarrow ? 'stretch' : 'flex-start'}>
+          <View style={!isNarrow && styles.date}>
+            <FieldButton
+              label="Start date"
+              value={formatDate(start.field.value, 'shortWithYear')}
+              errorMessage={start.fieldState.error?.message}
+              onPress={() => setOpenPicker('startDate')}
+            />
+          </View>
+          <View style={!isNarrow && styles.date}>
+            <FieldButton
+              label="End date"
+              value={formatDate(end.field.value, 'shortWithYear')}
+              errorMessage={end.fieldState.error?.message}
+              onPress={() => setOpenPicker('endDate')}
+            />
+          </View>
+        </Stack>
+      )}
       <FieldButton
         label="Time zone"
         value={`${formatTimeZoneCity(zone.field.value)} time`}
@@ -91,4 +110,4 @@ export function ScheduleFields({ form }: { form: UseFormReturn<JobDetails> }): R
   );
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ date: { flex: 1 } });

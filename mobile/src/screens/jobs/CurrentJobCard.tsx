@@ -43,7 +43,7 @@ function describeProgress(jobData: JobData, now: number): { title: string; time:
   }
   if (current[0]) return { title: `Now: ${current[0].item.title}`, time: 'Last item' };
   if (timedItems.length > 0) return { title: 'That’s a wrap', time: '' };
-  return { title: jobData.items.length > 0 ? 'No times yet' : 'No run sheet yet', time: '' };
+  return { title: jobData.items.length > 0 ? 'No times yet' : 'No timeline yet', time: '' };
 }
 
 function getProgressFraction(timedItems: TimedItem[], now: number): number {

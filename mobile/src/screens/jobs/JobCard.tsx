@@ -1,17 +1,50 @@
 import { formatDate, formatDateRange, HOUR_MS, type Job } from '@cuelight/domain';
 import { radii, spacing } from '@cuelight/theme';
 import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useUnappliedSheet } from '../../components/imports/useUnappliedSheet';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useNow } from '../../hooks/useNow';
 import { useAccount, useSession } from '../../hooks/useSession';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { listJobChips } from './jobChips';
+
+function DateTile({ job }: { job: Job }): ReactElement {
+  return (
+    <View style={useStyles().dateTile}>
+      {job.hasPlaceholderDate ? (
+        <Icon source={CalendarClock} size={24} color="textSecondary" />
+      ) : (
+        <>
+          <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {formatDate(job.startDate, 'weekday')}
+          </Text>
+          <Text variant="heading" isTabular maxFontSizeMultiplier={1.3}>
+            {formatDate(job.startDate, 'dayOfMonth')}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** `hasDateTile` leaves out the weekday, which the tile shows. */
+function describeDates(
+  { startDate, endDate, hasPlaceholderDate }: Job,
+  hasDateTile: boolean,
+): string | null {
+  if (hasPlaceholderDate) return null;
+  return hasDateTile && startDate === endDate
+    ? formatDate(startDate, 'dayAndMonth')
+    : formatDateRange(startDate, endDate);
+}
 
 export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactElement {
   const styles = useStyles();
@@ -19,33 +52,37 @@ export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactEl
   const isNarrow = useIsNarrowLayout();
   const upcomingJobData = useAccount((state) => (isPast ? undefined : state.jobs[job.id]));
   const { uid } = useSession();
-  const chips = listJobChips(job, upcomingJobData, uid, useNow(HOUR_MS));
+  const uploadId = useUnappliedSheet(job.id)?.uploadId ?? null;
+  const now = useNow(HOUR_MS);
+  const chips = listJobChips(job, upcomingJobData, {
+    uid,
+    now,
+    hasPendingReview: uploadId !== null,
+  });
   const role = job.ownerId === uid ? 'Owner' : 'Crew';
-  const dates =
-    job.startDate === job.endDate
-      ? formatDate(job.startDate, 'dayAndMonth')
-      : formatDateRange(job.startDate, job.endDate);
-  const details = job.venueAddress ? `${dates} · ${job.venueAddress}` : dates;
+  const details = [describeDates(job, !isNarrow), isNarrow && role, job.venueAddress]
+    .filter(Boolean)
+    .join(' · ');
+
+  // Job Detail would present a placeholder date as the job's.
+  function openJob(): void {
+    if (!job.hasPlaceholderDate) navigation.navigate('JobDetail', { jobId: job.id });
+    else if (uploadId !== null) navigation.navigate('Review', { uploadId });
+    else navigation.navigate('JobForm', { jobId: job.id });
+  }
 
   return (
     <Card
-      aria-label={[job.title, details, role, ...chips.map(({ label }) => label)].join(', ')}
-      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+      aria-label={[job.title, details, !isNarrow && role, ...chips.map(({ label }) => label)]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={openJob}
       style={styles.card}
     >
       <Row gap="md" align={chips.length > 0 ? 'flex-start' : 'center'}>
-        {!isNarrow && (
-          <View style={styles.dateTile}>
-            <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
-              {formatDate(job.startDate, 'weekday')}
-            </Text>
-            <Text variant="heading" isTabular maxFontSizeMultiplier={1.3}>
-              {formatDate(job.startDate, 'dayOfMonth')}
-            </Text>
-          </View>
-        )}
+        {!isNarrow && <DateTile job={job} />}
         <Column fills>
-          <View style={!isNarrow && styles.titleRow}>
+          <View style={styles.titleRow}>
             <Text
               variant="headline"
               weight="bold"
@@ -54,13 +91,17 @@ export function JobCard({ job, isPast }: { job: Job; isPast: boolean }): ReactEl
             >
               {job.title}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {role}
-            </Text>
+            {!isNarrow && (
+              <Text variant="caption" color="textSecondary">
+                {role}
+              </Text>
+            )}
           </View>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {details}
-          </Text>
+          {details !== '' && (
+            <Text variant="caption" color="textSecondary" numberOfLines={isNarrow ? 3 : 2}>
+              {details}
+            </Text>
+          )}
           {chips.length > 0 && (
             <Row wraps style={styles.chips}>
               {chips.map((chip) => (

@@ -3,6 +3,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { AlarmPermissionBanner } from '../../components/alarms/AlarmPermissionBanner';
+import { FormerJobNotice } from '../../components/crew/FormerJobNotice';
 import { PendingReviews } from '../../components/imports/PendingReviews';
 import { UnfinishedUpload } from '../../components/imports/UnfinishedUpload';
 import { SyncStatus } from '../../components/SyncStatus';
@@ -19,9 +20,9 @@ import { PastJobsFooter } from './JobListStates';
 import type { JobList } from './useJobList';
 
 function renderEntry({ item: entry }: ListRenderItemInfo<JobListEntry>): ReactElement {
-  if (entry.kind === 'month') {
+  if (entry.kind === 'heading') {
     return (
-      <View style={styles.month}>
+      <View style={styles.heading}>
         <SectionHeader title={entry.title} />
       </View>
     );
@@ -82,6 +83,7 @@ export function JobListView({ list, isPast, emptyState }: JobListViewProps): Rea
             action={{ label: 'Try again', onPress: refreshJobs }}
           />
           {status === 'ready' && !isPast && <AlarmPermissionBanner />}
+          {!isPast && <FormerJobNotice />}
           {!isPast && <UnfinishedUpload />}
           {!isPast && <PendingReviews />}
           {/* An empty last child adds the gap only when a notice precedes it. */}
@@ -100,7 +102,7 @@ export function JobListView({ list, isPast, emptyState }: JobListViewProps): Rea
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs },
-  month: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   card: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
   footer: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RunSheetIllustration } from '../../components/imports/RunSheetIllustration';
 import { FormerJobList } from '../../components/notes/FormerJobList';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -11,9 +12,10 @@ import { JoinButton } from './JoinButton';
 
 export function NoJobs({ onJoin }: { onJoin(): void }): ReactElement {
   const openGatedAction = usePlanGate();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Column gap="xl" style={styles.container}>
-      <RunSheetIllustration />
+      {!isNarrow && <RunSheetIllustration />}
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="title" align="center">
           Your first job starts here

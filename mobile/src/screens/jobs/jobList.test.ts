@@ -15,7 +15,7 @@ function buildJobOn(date: string, fields: Partial<Job> = {}): Job {
   });
 }
 
-function storeJob(job: Job, items: RunSheetItem[] = []): Record<string, JobData> {
+function buildStoredJobs(job: Job, items: RunSheetItem[] = []): Record<string, JobData> {
   const lists = { items, checklistEntries: [], alarmOverrides: [], crew: [], crewSyncStates: [] };
   return { [job.id]: { job, role: 'owner', isLoaded: true, clientDetails: null, ...lists } };
 }
@@ -31,14 +31,22 @@ describe('the job list', () => {
       originalStart: Date.parse('2027-03-14T01:00Z'),
     });
 
-    expect(listUpcomingJobs(storeJob(job, [item]), Date.parse('2027-03-14T00:30Z'))).toEqual([job]);
+    expect(listUpcomingJobs(buildStoredJobs(job, [item]), Date.parse('2027-03-14T00:30Z'))).toEqual(
+      [job],
+    );
+  });
+
+  it('keeps an undated job upcoming after its placeholder date', () => {
+    const job = buildJobOn('2027-03-13', { hasPlaceholderDate: true });
+
+    expect(listUpcomingJobs(buildStoredJobs(job), Date.parse('2027-03-20'))).toEqual([job]);
   });
 
   it('lists the stored version of a past job that was also fetched', () => {
     const job = buildJobOn('2027-03-13', { title: 'Renamed' });
 
     expect(
-      listPastJobs(storeJob(job), [buildJobOn('2027-03-13')], Date.parse('2027-04-01')),
+      listPastJobs(buildStoredJobs(job), [buildJobOn('2027-03-13')], Date.parse('2027-04-01')),
     ).toEqual([job]);
   });
 
@@ -52,7 +60,7 @@ describe('the job list', () => {
     const jobs = ['2027-12-04', '2027-12-11', '2028-01-08'].map((date) => buildJobOn(date));
 
     const months = groupJobsByMonth(jobs, '2027-11-01', false).filter(
-      ({ kind }) => kind === 'month',
+      ({ kind }) => kind === 'heading',
     );
 
     expect(months).toMatchObject([{ title: 'December' }, { title: 'January 2028' }]);

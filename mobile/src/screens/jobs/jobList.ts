@@ -4,15 +4,18 @@ import type { JobData } from '../../sync/AccountState';
 
 export type JobListEntry =
   | { kind: 'hero'; key: string; jobData: JobData }
-  | { kind: 'month'; key: string; title: string }
+  | { kind: 'heading'; key: string; title: string }
   | { kind: 'job'; key: string; job: Job; isPast: boolean };
 
 function isFinished(jobData: JobData, now: number): boolean {
-  return getJobSchedule(jobData).span.end <= now;
+  return !jobData.job.hasPlaceholderDate && getJobSchedule(jobData).span.end <= now;
 }
 
+/** An undated job sorts before every date. */
 function compareJobs(first: Job, second: Job): number {
-  if (first.startDate !== second.startDate) return first.startDate < second.startDate ? -1 : 1;
+  const firstDate = first.hasPlaceholderDate ? '' : first.startDate;
+  const secondDate = second.hasPlaceholderDate ? '' : second.startDate;
+  if (firstDate !== secondDate) return firstDate < secondDate ? -1 : 1;
   return first.title.localeCompare(second.title);
 }
 
@@ -57,6 +60,12 @@ export function searchJobs(jobs: Job[], storedJobs: Record<string, JobData>, que
   });
 }
 
+function getHeading({ startDate, hasPlaceholderDate }: Job, today: string): string {
+  if (hasPlaceholderDate) return 'No date yet';
+  const isThisYear = startDate.startsWith(today.slice(0, 4));
+  return formatDate(startDate, isThisYear ? 'month' : 'monthAndYear');
+}
+
 /** Puts a heading before each month of `jobs`. It names the year unless that is `today`'s. */
 export function groupJobsByMonth(
   jobs: readonly Job[],
@@ -65,10 +74,9 @@ export function groupJobsByMonth(
 ): JobListEntry[] {
   return jobs.flatMap((job, index): JobListEntry[] => {
     const entry: JobListEntry = { kind: 'job', key: job.id, job, isPast };
-    const month = job.startDate.slice(0, 7);
-    if (jobs[index - 1]?.startDate.startsWith(month)) return [entry];
-    const isThisYear = month.startsWith(today.slice(0, 4));
-    const title = formatDate(job.startDate, isThisYear ? 'month' : 'monthAndYear');
-    return [{ kind: 'month', key: month, title }, entry];
+    const title = getHeading(job, today);
+    const previousJob = jobs[index - 1];
+    if (previousJob && getHeading(previousJob, today) === title) return [entry];
+    return [{ kind: 'heading', key: title, title }, entry];
   });
 }
