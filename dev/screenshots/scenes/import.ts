@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { addDays } from '@cuelight/domain';
+import { addDays, formatMinuteOfDay } from '@cuelight/domain';
 import { WORKSPACE_ROOT } from '../../../scripts/release/workspaceRoot';
 import { getSampleInstant, SAMPLE_DATE, seedJob, seedUser, seedWedding } from '../../seeds';
 import { seedUpload, type RowSeed } from '../../seeds/seedUpload';
@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
       await capture('reading');
       await continueRequest();
       await press('View the original');
-      await page.getByText('Page 1 of 1').waitFor();
+      await page.getByRole('button', { name: 'Zoom in' }).waitFor();
       await capture('original-photo');
     },
   },
@@ -98,7 +98,7 @@ export const scenes: Scene[] = [
       await capture();
       await press('Choose the date');
       await capture('date');
-      await press('Done');
+      await press('Close sheet');
       await press('View the original');
       await page.getByAltText('Page 1').waitFor();
       await capture('original');
@@ -106,6 +106,10 @@ export const scenes: Scene[] = [
       await press('Close');
       await page.getByText('Run sheet ready to check').waitFor();
       await capture('pending');
+      await press(/^Ada & Sam.*Choose the date/);
+      await press(/^Ada & Sam Wedding, Rosewood House, 14 Mill Road, Bowral$/);
+      await page.getByRole('textbox', { name: 'Title' }).waitFor();
+      await capture('edit');
     },
   },
   {
@@ -135,6 +139,32 @@ export const scenes: Scene[] = [
       await press('Continue anyway');
       await page.getByText('Keep the shift?').waitFor();
       await capture('shift');
+    },
+  },
+  {
+    name: 'long-titles',
+    async run({ page, open, press, capture }) {
+      const user = await seedUser({ planTier: 'mini' });
+      const { job } = await seedJob(user, {
+        title: 'Annual gala dinner and awards night of the Southern Highlands Growers',
+        source: 'calendar',
+        timeZone: 'America/Argentina/Buenos_Aires',
+      });
+      const rows = Array.from({ length: 500 }, (_value, index) => ({
+        title: `Presentation ${index + 1} of the lifetime achievement awards, with the chair of the judges`,
+        startTime: formatMinuteOfDay(600 + index, true),
+        location: 'Grand ballroom, Harbour Convention and Exhibition Centre',
+      }));
+      await seedUpload(job, { rows });
+      await open({ user, now: getSampleInstant('20:05', -4) });
+      await page.getByText('Check run sheet').waitFor();
+      await capture('pending');
+      await press(/^Run sheet ready to check/);
+      await page.getByText('500 items').waitFor();
+      await capture();
+      await press('Change');
+      await page.getByLabel('Search time zones').waitFor();
+      await capture('time-zone');
     },
   },
   {

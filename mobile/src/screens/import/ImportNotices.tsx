@@ -13,6 +13,8 @@ import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import type { PickerProblem } from './usePickers';
 import type { UploadFlow } from './useUpload';
 
@@ -33,11 +35,13 @@ function ProblemCard({
   note,
   children,
 }: ProblemCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  useAnnouncement(message);
   return (
     <Card role="alert">
       <Column gap="md">
         <Row gap="md" align="flex-start">
-          <IconTile icon={icon} tone={tone} />
+          {!hasLargeText && <IconTile icon={icon} tone={tone} />}
           <Column fills gap="xs">
             <Text variant="headline">{title}</Text>
             <Text>{message}</Text>
@@ -64,15 +68,7 @@ function UploadProblem({ upload }: { upload: UploadFlow }): ReactElement | null 
         note="It’s saved on this phone. Trying again never uses a second upload."
       >
         <Row justify="flex-end" gap="md" wraps>
-          <Button
-            label="Remove"
-            variant="text"
-            isCompact
-            onPress={() => {
-              upload.forget(attempt);
-              upload.clearFailure();
-            }}
-          />
+          <Button label="Remove" variant="text" isCompact onPress={() => upload.remove(attempt)} />
           <Button
             label="Try again"
             variant="soft"

@@ -36,9 +36,11 @@ function ImportForm({ job, navigation }: ImportFormProps): ReactElement {
   const [text, setText] = useState('');
   const [pages, setPages] = useState<PickedFile[]>([]);
 
-  const hasInput = isPasting ? text.trim() !== '' : pages.length > 0;
+  const hasText = text.trim() !== '';
   // A source that is being sent, or that awaits a retry, is stored on the phone.
-  useDiscardGuard(hasInput && !upload.sendingSource && !upload.unfinishedAttempt);
+  useDiscardGuard(
+    (hasText || pages.length > 0) && !upload.sendingSource && !upload.unfinishedAttempt,
+  );
 
   async function addPages(pickedPages: Promise<PickedFile[]>): Promise<void> {
     setPages([...pages, ...(await pickedPages)]);
@@ -118,7 +120,7 @@ function ImportForm({ job, navigation }: ImportFormProps): ReactElement {
         <ScreenFooter>
           <Button
             label="Read run sheet"
-            isDisabled={!hasInput}
+            isDisabled={isPasting && !hasText}
             onPress={() => upload.send(isPasting ? { text } : { files: pages })}
           />
         </ScreenFooter>

@@ -16,7 +16,7 @@ export function PasteField({ text, onChange }: PasteFieldProps): ReactElement {
   const showToast = useToast();
 
   async function pasteClipboard(): Promise<void> {
-    const clipboardText = await sharing.readClipboard();
+    const clipboardText = await sharing.readClipboard().catch(() => '');
     if (clipboardText.trim() === '')
       showToast({ message: 'Copy the run sheet first, then paste it here.' });
     else onChange(clipboardText);
@@ -24,6 +24,14 @@ export function PasteField({ text, onChange }: PasteFieldProps): ReactElement {
 
   return (
     <>
+      {text === '' && (
+        <Button
+          label="Paste from clipboard"
+          icon={ClipboardPaste}
+          variant="soft"
+          onPress={pasteClipboard}
+        />
+      )}
       <TextField
         label="Run sheet text"
         placeholder={'2:00pm Ceremony, the chapel\n3:15pm Family photos\n6:00pm Reception'}
@@ -34,16 +42,8 @@ export function PasteField({ text, onChange }: PasteFieldProps): ReactElement {
         autoCorrect={false}
         style={styles.input}
       />
-      {text === '' && (
-        <Button
-          label="Paste from clipboard"
-          icon={ClipboardPaste}
-          variant="soft"
-          onPress={pasteClipboard}
-        />
-      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ input: { height: 240 } });
+const styles = StyleSheet.create({ input: { height: 200 } });

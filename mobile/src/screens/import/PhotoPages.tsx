@@ -37,7 +37,7 @@ export function PhotoPages({
   }
 
   return (
-    <Section title="Pages" detail="All pages count as one upload">
+    <Section title="Pages" detail="One upload for all">
       <ListGroup>
         {pages.map((page, index) => (
           <ListRow

@@ -1,5 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,8 +16,7 @@ export interface UploadFlow {
   failureMessage: string | null;
   send(source: UploadSource): void;
   retry(attempt: UploadAttempt): void;
-  forget(attempt: UploadAttempt): void;
-  clearFailure(): void;
+  remove(attempt: UploadAttempt): void;
 }
 
 /** Sends an upload, and replaces the screen with its review. */
@@ -36,9 +35,12 @@ export function useUpload(
     uploads.some(({ id }) => id === sentAttempt?.uploadId),
   );
   const doneUploadId = isStored || isAnswered ? sentAttempt?.uploadId : undefined;
+  // `replace` acts on the top screen, which can be one that an alarm or a link has opened since.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (doneUploadId !== undefined) navigation.replace('Review', { uploadId: doneUploadId });
-  }, [doneUploadId, navigation]);
+    if (isFocused && doneUploadId !== undefined)
+      navigation.replace('Review', { uploadId: doneUploadId });
+  }, [doneUploadId, isFocused, navigation]);
 
   async function sendAttempt(attempt: UploadAttempt): Promise<void> {
     setFailureMessage(null);
@@ -48,11 +50,8 @@ export function useUpload(
       setIsAnswered(true);
     } catch (error) {
       const reason = error instanceof RequestError ? error.reason : 'unknown';
-      const message = getUserMessage(error);
-      setFailureMessage(message);
-      // iOS does not announce a view with the alert role.
-      AccessibilityInfo.announceForAccessibility(message);
-      if (reason === 'planRequired' || reason === 'noUploadsLeft') {
+      setFailureMessage(getUserMessage(error));
+      if (navigation.isFocused() && (reason === 'planRequired' || reason === 'noUploadsLeft')) {
         navigation.navigate('PlanGate', { action: { kind: 'upload', jobId } });
       }
     }
@@ -70,8 +69,8 @@ export function useUpload(
       void sendAttempt({ uploadId, jobId: jobId ?? null, source });
     },
     retry: (attempt) => void sendAttempt(attempt),
-    forget: ({ uploadId }) => forgetAttempt(session, uploadId),
-    clearFailure() {
+    remove({ uploadId }) {
+      forgetAttempt(session, uploadId);
       setSentAttempt(null);
       setFailureMessage(null);
     },

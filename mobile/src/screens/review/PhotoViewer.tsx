@@ -42,22 +42,26 @@ export function PhotoViewer({ photos, onError }: PhotoViewerProps): ReactElement
           </ScrollView>
         </ScrollView>
       </View>
-      <Row style={[styles.controls, { paddingBottom }]}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous page"
-          isDisabled={index === 0}
-          onPress={() => setIndex(index - 1)}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label="Next page"
-          isDisabled={index === photos.length - 1}
-          onPress={() => setIndex(index + 1)}
-        />
-        <Text color="textSecondary" isTabular style={styles.fill}>
-          Page {index + 1} of {photos.length}
-        </Text>
+      <Row justify="flex-end" style={[styles.controls, { paddingBottom }]}>
+        {photos.length > 1 && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous page"
+              isDisabled={index === 0}
+              onPress={() => setIndex(index - 1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label="Next page"
+              isDisabled={index === photos.length - 1}
+              onPress={() => setIndex(index + 1)}
+            />
+            <Text color="textSecondary" isTabular style={styles.fill}>
+              Page {index + 1} of {photos.length}
+            </Text>
+          </>
+        )}
         <IconButton
           icon={isZoomed ? ZoomOut : ZoomIn}
           label={isZoomed ? 'Zoom out' : 'Zoom in'}

@@ -64,7 +64,10 @@ export function ReviewFooter({
   return (
     <ScreenFooter>
       {isOnline ? (
-        <ErrorNotice message={review.blockingMessage ?? request.errorMessage} />
+        <>
+          <ErrorNotice message={review.blockingMessage} />
+          <ErrorNotice message={request.errorMessage} />
+        </>
       ) : (
         <Notice
           icon={CloudOff}

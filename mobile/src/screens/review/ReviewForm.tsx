@@ -32,6 +32,7 @@ import { ReviewSummary } from './ReviewSummary';
 import { RowEditorSheet } from './RowEditorSheet';
 import { SheetDateControls } from './SheetDateControls';
 import { SourceOverlay } from './SourceOverlay';
+import { TimeZoneNotice } from './TimeZoneNotice';
 import { useRowEditing } from './useRowEditing';
 
 export const REVIEW_TITLE = 'Check the run sheet';
@@ -74,6 +75,7 @@ export function ReviewForm({
 }: ReviewFormProps): ReactElement {
   const review = useReview(upload, jobData);
   const uploadsLeft = useUploadsLeft(jobData.job);
+  const isOnline = useDevice((state) => state.isOnline);
   const { actions, openEditor, closeEditor } = useRowEditing(upload, review);
   const [chosenFilter, setFilter] = useState<RowFilter>('all');
   const [isSourceOpen, setIsSourceOpen] = useState(false);
@@ -122,6 +124,7 @@ export function ReviewForm({
               review={review}
               onChooseFirstDay={() => setIsChoosingDate(true)}
             />
+            <TimeZoneNotice jobData={jobData} />
           </Column>
         }
         footer={
@@ -133,7 +136,13 @@ export function ReviewForm({
               onPress={() => setFilter('all')}
             />
           ) : (
-            <Button label="Discard this run sheet" variant="text" isCompact onPress={onDiscard} />
+            <Button
+              label="Discard this run sheet"
+              variant="text"
+              isCompact
+              isDisabled={!isOnline}
+              onPress={onDiscard}
+            />
           )
         }
       />

@@ -7,6 +7,7 @@ import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { describeRow } from './describeRow';
 import { RowWarnings } from './RowWarnings';
 import { TimeBox } from './TimeBox';
@@ -28,6 +29,7 @@ export function ReviewRowView({
   actions,
 }: ReviewRowViewProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
+  const isStacked = useHasLargeText();
   const { row, warnings } = reviewRow;
   const { time, details, previousTime, chip } = describeRow(
     reviewRow,
@@ -38,7 +40,7 @@ export function ReviewRowView({
   const spokenDetails = [...details, previousTime && `was ${previousTime}`, chip?.label];
   return (
     <>
-      <Row gap={isNarrow ? 'xs' : 'md'} wraps={isNarrow}>
+      <Row gap={isStacked ? 'xs' : 'md'} wraps={isStacked}>
         <Touchable
           aria-label={
             time === null ? `Add time, ${row.title}` : `${time}, change time of ${row.title}`
@@ -50,7 +52,7 @@ export function ReviewRowView({
         <Touchable
           aria-label={[`Edit ${row.title}`, ...spokenDetails].filter(Boolean).join(', ')}
           onPress={() => actions.editRow(row)}
-          style={[styles.body, isNarrow && styles.fullWidth]}
+          style={[styles.body, isStacked && styles.fullWidth]}
         >
           <Column style={[styles.text, isNarrow && styles.fullWidth]}>
             <Text weight="semibold">{row.title}</Text>
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   fullWidth: { flexBasis: '100%' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 90, paddingVertical: 2 },

@@ -22,6 +22,8 @@ import { RowTimeFields } from './RowTimeFields';
 import { RowTimePicker, type TimeFieldName } from './RowTimePicker';
 import type { RowActions } from './useRowEditing';
 
+const UNTITLED_ROW_TITLE = 'Untitled';
+
 interface RowEditorSheetProps {
   row: DraftRow;
   isNew: boolean;
@@ -59,9 +61,10 @@ export function RowEditorSheet({
     onClose();
   }
 
-  // Dismissing keeps valid changes, so a stray swipe loses no text.
+  // Dismissing keeps the changes, so a stray swipe loses no text.
   function dismissSheet(): void {
-    const values = isDirty ? rowFormSchema.safeParse(getValues()).data : undefined;
+    const title = getValues('title').trim() || row.title || UNTITLED_ROW_TITLE;
+    const values = isDirty ? rowFormSchema.safeParse({ ...getValues(), title }).data : undefined;
     if (values) saveRow(values);
     else onClose();
   }

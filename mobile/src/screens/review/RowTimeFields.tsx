@@ -9,7 +9,7 @@ import {
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Field, useFieldStyles } from '../../ui/Field';
@@ -18,6 +18,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import type { TimeFieldName } from './RowTimePicker';
 
 interface RowTimeFieldsProps {
@@ -28,6 +29,7 @@ interface RowTimeFieldsProps {
 
 export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProps): ReactElement {
   const fieldStyles = useFieldStyles();
+  const hasLargeText = useHasLargeText();
   const date = useController({ control, name: 'date' }).field;
   const start = useController({ control, name: 'startTime' }).field;
   const end = useController({ control, name: 'endTime' }).field;
@@ -81,7 +83,7 @@ export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProp
             aria-live="polite"
             style={styles.fill}
           >
-            {formatDate(date.value, 'long')}
+            {formatDate(date.value, hasLargeText ? 'short' : 'long')}
           </Text>
           <IconButton
             icon={ChevronRight}

@@ -73,7 +73,8 @@ export function RowWarnings({
 
 const useStyles = createStyles((colors) => ({
   panel: {
-    marginVertical: spacing.xs,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm + 2,
     borderRadius: radii.small,

@@ -2,7 +2,6 @@ import {
   addDays,
   formatDate,
   formatDateRange,
-  formatTimeZoneCity,
   type DateQuestion,
   type Job,
   type Review,
@@ -47,7 +46,6 @@ export function SheetDateControls(props: SheetDateControlsProps): ReactElement {
   const jobDetails = [
     dateQuestion?.kind !== 'jobDate' && `${jobDates} ${job.endDate.slice(0, 4)}`,
     job.venueAddress,
-    `${formatTimeZoneCity(job.timeZone)} time`,
   ];
 
   return (
@@ -65,7 +63,7 @@ export function SheetDateControls(props: SheetDateControlsProps): ReactElement {
             <ListRow
               icon={Briefcase}
               title={job.title}
-              subtitle={jobDetails.filter(Boolean).join(' · ')}
+              subtitle={jobDetails.filter(Boolean).join(' · ') || 'Add the venue and details'}
               onPress={() => navigation.navigate('JobForm', { jobId: job.id })}
             />
           )}

@@ -35,6 +35,7 @@ export function SourceOverlay({ upload, onClose }: SourceOverlayProps): ReactEle
             variant="headline"
             weight="bold"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
             {upload.fileName ?? 'Pasted text'}

@@ -15,7 +15,7 @@ export function TimeBox({ time, isStruck }: TimeBoxProps): ReactElement {
   return (
     <View style={[styles.box, time === null ? styles.empty : styles.filled]}>
       {time === null ? (
-        <Text variant="label" weight="bold" color="primary" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" weight="bold" color="primary">
           Add time
         </Text>
       ) : (
@@ -24,7 +24,6 @@ export function TimeBox({ time, isStruck }: TimeBoxProps): ReactElement {
           color={isStruck ? 'textSecondary' : 'text'}
           isTabular
           isStruck={isStruck}
-          maxFontSizeMultiplier={1.3}
         >
           {time}
         </Text>

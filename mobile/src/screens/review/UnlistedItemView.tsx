@@ -27,7 +27,6 @@ export function UnlistedItemView({
   onChange,
 }: UnlistedItemViewProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const Stack = isNarrow ? Column : Row;
   const start = item.originalStart;
   const details = [
     isRemoved ? 'Will be removed' : 'Stays',
@@ -35,24 +34,33 @@ export function UnlistedItemView({
     shotCount > 0 && formatCount(shotCount, 'shot'),
   ];
   const action = isRemoved ? 'Keep' : 'Remove';
+  const description = (
+    <Column fills={!isNarrow}>
+      <Text weight="semibold" isStruck={isRemoved}>
+        {item.title}
+      </Text>
+      <Text variant="caption" color={isRemoved ? 'error' : 'textSecondary'}>
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
+  );
   return (
-    <Stack gap={isNarrow ? 'xs' : 'md'} align={isNarrow ? 'flex-start' : 'center'}>
-      <TimeBox time={start === null ? 'No time' : formatTime(start, format)} isStruck={isRemoved} />
-      <Column fills={!isNarrow}>
-        <Text weight="semibold" isStruck={isRemoved}>
-          {item.title}
-        </Text>
-        <Text variant="caption" color={isRemoved ? 'error' : 'textSecondary'}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
-      <Button
-        label={action}
-        accessibilityLabel={`${action} ${item.title}`}
-        variant="text"
-        isCompact
-        onPress={() => onChange(item.id, !isRemoved)}
-      />
-    </Stack>
+    <>
+      <Row gap="md" justify="space-between">
+        <TimeBox
+          time={start === null ? 'No time' : formatTime(start, format)}
+          isStruck={isRemoved}
+        />
+        {!isNarrow && description}
+        <Button
+          label={action}
+          accessibilityLabel={`${action} ${item.title}`}
+          variant="text"
+          isCompact
+          onPress={() => onChange(item.id, !isRemoved)}
+        />
+      </Row>
+      {isNarrow && description}
+    </>
   );
 }

@@ -42,7 +42,7 @@ export function describeRow(
   const details = [
     times.originalEnd !== null && `Until ${formatTime(times.originalEnd, format)}`,
     describeLocation(reviewRow),
-    match && match.item.title !== row.title && `Was “${match.item.title}”`,
+    match && match.item.title !== row.title && `Renamed from “${match.item.title}”`,
     row.startTime === null && times.originalStart !== null && 'Earlier time kept',
     shotCount > 0 && `${formatCount(shotCount, 'shot')} kept`,
   ];

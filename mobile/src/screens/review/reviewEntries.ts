@@ -73,7 +73,7 @@ export function listReviewEntries(
     { kind: 'addRow', key: 'addRow' },
     ...listUnlistedEntries(review),
     ...buildSection(
-      'Other text on the sheet',
+      'Other text',
       unassignedLines.map((text, index) => ({ kind: 'line', key: `line/${index}`, text })),
       'Tap to add',
     ),
