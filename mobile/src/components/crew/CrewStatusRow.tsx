@@ -13,7 +13,7 @@ function describeCrew(jobData: JobData): Pick<ListRowProps, 'title' | 'subtitle'
     return { title, subtitle: `Shared by ${findOwner(jobData)?.displayName || 'the owner'}` };
   }
   if (jobData.job.shareToken === null) {
-    return { title: 'Share with crew', subtitle: 'One link, the same times for all' };
+    return { title: 'Share with crew', subtitle: 'One link for everyone' };
   }
   if (statuses.length === 0) return { title: 'Crew link is on', subtitle: 'Nobody has joined yet' };
   const behindCount = statuses.filter(({ hasLatestTimes }) => !hasLatestTimes).length;

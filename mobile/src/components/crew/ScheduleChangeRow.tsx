@@ -5,10 +5,10 @@ import {
   type TimeFormat,
 } from '@cuelight/domain';
 import type { ReactElement } from 'react';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 function formatInstant(instant: number | null, format: TimeFormat): string {
   return instant === null ? 'No time' : formatTimeFromDate(instant, null, format);
@@ -32,10 +32,10 @@ interface ChangeRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tone
   oldTime: string | null;
 }
 
-/** In a narrow layout, the times move under the title, which would otherwise break inside words. */
+/** With large text, the times move under the title, which would otherwise break inside words. */
 function ChangeRow({ time, oldTime, subtitle, ...row }: ChangeRowProps): ReactElement {
   const timeTexts = [time, oldTime && `was ${oldTime}`].filter(Boolean);
-  if (useIsNarrowLayout()) {
+  if (useHasLargeText()) {
     return <ListRow {...row} subtitle={[...timeTexts, subtitle].filter(Boolean).join('\n')} />;
   }
   const times = (

@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '@cuelight/domain';
+import { spacing } from '@cuelight/theme';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import { useRequest } from '../../hooks/useRequest';
@@ -14,7 +16,7 @@ import { getCalendarStatus } from '../../store/calendar/calendarStatus';
 import { Button } from '../../ui/Button';
 import { MessageState } from '../../ui/MessageState';
 import { ErrorNotice, Notice } from '../../ui/Notice';
-import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
+import { Screen, SCREEN_MARGIN, ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useToast } from '../../ui/ToastProvider';
 import { CalendarIntroduction } from './CalendarIntroduction';
@@ -26,7 +28,7 @@ export function CalendarScreen(): ReactElement {
   const session = useSession();
   const showToast = useToast();
   const openGatedAction = usePlanGate();
-  const connection = useRequest();
+  const request = useRequest();
   const isOnline = useDevice((state) => state.isOnline);
   const now = useNow(MINUTE_MS);
   const status = useAccount((state) => getCalendarStatus(state.user, now));
@@ -42,18 +44,16 @@ export function CalendarScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Google Calendar" exit="back" />
-      <ScreenScroll>
-        {!isOnline && (
+      <View style={styles.notice}>
+        {isOnline ? (
+          <ErrorNotice message={request.errorMessage} />
+        ) : (
           <Notice icon={CloudOff} message="You’re offline. Your jobs stay as they are." />
         )}
-        <ErrorNotice message={connection.errorMessage} />
+      </View>
+      <ScreenScroll>
         {status === 'disconnected' && <CalendarIntroduction />}
-        {status === 'connected' && (
-          <ConnectedCalendar
-            isFirstSyncRunning={connection.isPending}
-            onOperationStart={connection.clearError}
-          />
-        )}
+        {status === 'connected' && <ConnectedCalendar request={request} />}
         {status === 'needsReconnect' && (
           <MessageState
             icon={CalendarX}
@@ -78,9 +78,9 @@ export function CalendarScreen(): ReactElement {
           ) : (
             <Button
               label={status === 'needsReconnect' ? 'Reconnect calendar' : 'Connect Google Calendar'}
-              isLoading={connection.isPending}
+              isLoading={request.isPending}
               isDisabled={!isOnline}
-              onPress={() => void connection.run(connect)}
+              onPress={() => void request.run(connect)}
             />
           )}
           {status !== 'disconnected' && <DisconnectButton />}
@@ -89,3 +89,8 @@ export function CalendarScreen(): ReactElement {
     </Screen>
   );
 }
+
+// The notice is outside the scroll view, so a failure shows wherever the user has scrolled to.
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xs },
+});

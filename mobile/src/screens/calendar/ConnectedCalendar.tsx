@@ -1,6 +1,6 @@
 import { unhideCalendarEventCallable, type CalendarSyncResult } from '@cuelight/domain';
 import { useState, type ReactElement } from 'react';
-import { useRequest } from '../../hooks/useRequest';
+import type { RequestState } from '../../hooks/useRequest';
 import { useDevice } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { selectCalendars, syncCalendar } from '../../store/calendar/calendarActions';
@@ -16,23 +16,14 @@ import { HiddenEvents } from './HiddenEvents';
 import { SyncCard } from './SyncCard';
 import { useCalendarOverview } from './useCalendarOverview';
 
-interface ConnectedCalendarProps {
-  isFirstSyncRunning: boolean;
-  onOperationStart(): void;
-}
-
-export function ConnectedCalendar({
-  isFirstSyncRunning,
-  onOperationStart,
-}: ConnectedCalendarProps): ReactElement {
+/** `request` is the screen's, so it also covers the first sync, and the screen shows its error. */
+export function ConnectedCalendar({ request }: { request: RequestState }): ReactElement {
   const session = useSession();
   const showToast = useToast();
-  const request = useRequest();
   const isOnline = useDevice((state) => state.isOnline);
   const { overview, errorMessage, loadOverview } = useCalendarOverview();
   const [changingId, setChangingId] = useState<string | null>(null);
-  const isSyncing = isFirstSyncRunning || request.isPending;
-  const listProps = { changingId, isDisabled: isSyncing || !isOnline };
+  const listProps = { changingId, isDisabled: request.isPending || !isOnline };
 
   /** Each operation ends in a sync. Its change is saved even if that fails, so the lists always reload. */
   function startOperation(
@@ -40,7 +31,6 @@ export function ConnectedCalendar({
     runOperation: () => Promise<CalendarSyncResult>,
   ): void {
     void request.run(async () => {
-      onOperationStart();
       setChangingId(rowId);
       const result = await runOperation().finally(async () => {
         await loadOverview();
@@ -52,9 +42,8 @@ export function ConnectedCalendar({
 
   return (
     <>
-      {isOnline && <ErrorNotice message={request.errorMessage} />}
       <SyncCard
-        isSyncing={isSyncing}
+        isSyncing={request.isPending}
         onSync={() => startOperation(null, () => syncCalendar(session))}
       />
       <Section title="Calendars">

@@ -1,5 +1,4 @@
 import { formatCount, getAllowance, MINUTE_MS, TIER_NAMES, type User } from '@cuelight/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
@@ -92,13 +91,9 @@ export function CurrentPlanCard({ user }: { user: User }): ReactElement {
       </Row>
       <ProgressBar label="Uploads left this month" fraction={monthlyLeft / monthlyLimit} />
       {user.nextPlan && user.planRenewsAt !== null && (
-        <Row wraps>
-          <Chip
-            icon={CalendarClock}
-            tone="warning"
-            label={`Changes to ${getPlanName(user.nextPlan)} on ${formatDay(user.planRenewsAt)}`}
-          />
-        </Row>
+        <Text variant="caption" weight="semibold" color="warning">
+          Changes to {getPlanName(user.nextPlan)} on {formatDay(user.planRenewsAt)}
+        </Text>
       )}
       <Balances user={user} />
     </HeroCard>

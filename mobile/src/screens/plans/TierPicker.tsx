@@ -12,6 +12,7 @@ import {
 import { spacing } from '@cuelight/theme';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useClockSelector } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
 import { Button } from '../../ui/Button';
@@ -68,7 +69,7 @@ function TierCard({ productId, price, isSelected, status, onSelect }: TierCardPr
             {contents}
           </Text>
         </Column>
-        <Column align={isStacked ? 'flex-start' : 'flex-end'}>
+        <View style={isStacked ? styles.priceLine : styles.priceColumn}>
           <Text weight="bold" isTabular>
             {price ?? '–'}
           </Text>
@@ -79,7 +80,7 @@ function TierCard({ productId, price, isSelected, status, onSelect }: TierCardPr
           >
             {status ?? `a ${period}`}
           </Text>
-        </Column>
+        </View>
       </View>
     </Card>
   );
@@ -93,6 +94,7 @@ interface TierPickerProps {
 
 export function TierPicker({ user, prices, checkout }: TierPickerProps): ReactElement {
   const isOnline = useDevice((state) => state.isOnline);
+  const isNarrow = useIsNarrowLayout();
   const currentId = useClockSelector(MINUTE_MS, (now) => getActiveSubscriptionId(user, now));
   const [chosenId, setChosenId] = useState<SubscriptionId | null>(null);
   const selectedId = chosenId ?? currentId ?? DEFAULT_SUBSCRIPTION_ID;
@@ -132,7 +134,7 @@ export function TierPicker({ user, prices, checkout }: TierPickerProps): ReactEl
       </Column>
       {getStatus(selectedId) === null && price !== undefined && (
         <Button
-          label={`${currentId ? 'Switch' : 'Subscribe'} to ${TIER_NAMES[selectedTier]} · ${price} a ${period}`}
+          label={`${currentId ? 'Switch' : 'Subscribe'} to ${TIER_NAMES[selectedTier]}${isNarrow ? '\n' : ' · '}${price} a ${period}`}
           isLoading={checkout.activeOperation === selectedId}
           isDisabled={!isOnline}
           onPress={() => checkout.buyProduct(selectedId)}
@@ -154,5 +156,12 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: spacing.xs },
   sideBySide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  priceColumn: { alignItems: 'flex-end' },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   tierText: { flexShrink: 1 },
 });

@@ -14,12 +14,10 @@ import { Logo } from '../../ui/Logo';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ThemeProvider } from '../../ui/theme';
-import { useHasLargeText } from '../../ui/useHasLargeText';
 
 /** Shortens itself on a small phone and with large text, to keep the sign-in buttons in view. */
 export function SignInHero(): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const hasLargeText = useHasLargeText();
   const format = useTimeFormat();
   const { top } = useSafeAreaInsets();
   return (
@@ -37,16 +35,19 @@ export function SignInHero(): ReactElement {
           <Text
             role="heading"
             variant="display"
-            maxFontSizeMultiplier={1}
+            maxFontSizeMultiplier={isNarrow ? 1.2 : 1}
             style={isNarrow ? undefined : styles.headline}
           >
             Be there before the moment.
           </Text>
-          {!hasLargeText && (
-            <Text variant="headline" weight="regular" color="textSecondary">
-              Your run sheet as a live timeline, with alarms, leave times and golden hour.
-            </Text>
-          )}
+          <Text
+            variant="headline"
+            weight="regular"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+          >
+            Your run sheet as a live timeline, with alarms, leave times and golden hour.
+          </Text>
           {!isNarrow && (
             <Row wraps style={styles.chips}>
               <Chip icon={Bell} tone="primary" label="Alarm in 10 min" />

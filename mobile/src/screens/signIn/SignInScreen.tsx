@@ -71,7 +71,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           onPress={() => navigation.navigate('EmailSignIn')}
         />
         <Column style={styles.footnote}>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
             Joining someone’s crew is free.
           </Text>
           <LegalLinks />
