@@ -1,20 +1,29 @@
 import { setImmediate } from 'node:timers/promises';
-import { startSyncEngine } from '../../mobile/src/sync/startSyncEngine';
+import type { StorageService } from '../../mobile/src/services/StorageService';
+import type { RemoteDatabase, RemoteObserver } from '../../mobile/src/sync/RemoteDatabase';
+import { startSyncEngine, type SyncEngine } from '../../mobile/src/sync/startSyncEngine';
 import { JOB_ID, UID, type ModelServer } from './ModelServer';
+
+type Step = () => void;
+
+interface Listener {
+  observer: RemoteObserver<never>;
+  deliverDocuments(): void;
+}
 
 /**
  * The real sync engine on a phone whose storage and network advance only when told to, so that a
  * test can disconnect or kill it between any two steps.
  */
-class SimulatedDevice {
-  engine;
+export class SimulatedDevice {
+  engine!: SyncEngine;
   isOnline = true;
   clockErrorMs = 0;
-  storedValues = new Map();
-  storageError = null;
-  listeners = new Set();
-  private storageSteps = [];
-  private networkSteps = [];
+  storedValues = new Map<string, string>();
+  storageError: Error | null = null;
+  listeners = new Set<Listener>();
+  private storageSteps: Step[] = [];
+  private networkSteps: Step[] = [];
   private isCommitting = false;
   private idCount = 0;
 
@@ -35,10 +44,10 @@ class SimulatedDevice {
     return this.state.notesByJobId[JOB_ID] ?? [];
   }
 
-  private createStorage() {
+  private createStorage(): StorageService {
     const steps = this.storageSteps;
-    const defer = async (operation) => {
-      await new Promise((resolve) => steps.push(resolve));
+    const defer = async (operation: Step) => {
+      await new Promise<void>((resolve) => steps.push(resolve));
       if (this.storageError) throw this.storageError;
       operation();
     };
@@ -50,11 +59,14 @@ class SimulatedDevice {
     };
   }
 
-  private createRemote() {
+  private createRemote(): RemoteDatabase {
     const { networkSteps, listeners, server } = this;
-    const waitForNetwork = () => new Promise((resolve) => networkSteps.push(resolve));
-    const listen = (listDocuments, observer) => {
-      const listener = { listDocuments, observer };
+    const waitForNetwork = () => new Promise<void>((resolve) => networkSteps.push(resolve));
+    const listen = <Document>(
+      listDocuments: () => Document[],
+      observer: RemoteObserver<Document>,
+    ) => {
+      const listener = { observer, deliverDocuments: () => observer.onDocuments(listDocuments()) };
       listeners.add(listener);
       return () => listeners.delete(listener);
     };
@@ -63,6 +75,7 @@ class SimulatedDevice {
         listen(() => server.listJobs(minimumEndDate), observer),
       listenToCollection: (address, observer) =>
         listen(() => server.listDocuments(address), observer),
+      fetchPastJobs: async () => [],
       setNetworkEnabled: async () => undefined,
       fetchServerTime: () => waitForNetwork().then(() => server.now),
       commit: async (patches, updatedAt) => {
@@ -92,14 +105,14 @@ class SimulatedDevice {
     this.setOnline(this.isOnline);
   }
 
-  setOnline(isOnline) {
+  setOnline(isOnline: boolean) {
     this.isOnline = isOnline;
     if (!isOnline) for (const { observer } of this.listeners) observer.onCurrentChange(false);
     this.engine.connect({ isOnline });
   }
 
   /** Returns whether there was a step to run. */
-  private async runStep(steps) {
+  private async runStep(steps: Step[]) {
     await setImmediate();
     const step = steps.shift();
     step?.();
@@ -118,8 +131,8 @@ class SimulatedDevice {
   /** Like the Firestore adapter, it withholds snapshots while a write is unconfirmed. */
   deliverSnapshots() {
     if (!this.isOnline || this.isCommitting) return;
-    for (const { listDocuments, observer } of this.listeners) {
-      observer.onDocuments(listDocuments());
+    for (const { deliverDocuments, observer } of this.listeners) {
+      deliverDocuments();
       observer.onCurrentChange(true);
     }
   }
@@ -131,7 +144,7 @@ class SimulatedDevice {
   }
 }
 
-export async function launchSyncedDevice(name, server) {
+export async function launchSyncedDevice(name: string, server: ModelServer) {
   const device = new SimulatedDevice(name, server);
   await device.launch();
   await device.runUntilIdle();

@@ -1,17 +1,21 @@
 import { buildItem, DAY_MS, HOUR_MS } from '@cuelight/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { buildSetPatch, buildUpdatePatch } from '../../mobile/src/sync/patches';
+import type { CollectionName } from '../../mobile/src/sync/collections';
+import { buildSetPatch, buildUpdatePatch, type Patch } from '../../mobile/src/sync/patches';
 import { JOB_ID, ModelServer, UID } from './ModelServer';
-import { launchSyncedDevice } from './SimulatedDevice';
+import { launchSyncedDevice, type SimulatedDevice } from './SimulatedDevice';
 
 const SEQUENCE_COUNT = Number(process.env.SIMULATION_SEQUENCE_COUNT ?? 150);
 const CLOCK_ERRORS_MS = [0, 0, 90_000, -HOUR_MS, DAY_MS, -400 * DAY_MS];
 
-const pickElement = (list, choice) => list[choice % list.length];
+type Edit = (device: SimulatedDevice, label: string, choice: number) => Patch[] | undefined;
+type DeviceEvent = (device: SimulatedDevice, server: ModelServer, choice: number) => unknown;
+
+const pickElement = <Element>(list: Element[], choice: number) => list[choice % list.length];
 
 /** Each returns the patches of an edit that carries the unique `label`, or nothing to edit. */
-const EDITS = {
+const EDITS: Record<string, Edit> = {
   renameItem(device, label, choice) {
     const item = pickElement(device.items, choice);
     return item && [buildUpdatePatch('items', JOB_ID, item.id, { title: label })];
@@ -43,7 +47,7 @@ const EDITS = {
   ],
 };
 
-const EVENTS = {
+const EVENTS: Record<string, DeviceEvent> = {
   advanceStorage: (device) => device.advanceStorage(),
   advanceNetwork: (device) => device.advanceNetwork(),
   deliverSnapshots: (device) => device.deliverSnapshots(),
@@ -51,9 +55,16 @@ const EVENTS = {
   toggleConnection: (device) => device.setOnline(!device.isOnline),
   restart: (device) => device.launch(),
   setClock: (device, _server, choice) =>
-    void (device.clockErrorMs = pickElement(CLOCK_ERRORS_MS, choice)),
+    void (device.clockErrorMs = pickElement(CLOCK_ERRORS_MS, choice) ?? 0),
   refuseNextCommit: (_device, server) => void (server.shouldRefuseNextCommit = true),
 };
+
+interface Step {
+  action: string;
+  deviceIndex: 0 | 1;
+  choice: number;
+  elapsedMs: number;
+}
 
 const stepArbitrary = fc.record({
   action: fc.oneof(
@@ -62,16 +73,19 @@ const stepArbitrary = fc.record({
     fc.constantFrom('advanceStorage', 'advanceNetwork'),
     fc.constantFrom('advanceStorage', 'advanceNetwork'),
   ),
-  deviceIndex: fc.nat(1),
+  deviceIndex: fc.constantFrom(0, 1),
   choice: fc.nat(100),
   elapsedMs: fc.nat(120_000),
 });
 
 /** Runs `steps` on two phones of one owner, then lets both reconnect and finish. */
-async function runSequence(steps) {
+async function runSequence(steps: Step[]) {
   const server = new ModelServer();
-  const devices = [await launchSyncedDevice('a', server), await launchSyncedDevice('b', server)];
-  const storedEdits = [];
+  const devices = [
+    await launchSyncedDevice('a', server),
+    await launchSyncedDevice('b', server),
+  ] as const;
+  const storedEdits: { device: SimulatedDevice; label: string; action: string }[] = [];
   for (const [index, { action, deviceIndex, choice, elapsedMs }] of steps.entries()) {
     server.now += elapsedMs;
     const device = devices[deviceIndex];
@@ -93,7 +107,7 @@ async function runSequence(steps) {
   await devices[0].runUntilIdle();
   const commits = server.commits.map((commit) => ({
     ...commit,
-    label: commit.patches[0].fields.title ?? commit.patches[0].fields.text,
+    label: String(commit.patches[0]?.fields.title ?? commit.patches[0]?.fields.text),
   }));
   return {
     server,
@@ -104,7 +118,7 @@ async function runSequence(steps) {
   };
 }
 
-function checkProperty(checkResult) {
+function checkProperty(checkResult: (result: Awaited<ReturnType<typeof runSequence>>) => void) {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 30, maxLength: 120 }),
     async (steps) => checkResult(await runSequence(steps)),
@@ -112,17 +126,19 @@ function checkProperty(checkResult) {
   return fc.assert(property, { seed: 20270313, numRuns: SEQUENCE_COUNT });
 }
 
-const sortById = (documents) =>
+const sortById = (documents: { id: string }[]) =>
   [...documents].sort((first, second) => first.id.localeCompare(second.id));
 
 it('converges both phones on the state of the server', () =>
   checkProperty(({ server, devices }) => {
-    const listVisible = (collection) =>
+    const listVisible = (collection: CollectionName) =>
       sortById(
-        server.listDocuments({ scopeId: JOB_ID, collection }).filter(({ deleted }) => !deleted),
+        server
+          .listDocuments({ scopeId: JOB_ID, collection })
+          .filter((document) => !('deleted' in document && document.deleted)),
       );
     for (const device of devices) {
-      expect([device.state.jobs[JOB_ID].job]).toEqual(listVisible('jobs'));
+      expect([device.state.jobs[JOB_ID]?.job]).toEqual(listVisible('jobs'));
       expect(sortById(device.items)).toEqual(listVisible('items'));
       expect(sortById(device.notes)).toEqual(listVisible('notes'));
       expect(device.state.pendingWriteCount).toBe(0);
@@ -132,7 +148,9 @@ it('converges both phones on the state of the server', () =>
 it('applies or reports every stored edit', () =>
   checkProperty(({ storedEdits, acceptedCommits }) => {
     for (const { device, label } of storedEdits) {
-      const reportedLabels = device.state.issues.map(({ description }) => description);
+      const reportedLabels = device.state.issues.flatMap((issue) =>
+        issue.kind === 'refusedWrite' ? issue.description : [],
+      );
       expect([...acceptedCommits.map((commit) => commit.label), ...reportedLabels]).toContain(
         label,
       );
@@ -151,7 +169,7 @@ it('replays the item edits of each phone in order, with one updatedAt each', () 
   checkProperty(({ acceptedCommits }) => {
     for (const deviceName of ['a', 'b']) {
       const commits = acceptedCommits.filter(
-        (commit) => commit.deviceName === deviceName && commit.patches[0].collection === 'items',
+        (commit) => commit.deviceName === deviceName && commit.patches[0]?.collection === 'items',
       );
       const indexes = commits.map(({ label }) => Number(label.slice('edit'.length)));
       expect(indexes).toEqual([...indexes].sort((first, second) => first - second));
@@ -175,7 +193,7 @@ it('never drops an edit because the clock of its phone is ahead', () =>
 it('keeps a deleted item deleted', () =>
   checkProperty(({ acceptedCommits, devices }) => {
     const deletedIds = acceptedCommits
-      .filter(({ patches }) => patches[0].fields.deleted)
-      .map(({ patches }) => patches[0].id);
+      .filter(({ patches }) => patches[0]?.fields.deleted)
+      .map(({ patches }) => patches[0]?.id);
     expect(devices[0].items.filter(({ id }) => deletedIds.includes(id))).toEqual([]);
   }));

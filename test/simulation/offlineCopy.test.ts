@@ -2,22 +2,22 @@ import { DAY_MS, HOUR_MS } from '@cuelight/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildSetPatch, buildUpdatePatch } from '../../mobile/src/sync/patches';
 import { JOB_ID, ModelServer, UID } from './ModelServer';
-import { launchSyncedDevice } from './SimulatedDevice';
+import { launchSyncedDevice, type SimulatedDevice } from './SimulatedDevice';
 
-let server;
-let device;
+let server: ModelServer;
+let device: SimulatedDevice;
 
 beforeEach(async () => {
   server = new ModelServer();
   device = await launchSyncedDevice('phone', server);
 });
 
-async function renameItem(phone, title) {
+async function renameItem(phone: SimulatedDevice, title: string) {
   void phone.engine.write(title, [buildUpdatePatch('items', JOB_ID, 'item1', { title })]);
   await phone.runUntilIdle();
 }
 
-async function addNote(text) {
+async function addNote(text: string) {
   const note = {
     id: text,
     jobId: JOB_ID,
@@ -28,19 +28,27 @@ async function addNote(text) {
     shiftMinutes: 0,
     source: 'typed',
     deleted: false,
-  };
+  } as const;
   void device.engine.write(text, [buildSetPatch('notes', JOB_ID, note)]);
   await device.runUntilIdle();
 }
 
-async function reconnect(phone) {
+async function reconnect(phone: SimulatedDevice) {
   phone.setOnline(true);
   await phone.runUntilIdle();
 }
 
-function corruptEntry(text) {
-  const [key, value] = [...device.storedValues].find((entry) => entry[1].includes(text));
+function corruptEntry(text: string) {
+  const entry = [...device.storedValues].find(([, value]) => value.includes(text));
+  if (!entry) throw new Error(`No stored entry contains "${text}"`);
+  const [key, value] = entry;
   device.storedValues.set(key, value.slice(0, 20));
+}
+
+/** Delivers an empty result to the jobs query before any other listener reports. */
+function omitJobFromQuery() {
+  const [jobsListener] = device.listeners;
+  jobsListener?.observer.onDocuments([]);
 }
 
 const listIssueKinds = () => device.state.issues.map(({ kind }) => kind);
@@ -76,7 +84,7 @@ describe('conflicting edits', () => {
       await renameItem(otherDevice, 'Later');
       await reconnect(otherDevice);
       await reconnect(device);
-      expect(device.items[0].title).toBe('Later');
+      expect(device.items[0]?.title).toBe('Later');
     },
   );
 });
@@ -86,7 +94,7 @@ describe('a refused write', () => {
 
   it('rolls back', async () => {
     await renameItem(device, 'Vows');
-    expect(device.items[0].title).toBe('Original');
+    expect(device.items[0]?.title).toBe('Original');
   });
 
   it('is still reported after a restart', async () => {
@@ -161,7 +169,7 @@ describe('a storage fault', () => {
     await device.launch();
     await device.launch();
     expect(listIssueKinds()).toEqual(['unreadableWrites']);
-    device.engine.dismissIssue(device.state.issues[0]);
+    device.state.issues.forEach(device.engine.dismissIssue);
     await device.runUntilIdle();
     await device.launch();
     expect(listIssueKinds()).toEqual([]);
@@ -182,7 +190,7 @@ describe('a storage fault', () => {
 });
 
 describe('a past job', () => {
-  async function launchDaysLater(dayCount) {
+  async function launchDaysLater(dayCount: number) {
     server.now += dayCount * DAY_MS;
     await device.launch();
     await device.runUntilIdle();
@@ -225,16 +233,14 @@ it('reports an open job as missing when its link is revoked', async () => {
   server.setJob({ id: JOB_ID, ownerId: 'anotherUser', memberIds: [UID] });
   await device.runUntilIdle();
   device.engine.openJob(JOB_ID);
-  const [jobsListener] = device.listeners;
-  jobsListener.observer.onDocuments([]);
+  omitJobFromQuery();
   expect(device.state).toMatchObject({ missingJobIds: [JOB_ID] });
 });
 
 it('keeps the items of an open job that its owner moves into the past', async () => {
   device.engine.openJob(JOB_ID);
   server.setJob({ id: JOB_ID, startDate: '2026-03-13', endDate: '2026-03-13' });
-  const [jobsListener] = device.listeners;
-  jobsListener.observer.onDocuments([]);
+  omitJobFromQuery();
   expect(device.items).toHaveLength(3);
 });
 

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { createConnection, RECONNECT_DELAYS } from './connection';
+import { createConnection, RECONNECT_DELAYS, type Connection } from './connection';
 
 const { firstDelayMs } = RECONNECT_DELAYS;
-let connection;
-let networkChanges;
+let connection: Connection;
+let networkChanges: boolean[];
 
 beforeEach(() => {
   vi.useFakeTimers();
@@ -16,11 +16,14 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
-it.each(['connecting', 'failed'])('replaces a connection whose listeners stay %s', (status) => {
-  connection.setListenerStatus(status);
-  vi.advanceTimersByTime(firstDelayMs);
-  expect(networkChanges).toEqual([false, true]);
-});
+it.each(['connecting', 'failed'] as const)(
+  'replaces a connection whose listeners stay %s',
+  (status) => {
+    connection.setListenerStatus(status);
+    vi.advanceTimersByTime(firstDelayMs);
+    expect(networkChanges).toEqual([false, true]);
+  },
+);
 
 it('waits twice as long before replacing it again', () => {
   vi.advanceTimersByTime(3 * firstDelayMs - 1);
@@ -29,7 +32,7 @@ it('waits twice as long before replacing it again', () => {
   expect(networkChanges).toHaveLength(4);
 });
 
-it('leaves a live connection alone', () => {
+it('does not replace a live connection', () => {
   connection.setListenerStatus('live');
   vi.runAllTimers();
   expect(networkChanges).toEqual([]);

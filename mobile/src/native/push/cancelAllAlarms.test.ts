@@ -11,7 +11,7 @@ it('cancels a snoozed alarm', async () => {
   expect(triggers.size).toBe(0);
 });
 
-it('is not overtaken by a schedule call in flight', async () => {
+it('cancels the alarms of a schedule call in flight', async () => {
   await Promise.all([createPushService().schedule([vows]), cancelAllAlarms()]);
   expect(triggers.size).toBe(0);
 });

@@ -36,7 +36,7 @@ async function startWithJob(): Promise<ReturnType<typeof startAlarmStore>> {
   return session;
 }
 
-it('leaves the system’s alarms and countdown alone until the jobs have loaded', async () => {
+it('does not change the system’s alarms or countdown until the jobs have loaded', async () => {
   const { services, schedule, show } = startAlarmStore();
   services.lifecycle.enterForeground();
   await advanceTime();
@@ -145,7 +145,7 @@ describe('a scheduling failure', () => {
     expect(listItemIds()).toHaveLength(3);
   });
 
-  it('does not hold back the countdown', async () => {
+  it('does not block the countdown', async () => {
     const { services } = await startWithFailure();
     expect(services.countdown.getSegments()).not.toEqual([]);
   });
