@@ -57,6 +57,7 @@ function createClock(groups: ClockGroups): Clock | null {
   const minute = Number(groups.minute ?? groups.packedMinute ?? 0);
   const notation = getNotation(groups);
   if (minute > 59 || hour > (notation === 'colon' ? LAST_HOUR : 24)) return null;
+  if (groups.letter && hour > 12) return null;
   const letter = (groups.meridiem ?? groups.letter)?.toLowerCase();
   const meridiem = letter === undefined || hour > 12 ? null : letter === 'a' ? 'am' : 'pm';
   return { hour, minute, meridiem, hasLeadingZero: groups.hour?.[0] === '0', notation };

@@ -25,7 +25,7 @@ const CAMEL_CASE_BOUNDARY = /(?<=\p{Ll})(?=\p{Lu}\p{Ll})/gu;
 const FIELD_PATTERNS: [Field, RegExp][] = [
   [
     'duration',
-    /^(?:(?:est|estimated|planned) )?(?:dur(?:ation|ée|ee)?|dauer|length|len|min(?:ute)?s|run(?:ning)? ?time|t?rt|time (?:allowed|needed|allotted)|how long)\b/,
+    /^(?:(?:est|estimated|planned) )?(?:dur(?:ation|ée|ee)?|dauer|length|len|min(?:ute)?s?|run(?:ning)? ?time|t?rt|time (?:allowed|needed|allotted)|how long)\b/,
   ],
   ['day', /^(?:(?:start|event) )?(?:day|date|datum|jour|tag|fecha|día)(?: (?:day|date))?$/],
   [
@@ -34,7 +34,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'start',
-    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|tod|ko|kick ?off|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|air|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
+    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|est|tod|ko|kick ?off|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|air|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
   ],
   ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
   [

@@ -10,7 +10,7 @@ const TRAILING_PUNCTUATION = /(?<![\s\-–—:;,.|·•●○◦▪■*=→_/([�
 const PREPOSITION_AT_END = / (?:at|by|until|from|to|around|before|after|and|for|than)$/;
 export const IN_BRACKETS = /^[([]([^()[\]]*)[)\]]$/;
 const BULLET =
-  /^(?:[-–—•●○◦▪■□◆◇‣⁃*+>→↳✓✔☐·]|\p{Co}|o(?=\s)|\d{1,3}[.)](?=\s)|(?:[a-z]|[IVX]{2,5})[.)](?=\s)|[IVX][.)](?=\s+\d)|\[[ x]?\])/u;
+  /^(?:[-–—•●○◦▪■□◆◇‣⁃*+>→↳✓✔☐·]|\p{Co}|o(?=\s)|\(?\d{1,3}[.)](?=\s)|\d{1,3}-(?=\t)|(?:[a-z]|[IVX]{2,5})[.)](?=\s)|[IVX][.)](?=\s+\d)|\[[ x]?\])/u;
 
 /** Unifies the spellings of a character, such as ligatures, full-width digits and fixed spaces. */
 export function normalizeCharacters(text: string): string {

@@ -13,7 +13,7 @@ const MINUTES_BY_PHRASE: Record<string, number> = {
   thirty: 30,
   'forty five': 45,
 };
-const FRACTION_FIRST = String.raw`(?<fraction>quarter (?:to|past|after)|half[ -](?:past|after)|half(?= [a-z])) (?<nextHour>${HOUR_WORD}|1[0-2]|[1-9])(?: o['’]?clock)?`;
+const FRACTION_FIRST = String.raw`(?<fraction>quarter (?:to|past|after)|half[ -](?:past|after)|half(?= [a-z])|(?<=^|at )half) (?<nextHour>${HOUR_WORD}|1[0-2]|[1-9])(?: o['’]?clock)?`;
 const HOUR_FIRST = String.raw`(?<hour>${HOUR_WORD})[ -](?:o['’]? ?clock|(?<minutes>fifteen|thirty|forty[ -]five))`;
 const PART_OF_DAY = String.raw`(?: in the (?<partOfDay>morning|afternoon|evening)| ?(?<meridiem>[ap])\.?m\b\.?)?`;
 const SPOKEN_CLOCK = new RegExp(

@@ -17,10 +17,10 @@ const PLACEHOLDER =
   /(?:\btime:? )?(?:\bT\.?B\.?[ACD]\b\.?|\bto be (?:confirmed|announced|advised|decided|determined)\b|\?\?:\?\?|^\?{2,})/gi;
 /** The remains of a time that was mistyped or misread, at the start of a row: `7:5pm`, `6:75`. */
 const MALFORMED_TIME =
-  /^(?:\d\d?[:;]\w{1,3}(?: ?[ap]m)?|(?:\S{0,5}\d\S{0,4}|[^\s\p{L}]{0,3})[ap]m|\S{1,2}pm)(?=\s+[-–—|]\s|\t|:? \p{Lu}|$)/u;
+  /^(?:\d\d?[:;]\w{1,3}(?: ?[ap]m)?|(?:\S{0,5}\d\S{0,4}|[^\s\p{L}]{0,3})[ap]m|\S{1,2}pm|\S{1,2}: ?\w\w ?[ap]m)(?=\s+[-–—|*•]\s|\t|:? \p{Lu}|$)/u;
 const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|(?:A[ECWK]|NZ|[AHN])[SD]T|GMT|BST|UTC|[CEW]ES?T|(?:[GIJK]S|SG|HK|SAS)T)\b`;
 const RANGE_CONNECTOR = new RegExp(
-  String.raw`^(?:ish)?\s*(?:[-–—~〜→>]{1,2}|to|until|till?|'til|thru|through|bis|tot|alle|às|à|a|[|,]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
+  String.raw`^(?:ish)?\s*(?:[-–—~〜→>=]{1,2}|to|until|till?|'til|thru|through|bis|tot|alle|às|à|a|[|,]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
   'i',
 );
 const BETWEEN_BEFORE = /\bbetween $/i;

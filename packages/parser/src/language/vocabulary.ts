@@ -7,7 +7,7 @@ function matchAnyWord(words: string): RegExp {
 
 /** A line about the document or a message, whose date or time is not the event's. */
 export const METADATA =
-  /^(?:from|to|cc|sent|subject):|^on .{6,80} wrote:|\b(?:updated|revised|printed|generated|issued|exported|created|edited|modified|signed electronically|as of|version \d|rev\.? ?\d|page \d+ of \d|rsvp|(?:office|opening|business) hours|due(?=:? (?:by |on )?(?:\d\d?(?:[./]\d\d?[./]|\w* [a-z]{3})|[a-z]{3,9} \d)))\b/i;
+  /^(?:from|to|cc|sent|subject):|^on .{6,80} wrote:|\b(?:updated|revised|printed|generated|issued|exported|created|edited|modified|last saved|signed electronically|as of|version \d|rev\.? ?\d|page \d+ of \d|rsvp|(?:office|opening|business) hours|due(?=:? (?:by |on )?(?:\d\d?(?:[./]\d\d?[./]|\w* [a-z]{3})|[a-z]{3,9} \d)))\b/i;
 
 export const CONTACT_DETAILS =
   /\S@\S+\.\w|https?:|www\.|\(?\b\d{3,5}\)?[ .-]\d{3,4}[ .-]\d{3,4}\b|\+\d[\d ]{8}/;
@@ -20,7 +20,7 @@ export const BOOKED_HOURS = /^(?:\p{L}+ )?(?:hours|coverage)\W*$/iu;
 
 /** An instruction or a condition, whose time is not the start of an item. */
 export const REMARK =
-  /^\W*(?:\(|please\b|note\b|nb\b|ps\b|remember\b|if\b)|\b(?:must|should|no later than|by \d)/i;
+  /^\W*(?:\((?!\d+\))|please\b|note\b|nb\b|ps\b|remember\b|if\b)|\b(?:must|should|no later than|by \d)/i;
 
 export const SUPPLIER = matchAnyWord(`
   florists? caterers? catering dj band photographers? videographers? planner coordinator rentals

@@ -3,11 +3,12 @@ import { analyzeTableWithoutHeader } from './headerlessTables';
 import { findHeaderSpans, joinHeaderLevels, joinHeaderLines } from './headers';
 import { groupLines } from './lines';
 import { alignMirroredLines } from './mirroredLines';
+import { joinShortPages } from './joinShortPages';
 import { findPageFurniture } from './pageFurniture';
 import { findPanelSplit } from './panels';
 import { findSidebarSplit, type SidebarSplit } from './sidebars';
 import { joinStackedRanges } from './stackedRanges';
-import { analyzeContinuedTable, analyzeTableUnderHeader } from './tables';
+import { analyzeContinuedTable, analyzeTableUnderHeader, isTimedLine } from './tables';
 import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
 
@@ -23,6 +24,13 @@ export function analyzeSections(
   });
 }
 
+/** Splits the part of a page that is right of a gutter at each further gutter. */
+function listPanels(lines: Line[]): Line[][] {
+  const split = findPanelSplit(lines);
+  if (!split || split.below.length > 0 || split.above.some(isTimedLine)) return [lines];
+  return [[...split.above, ...split.left], ...listPanels(split.right)];
+}
+
 /** `earlierHeader` is the last table header of the pages before, whose table may continue. */
 function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
   const continued =
@@ -36,7 +44,10 @@ function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
   if (split) {
     return [
       ...analyzeLines(split.above, earlierHeader),
-      { kind: 'panels', panels: [analyzeLines(split.left, null), analyzeLines(split.right, null)] },
+      {
+        kind: 'panels',
+        panels: [split.left, ...listPanels(split.right)].map((panel) => analyzeLines(panel, null)),
+      },
       ...analyzeLines(split.below, null),
     ];
   }
@@ -66,8 +77,8 @@ export function analyzePages(pages: TextRun[][]): Block[] {
   const furniture = findPageFurniture(linesByPage);
   const blocks: Block[] = [];
   let lastHeader: TextRun[] | null = null;
-  for (const pageLines of linesByPage) {
-    const lines = pageLines.filter((line) => !furniture.has(line));
+  const bodies = linesByPage.map((lines) => lines.filter((line) => !furniture.has(line)));
+  for (const lines of joinShortPages(bodies)) {
     blocks.push(...analyzeLines(lines, lastHeader));
     lastHeader = lines.map(findHeaderSpans).findLast(Boolean) ?? lastHeader;
   }

@@ -2,6 +2,7 @@ import { normalizeCharacters, removeEmphasis } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { splitWhere } from '../statistics';
 import { analyzeSections } from './analyzePages';
+import { findFlattenedTable } from './flattenedTables';
 import { createGridBlock, findDelimitedTable } from './grids';
 import { createLine } from './lines';
 import { findPanelSplit } from './panels';
@@ -88,8 +89,8 @@ function splitBoxedRow(text: string): string[] {
 /** Finds the tables and lists in pasted or typed text, CSV included. */
 export function analyzeText(text: string): Block[] {
   const texts = normalizeCharacters(text).split(LINE_BREAK).map(cleanLine);
-  const delimitedRows = findDelimitedTable(texts);
-  if (delimitedRows) return [createGridBlock(delimitedRows)];
+  const grid = findDelimitedTable(texts) ?? findFlattenedTable(texts);
+  if (grid) return [createGridBlock(grid)];
 
   return splitWhere(texts, (previous, next) => isBoxedRow(previous) !== isBoxedRow(next)).flatMap(
     (section) =>

@@ -1,4 +1,4 @@
-import { areTrackNames, mayBeHeaderRow } from '../language/fieldNames';
+import { areTrackNames, mayBeHeaderRow, parseLabelledValue } from '../language/fieldNames';
 import { endsMidSentence } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { getShare } from '../statistics';
@@ -26,6 +26,10 @@ function isTimeCell(span: TextRun | undefined): boolean {
   );
 }
 
+function hasTitleBesideTime({ spans }: Line): boolean {
+  return spans.slice(1).some(({ text }) => parseLabelledValue(text)?.field !== 'location');
+}
+
 /** The boundaries of a table with the times in its first column, and not above their titles. */
 function findTimeFirstBoundaries(body: Line[], timedLines: Line[]): number[] | null {
   const timeRight = Math.min(...timedLines.map((line) => line.spans[0]?.right ?? 0));
@@ -35,6 +39,7 @@ function findTimeFirstBoundaries(body: Line[], timedLines: Line[]): number[] | n
   const [boundary = -Infinity] = boundaries;
   const firstColumn = body.flatMap(({ spans }) => spans.filter((span) => span.left < boundary));
   const isTable =
+    (getShare(timedLines, hasTitleBesideTime) > 0.3 || getShare(firstColumn, isTimeCell) > 0.7) &&
     getShare(
       timedLines,
       ({ spans: [span] }) => isTimeCell(span) && (span?.right ?? 0) <= boundary,
@@ -63,26 +68,29 @@ function analyzeTimetable(lines: Line[], [firstRow]: Line[]): Block[] | null {
   return table ? [{ kind: 'list', lines: lines.slice(0, headerIndex) }, ...table] : null;
 }
 
-/** A header that has too few known names to be found alone is directly above the first row. */
+/** A header with too few known names to be found alone is above the first row or its heading. */
 function analyzeUnderDoubtfulHeader(lines: Line[], startIndex: number): Block[] | null {
-  const names = lines[startIndex - 1]?.spans ?? [];
+  const headerIndex = startIndex - (lines[startIndex - 1]?.spans.length === 1 ? 2 : 1);
+  const names = lines[headerIndex]?.spans ?? [];
   const table =
     mayBeHeaderRow(names.map(({ text }) => text)) &&
-    analyzeTableUnderHeader(names, lines.slice(startIndex));
-  return table ? [{ kind: 'list', lines: lines.slice(0, startIndex - 1) }, ...table] : null;
+    analyzeTableUnderHeader(names, lines.slice(headerIndex + 1));
+  return table ? [{ kind: 'list', lines: lines.slice(0, headerIndex) }, ...table] : null;
 }
 
-/** Finds the rows with the time last, after their title. */
+/** Finds the rows with the time last, in line or not. */
 function findTimeLastRows(lines: Line[], timeFirstCount: number): Line[] | null {
   const rows = lines.filter(({ spans }) => spans.length > 1 && isTimeCell(spans.at(-1)));
   const isTable = rows.length >= FEWEST_ROWS_WITH_TIME_LATER && rows.length > timeFirstCount * 1.5;
   return isTable ? rows : null;
 }
 
-/** Finds the rows with the time in a middle column, after a label that some rows may lack. */
-function findTimeMiddleRows(lines: Line[]): Line[] | null {
+/** Finds the rows with a column of times after a title, or after a label that some rows may lack. */
+function findLabelledRows(lines: Line[]): Line[] | null {
   const times = new Set(findMainTimeColumn(lines).filter(isTimeCell));
-  const rows = lines.filter(({ spans }) => spans.slice(0, -1).some((span) => times.has(span)));
+  const rows = lines.filter(
+    ({ spans }) => spans.length > 1 && spans.some((span) => times.has(span)),
+  );
   const labelledCount = rows.filter(({ spans: [first] }) => !isTimeCell(first)).length;
   const isTable =
     rows.length >= Math.max(FEWEST_ROWS_WITH_TIME_LATER, times.size * 0.8) &&
@@ -97,7 +105,7 @@ export function analyzeTableWithoutHeader(lines: Line[]): Block[] | null {
       findLeadingTime(line.spans[0]?.text ?? '') &&
       !(line.spans.length === 1 && endsMidSentence(lines[index - 1]?.text ?? '')),
   );
-  const timeLater = findTimeLastRows(lines, timeFirst.length) ?? findTimeMiddleRows(lines);
+  const timeLater = findLabelledRows(lines) ?? findTimeLastRows(lines, timeFirst.length);
   if (!timeLater && timeFirst.length < FEWEST_ROWS_WITH_TIME_FIRST) return null;
 
   const [startIndex, endIndex] = findBodyRange(lines, timeLater ?? timeFirst);

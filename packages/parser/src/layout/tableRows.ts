@@ -101,9 +101,16 @@ function findRowStarts(lines: TableLine[]): Set<TableLine> {
       const boundary = stretch.findLast((gap) => gap.width >= widest - PITCH_TOLERANCE);
       starts.add((boundary ?? last).next);
     }
-    for (const { next, width } of stretch) {
+    for (const { previous, next, width } of stretch) {
       const isRowGap = width > WIDEST_PARAGRAPH_PITCH && width >= rowPitch - PITCH_TOLERANCE;
-      if (isRowGap || width > WIDEST_PITCH_IN_ROW) starts.add(next);
+      const followsHeading =
+        next.role === 'anchor' &&
+        starts.has(previous) &&
+        previous.role === 'continuation' &&
+        previous.line.size > size * 1.1 &&
+        previous.line.left === next.line.left &&
+        width >= rowPitch;
+      if (isRowGap || followsHeading || width > WIDEST_PITCH_IN_ROW) starts.add(next);
     }
   }
   return starts;

@@ -63,3 +63,12 @@ it('keeps a detail that recurs in the margins of two pages', async () => {
   const second = layOutTable([50], [['3pm Drinks'], ['Location: Elms']], 60, 12);
   expect(await parsePages(first, second)).toEqual(['14:00 Vows @ Elms', '15:00 Drinks @ Elms']);
 });
+
+it('reads a page with too few rows for a table as part of the page before', async () => {
+  const first = layOutTable(
+    [50, 400],
+    ROWS.map((cells) => cells.toReversed()),
+  );
+  const second = layOutTable([50, 400], [['Vans leave', '19:00']]);
+  expect(await parsePages(first, second)).toEqual([...EXPECTED, '19:00 Vans leave']);
+});

@@ -18,8 +18,7 @@ export interface Column {
 const CUE_NUMBER = /^\w{1,5} ?\d+\w?$/;
 const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
 const NUMBER = /^\d{1,3}\.?$/;
-const MAY_NAME_LOCATION =
-  /^(?:at|in|set|setting|position|spot|destination|meet(?:ing point| at))$/i;
+const MAY_NAME_LOCATION = /^(?:at|set|setting|position|spot|destination|meet(?:ing point| at))$/i;
 const LONGEST_PLACE_WORDS = 5;
 
 function isTime(value: string): boolean {
@@ -117,10 +116,13 @@ function assignTitle(columns: Column[], rowCount: number): void {
     );
   }
   const named = fullColumns.filter(({ role }) => role === 'title');
-  const described = fullColumns.filter(({ role }) => role === 'description');
+  const unnamed = fullColumns.filter(({ role }) => role === null);
+  const described = fullColumns.filter(
+    ({ role, name }) =>
+      role === 'description' && !(MAY_NAME_LOCATION.test(name) && unnamed.some(isVaried)),
+  );
   let title = [...named, ...described].find(isVaried) ?? named[0] ?? described[0];
   if (!title && assignTracks(columns, rowCount)) return;
-  const unnamed = fullColumns.filter(({ role }) => role === null);
   title ??=
     unnamed.find(
       (column) => isVaried(column) && getShare(column.values, (value) => PLACE.test(value)) < 0.6,
@@ -133,6 +135,21 @@ function assignTitle(columns: Column[], rowCount: number): void {
     if (column === title) column.role = 'title';
     else if (column.role === 'title') column.role = null;
   }
+}
+
+/** Finds the locations under a header that only may mean them, or under none. */
+function assignLocation(columns: Column[]): void {
+  const candidates = columns.filter((column) =>
+    column.name === ''
+      ? column.role === null && isPlaceList(column.values)
+      : (column.role === null || column.role === 'description') &&
+        MAY_NAME_LOCATION.test(column.name) &&
+        isText(column),
+  );
+  const location = findMaximum(candidates, ({ values }) =>
+    getShare(values, (value) => PLACE.test(value)),
+  );
+  if (location) location.role = 'location';
 }
 
 /** Decides what each column holds: from its header where that fits the values, else from them. */
@@ -154,14 +171,6 @@ export function assignColumnRoles(header: string[], rows: string[][]): Column[] 
     const areMinutes = column.values.every((value) => Number(value) % 5 === 0);
     column.role = areMinutes ? 'duration' : 'index';
   }
-  if (!columns.some(({ role }) => role === 'location')) {
-    const location = columns.find(
-      ({ role, name, values }) =>
-        ((role === null && name === '') || MAY_NAME_LOCATION.test(name)) &&
-        role !== 'title' &&
-        isPlaceList(values),
-    );
-    if (location) location.role = 'location';
-  }
+  if (!columns.some(({ role }) => role === 'location')) assignLocation(columns);
   return columns;
 }

@@ -11,7 +11,7 @@ import {
 import { findTimes, isCertainTime } from '../language/times';
 import type { Draft, Entry } from './types';
 
-const NUMBERED_NAME = /^\p{L}+\.? ?\d+\w?$/u;
+const NUMBERED_NAME = /^\p{L}+\.? ?\d+\w?$|\b(?:INT|EXT)\b/u;
 const LOCATION_IN_TITLE =
   /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|loc|venue|where|room|place|ort|lieu|lugar): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
 const END_IN_TITLE = /[(,]? ?\b(?:and )?(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
@@ -19,8 +19,9 @@ const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
 const LEADING_BRACKETS = /^\s*\((?<remark>[^()]+ [^()]+)\)(?=.*\p{L})/u;
 const REMARK_SEPARATOR =
   /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft|incl|approx))[.!]\s|\s(?=(?:notes?|nb):)/iu;
-const BEFORE_NEXT_LABEL =
-  /(?:\s[·•|–—-]\s|\t)(?=\s*\p{L}+:)|\s(?=(?:Who|Lead|Contact|Duration|Notes?|Pax|Guests|Setup)(?:: |\t))/u;
+const FIELD_BOUNDARY =
+  /\s[·•|]\s|(?:\s[–—-]\s|\t|,\s)(?=\s*(?:\p{L}+:|@))|\s(?=(?:Who|Lead|Contact|Duration|Notes?|Pax|Guests|Setup)(?:: |\t))/u;
+const REMARK_AFTER_LOCATION = /, (?=\p{Ll}+ )/u;
 /** Unlike "Capt.", a word in lower case or a long one is no abbreviation before a name. */
 const SENTENCE_END = /(?: \p{Ll}+|\p{L}{6})[.!]\s$/u;
 const FEWEST_REMARK_WORDS = 4;
@@ -53,14 +54,21 @@ export function setEndTime(draft: Draft, text: string): boolean {
 
 /** Adds text from under or beside the title: a labelled field, a duration or else a note. */
 export function addDetail(draft: Draft, text: string): void {
-  const parts = text.split(BEFORE_NEXT_LABEL);
-  for (const part of parts.some(parseLabelledValue) ? parts : [text]) addField(draft, part);
+  const parts = text.split(FIELD_BOUNDARY);
+  const hasFields = parts.some((part) => parseLabelledValue(part) || parseDuration(part) !== null);
+  for (const part of hasFields ? parts : [text]) addField(draft, part);
+}
+
+function setLocation(draft: Draft, text: string): void {
+  const [location = '', ...remarks] = text.split(REMARK_AFTER_LOCATION);
+  draft.location = trimDecoration(location);
+  draft.notes.push(...remarks);
 }
 
 function addField(draft: Draft, text: string): void {
   const { field, value = text } = parseLabelledValue(text) ?? {};
   const minutes = parseDuration(value);
-  if (field === 'location' && draft.location === null) draft.location = trimDecoration(value);
+  if (field === 'location' && draft.location === null) setLocation(draft, value);
   else if (field === 'title' && draft.title === '') draft.title = value;
   else if (minutes !== null && draft.durationMinutes === null) draft.durationMinutes = minutes;
   else if (field === 'notes') draft.notes.push(value);
@@ -83,7 +91,7 @@ export function hasLocationMarker(text: string): boolean {
 function moveLocation(draft: Draft): void {
   const match = LOCATION_IN_TITLE.exec(draft.title);
   if (!match || draft.location !== null || !hasLocationMarker(draft.title)) return;
-  draft.location = trimDecoration(match.groups?.location ?? '');
+  setLocation(draft, match.groups?.location ?? '');
   addDetail(draft, trimDecoration(draft.title.slice(match.index + match[0].length)));
   draft.title = draft.title.slice(0, match.index);
 }

@@ -1,7 +1,7 @@
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, hasLetterOrDigit, hasWord, trimDecoration } from '../language/phrases';
-import { PLACE } from '../language/vocabulary';
+import { PLACE, SUPPLIER } from '../language/vocabulary';
 import { getShare } from '../statistics';
 import { isPlaceList } from './columnRoles';
 import { addDetail, refineTitle } from './drafts';
@@ -11,7 +11,7 @@ const LEADING_SEPARATOR = /^[-–—,]\s*/;
 const FIELD_SEPARATOR = /\t|\s?\|\s?|\s[·•]\s|\.{4,}/;
 /** These separate fields only in a sheet that has one on most rows. */
 const OCCASIONAL_SEPARATORS = [
-  /\s[-–—]{1,2}\s/,
+  /(?<!^\W*(?:session|part|act|set|round|panel|talk|workshop) \d\d?)\s[-–—]{1,2}\s/i,
   /\s\/{1,2}\s/,
   /\s[>→]\s/,
   /;\s/,
@@ -20,6 +20,7 @@ const OCCASIONAL_SEPARATORS = [
 ];
 const TITLE_LABEL =
   /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?: ?:-? ?|\t)/i;
+const BRACKETED_ENDING = /(?<=\p{L}) [([]([^()[\]:@]+)[)\]]$/u;
 const LONGEST_PLACE_NAME_WORDS = 3;
 const USUAL_SHARE = 0.6;
 
@@ -80,29 +81,48 @@ export function isPlaceName(text: string): boolean {
   );
 }
 
-/** A row may have its room beside the time and its title on the line below. */
-function swapPlacesAndTitles(drafts: Draft[]): void {
-  const firstNotes = drafts.flatMap(({ notes, location }) => (location === null && notes[0]) || []);
-  const areTitlesPlaces = getShare(drafts, ({ title }) => isPlaceName(title)) >= USUAL_SHARE;
-  if (
-    drafts.length < 3 ||
-    firstNotes.length < drafts.length ||
-    !areTitlesPlaces ||
-    isPlaceList(firstNotes)
-  )
-    return;
-  for (const draft of drafts) {
-    draft.location = draft.title;
+/** True for the owners or the kinds of rows, which recur or name a supplier. */
+function areCategories(texts: string[]): boolean {
+  return (
+    new Set(texts).size <= texts.length * USUAL_SHARE ||
+    getShare(texts, (text) => countWords(text) === 1 && SUPPLIER.test(text)) >= USUAL_SHARE
+  );
+}
+
+/** The field beside the time may be a room or an owner, with the title after it or below it. */
+function promoteSecondFields(drafts: Draft[]): void {
+  const titles = drafts.map(({ title }) => trimDecoration(title));
+  const seconds = drafts.flatMap(({ notes }) => notes[0] ?? []);
+  const areSecondsTitles =
+    seconds.length >= Math.max(3, drafts.length * 0.9) &&
+    new Set(seconds).size > seconds.length * 0.8 &&
+    getShare(seconds, isPlaceName) < 0.4 &&
+    !seconds.some((text) => parseLabelledValue(text));
+  if (!areSecondsTitles) return;
+  const areTitlesPlaces = getShare(titles, isPlaceName) >= USUAL_SHARE;
+  if (!areTitlesPlaces && !areCategories(titles)) return;
+  for (const draft of drafts.filter(({ notes }) => notes.length > 0)) {
+    const first = trimDecoration(draft.title);
     draft.title = draft.notes.shift() ?? '';
+    if (areTitlesPlaces && draft.location === null) draft.location = first;
+    else draft.notes.push(first);
   }
+}
+
+/** Where most titles end in a place in brackets, makes it a field of its own. */
+function separateBracketedPlaces(drafts: Draft[]): void {
+  const places = drafts.flatMap(({ title }) => BRACKETED_ENDING.exec(title)?.[1] ?? []);
+  if (places.length < Math.max(3, drafts.length * USUAL_SHARE) || !isPlaceList(places)) return;
+  for (const draft of drafts) draft.title = draft.title.replace(BRACKETED_ENDING, '\t@ $1');
 }
 
 /** Splits titles such as "Ceremony | Elm Lawn | 30 mins", and moves each field to its property. */
 export function distributeFields(drafts: Draft[]): void {
   for (const draft of drafts) draft.title = draft.title.replace(TITLE_LABEL, '');
+  separateBracketedPlaces(drafts);
   const separator = findUsualSeparator(drafts.map((draft) => draft.title));
   for (const draft of drafts) splitTitle(draft, separator);
-  swapPlacesAndTitles(drafts);
+  promoteSecondFields(drafts);
   moveLocations(drafts);
   for (const draft of drafts) refineTitle(draft, { hasRemarks: true });
 }

@@ -1,5 +1,6 @@
 import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
+import { parseLabelledValue } from '../language/fieldNames';
 import {
   countWords,
   endsMidSentence,
@@ -36,15 +37,26 @@ export interface ListLine extends Line {
 }
 
 const FIELD_SEPARATOR = /^\s*(?:$|[\t|(@,·•]|[-–—]\s)/;
+const LEADING_SEPARATOR = /^[\s|·•–—-]+/;
+const LATER_SEPARATOR = /[\t|·•]| [-–—] /;
 const AUXILIARY_AT_END = / (?:is|are|will be)(?= $)/;
 const CALL_LABEL = /^(?:CALL(?: TIME)?|Call [Tt]ime):? $/;
 const FROM_FIRST_DIGIT = /\d.*/;
 const LABEL_COLON = /:\s*$/;
 const LOWERCASE_WORD_AFTER = /^ \p{Ll}/u;
+const TIME_BEFORE_TITLE = /^[\d:.\s–—|-]+(?:[ap]m[\d:.\s–—|-]+)*(?<!\. )\p{Lu}\p{Ll}/u;
 const FEWEST_HEADER_BOXES = 3;
 
+function isOnlyLocation(text: string): boolean {
+  const [first = '', ...otherFields] = text.replace(LEADING_SEPARATOR, '').split(LATER_SEPARATOR);
+  return otherFields.length === 0 && parseLabelledValue(first)?.field === 'location';
+}
+
 function getPosition(before: string, after: string): TimePosition {
-  const hasTitleAfter = hasLetterOrDigit(after) && parseDuration(after) === null;
+  const hasTitleAfter =
+    hasLetterOrDigit(after) &&
+    parseDuration(after) === null &&
+    (before !== '' || !isOnlyLocation(after));
   if (before === '') return hasTitleAfter ? 'leading' : 'alone';
   if (CALL_LABEL.test(before) && WORD_AFTER.test(after)) return 'leading';
   return !hasTitleAfter || FIELD_SEPARATOR.test(after) ? 'trailing' : 'inline';
@@ -88,7 +100,10 @@ export function classifyLines(sourceLines: Line[]): ListLine[] {
   const splits = lines.map((line, index) => {
     const previous = lines[index - 1];
     const isWrapped =
-      previous && endsMidSentence(previous.text) && getLineGap(previous, line) < PARAGRAPH_GAP;
+      previous &&
+      endsMidSentence(previous.text) &&
+      !TIME_BEFORE_TITLE.test(line.text) &&
+      getLineGap(previous, line) < PARAGRAPH_GAP;
     return isWrapped || isInHeaderBoxes(line) ? null : splitAtTime(line.text);
   });
   const trimmedSplits = removeBoilerplate(splits);

@@ -1,8 +1,10 @@
 import { parseLabelledValue } from '../language/fieldNames';
-import { trimDecoration } from '../language/phrases';
-import { splitWhere } from '../statistics';
+import { countWords, trimDecoration } from '../language/phrases';
+import { getShare, splitWhere } from '../statistics';
 import { isPlaceName } from './listFields';
 import { type Entry, isDraft } from './types';
+
+const LONGEST_NAME_WORDS = 3;
 
 function setLocations(entries: Entry[], location: string): void {
   for (const draft of entries.filter(isDraft)) draft.location ??= trimDecoration(location);
@@ -17,7 +19,8 @@ function listHeadings(entries: Entry[]): string[] {
 /** Schedules that are side by side, each under the name of a room, take those as locations. */
 export function applyColumnHeadings(panels: Entry[][]): void {
   const headings = panels.map((panel) => listHeadings(panel).at(-1) ?? '');
-  if (!headings.every(isPlaceName)) return;
+  const areNames = headings.every((text) => text !== '' && countWords(text) <= LONGEST_NAME_WORDS);
+  if (!areNames || getShare(headings, isPlaceName) <= 0.5) return;
   for (const [index, panel] of panels.entries()) setLocations(panel, headings[index] ?? '');
 }
 

@@ -28,3 +28,22 @@ it('reads "Finish" after a dash as a title', async () => {
   const sheet = parseLines('2pm - Vows', '3pm - Drinks', '11pm - Finish');
   expect(await formatItems(sheet)).toContain('23:00 Finish');
 });
+
+it('reads rows that have lost their line breaks', async () => {
+  expect(await formatItems(parseLines(TIME_FIRST.join(' ')))).toEqual(EXPECTED);
+});
+
+it('does not read the number of a scene as a time', async () => {
+  const sheet = parseLines('Crew call (7am)', 'Sc 4A Kitchen (8:05am)', 'Lunch (1pm)');
+  expect(await formatItems(sheet)).toContain('08:05 Sc 4A Kitchen');
+});
+
+it('reads a row under a note that ends in a preposition', async () => {
+  const sheet = parseLines(
+    '9am Talk',
+    'Slides are due the night before',
+    '11:20 Roundtable',
+    '1pm Lunch',
+  );
+  expect(await formatItems(sheet)).toContain('11:20 Roundtable');
+});

@@ -18,6 +18,7 @@ describe('layouts', () => {
       'Contracted hours: 1pm - 9pm\n\nCeremony (2pm)\nDrinks (3pm)\nDinner (6pm)',
     ],
     ['a tide time above the rows', 'High tide: 1:50pm\n\nCeremony: 2pm\nDrinks: 3pm\nDinner: 6pm'],
+    ['numbers in brackets', '(1) Ceremony - 2pm\n(2) Drinks - 3pm\n(3) Dinner - 6pm'],
     ['a list with Roman numerals', 'I. 2pm Ceremony\nII. 3pm Drinks\nIII. 6pm Dinner'],
     [
       'titles above a time and a speaker',

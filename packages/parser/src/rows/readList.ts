@@ -10,14 +10,16 @@ import { createLooseEntry, hasLocationMarker } from './drafts';
 import { distributeFields } from './listFields';
 import type { ListLine } from './listLines';
 import { markItemLines } from './markItemLines';
+import { findMargin } from './margins';
 import { readListItem } from './readListItem';
 import { areTitlesAboveTimes, joinTitlesToBylines, moveTimesAboveTitles } from './titlesAboveTimes';
 import { type Entry, isDraft } from './types';
 
 const LONGEST_HEADING_WORDS = 6;
+const PART_OF_DAY = /^(?:Morning|Afternoon|Evening)$/;
 
 function isHeading({ text }: ListLine): boolean {
-  if (text.startsWith('#')) return true;
+  if (text.startsWith('#') || PART_OF_DAY.test(text)) return true;
   return countWords(text) <= LONGEST_HEADING_WORDS && (isUpperCase(text) || text.endsWith(':'));
 }
 
@@ -35,9 +37,11 @@ function measureWidestGaps(lines: ListLine[], style: ListStyle): WidestGaps {
     0.35,
   );
   const text = style === 'alone' ? PARAGRAPH_GAP : Math.max(PARAGRAPH_GAP, usualGap * 1.3);
-  const fieldGaps = pairs
-    .filter(([, line]) => !line.startsItem && parseLabelledValue(line.text))
-    .map((pair) => getLineGap(...pair));
+  const fieldGaps = pairs.flatMap(([above, line], index) => {
+    const gap = getLineGap(above, line);
+    const isDetail = !line.startsItem && gap <= getLineGap(line, lines[index + 2]) * 1.1;
+    return isDetail && parseLabelledValue(line.text) ? gap : [];
+  });
   const itemCount = lines.filter((line) => line.startsItem).length;
   const areFieldsUsual = fieldGaps.length >= Math.max(2, itemCount / 2);
   return { text, field: areFieldsUsual ? Math.max(text, getMedian(fieldGaps) * 1.2) : text };
@@ -95,8 +99,7 @@ export function readList(listLines: ListLine[], conventions: Conventions): Entry
       : joinTitlesToBylines(marked);
   const groups = splitWhere(lines, (_, next) => next.startsItem);
   const widestGaps = measureWidestGaps(lines, style);
-  const bodyLines = groups.filter(([first]) => first?.startsItem).flat();
-  const wrapRight = bodyLines.reduce((right, line) => Math.max(right, line.right), 0);
+  const margin = findMargin(groups.filter(([first]) => first?.startsItem));
 
   const entries = groups.flatMap((group): Entry[] => {
     const [itemLine, ...following] = group;
@@ -106,7 +109,7 @@ export function readList(listLines: ListLine[], conventions: Conventions): Entry
     return [
       ...(day ? [{ kind: 'day', day, text: '' } as const] : []),
       ...groupDetails(itemLine, following.slice(0, detailCount)).map((details) =>
-        readListItem(itemLine, details, wrapRight),
+        readListItem(itemLine, details, margin),
       ),
       ...following.slice(detailCount).map((line) => createLooseEntry(line.text)),
     ];

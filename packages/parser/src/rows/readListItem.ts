@@ -5,12 +5,11 @@ import { isWrappedHeadline, isWrappedLine } from '../layout/wrapping';
 import { splitWhere } from '../statistics';
 import { addDetail, createDraft } from './drafts';
 import type { ListLine } from './listLines';
+import { getWrapWidth, type Margin } from './margins';
 import type { Draft } from './types';
 
 const GENERIC_TIME_LABEL = /^(?:time|when|start|from)/i;
 const PART_OF_TIME = /\d|^[ap]\.?m/i;
-/** Text that reaches this many characters may have been wrapped by a margin. */
-const SHORTEST_WRAPPED_LINE = 40;
 
 function getTimeConfidence({ runs, timed, confidence }: ListLine): number {
   const timeRuns = runs.filter(
@@ -33,8 +32,8 @@ function getTimeLabel(text: string): string {
   return field === 'start' && !GENERIC_TIME_LABEL.test(label) ? label : '';
 }
 
-/** Reads the line that has an item's time and the lines under it. Text wraps at `wrapRight`. */
-export function readListItem(itemLine: ListLine, details: ListLine[], wrapRight: number): Draft {
+/** Reads the line that has an item's time and the lines under it. */
+export function readListItem(itemLine: ListLine, details: ListLine[], margin: Margin): Draft {
   const { timed } = itemLine;
   const isTimeAlone = timed?.position === 'alone';
   const draft = createDraft({
@@ -46,8 +45,7 @@ export function readListItem(itemLine: ListLine, details: ListLine[], wrapRight:
   });
   const paragraphs = splitWhere([itemLine, ...details], (previous, next) => {
     if (isTimeAlone && previous !== itemLine && isWrappedHeadline(previous, next)) return false;
-    const mayWrap = previous.text.length >= SHORTEST_WRAPPED_LINE;
-    const wrapWidth = mayWrap ? wrapRight - previous.left : Infinity;
+    const wrapWidth = getWrapWidth(previous, next, margin);
     return (previous === itemLine && isTimeAlone) || !isWrappedLine(previous, next, wrapWidth);
   }).map((lines) =>
     lines.map((line) => (line === itemLine ? (timed?.rest ?? '') : line.text)).join(' '),

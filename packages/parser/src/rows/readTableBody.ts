@@ -101,7 +101,9 @@ export function readTableBody(rows: TableRow[], table: Table): Entry[] {
     const isInBody =
       index < firstTimedIndex
         ? index === firstTimedIndex - 1 && MISREAD_TIME.test(timeCell)
-        : index <= lastTimedIndex + 1 || timeCell === '';
+        : index <= lastTimedIndex ||
+          (!CONTACT_DETAILS.test(formatRow(row)) &&
+            (index === lastTimedIndex + 1 || timeCell === ''));
     if (isTimed[index] ? countCells(row) > 1 : isInBody && isUntimedItem(row, table)) {
       entries.push(...[findRowDay(row, table) ?? []].flat(), readTableRow(row, table));
     } else if (isTimed[index] && row.cells.length > 1 && isNoteRow(rows[index + 1] ?? row)) {

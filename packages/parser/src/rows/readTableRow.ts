@@ -9,6 +9,7 @@ import {
 import { findTimes, isBareNumber } from '../language/times';
 import { PLACE } from '../language/vocabulary';
 import type { TableRow } from '../layout/types';
+import { getShare } from '../statistics';
 import type { Column } from './columnRoles';
 import { addDetail, createDraft, refineTitle, setEndTime } from './drafts';
 import type { DayEntry, Draft } from './types';
@@ -109,10 +110,7 @@ function createRowDraft(row: TableRow, table: Table, titleColumn: Column | undef
     if (cell && !isReadElsewhere) readCell(draft, cell, column, table);
   }
   if (draft.title === '') draft.title = draft.notes.shift() ?? '';
-  const hasNotesColumn = table.columns.some(
-    ({ role }) => role === 'notes' || role === 'description',
-  );
-  refineTitle(draft, { hasRemarks: !hasNotesColumn });
+  refineTitle(draft, { hasRemarks: table.columns.every(({ name }) => name === '') });
   return draft;
 }
 
@@ -129,9 +127,8 @@ export function readTrackCell(row: TableRow, table: Table, track: Column): Draft
   const draft = createRowDraft(row, table, track);
   const name = collapseWhitespace(track.name);
   if (row.hasMergedCell || findDay(name)) return draft;
-  const areRooms = table.columns.some(
-    (column) => column.role === 'track' && PLACE.test(column.name),
-  );
+  const tracks = table.columns.filter(({ role }) => role === 'track');
+  const areRooms = getShare(tracks, (column) => PLACE.test(column.name)) >= 0.5;
   if (areRooms) draft.location ??= name;
   else draft.notes.unshift(name);
   return draft;

@@ -20,10 +20,11 @@ export interface TimeSplit {
 export const WORD_AFTER = /^ \p{L}/u;
 const ROW_NUMBER =
   /^(?:#?\d{1,3}[.):]?|(?:cue|item|q|lx|sq) ?#?\d{1,3}\w?[.):]?)\s+(?:[-–—|]\s+)?$/i;
-/** OCR reads an empty checkbox as round letters. */
-const MISREAD_CHECKBOX = /^[([]?[OoC0©J]{1,3}[)\]]?\s$/;
-const QUANTITY_BEFORE =
-  /\b(?:room|suite|table|level|track|gate|channel|no|v|version|scene|rev)\.? $/i;
+/** OCR reads an empty checkbox as round letters, and the 10 of a numbered list as IO. */
+const MISREAD_MARKER = /^(?:[([]?[OoC0©J]{1,3}[)\]]?|[ILlO\d]{2}\.)\s$/;
+const NUMBER_WITH_LETTER = /^\d+[ap]$/i;
+const NUMBERED_NOUN_BEFORE =
+  /\b(?:room|suite|table|level|track|gate|channel|no|v|version|scene|sc|shot|hall|studio|rev)\.? $/i;
 const TIME_PREPOSITION = /^(?:at|from|around) /i;
 const DETAIL_LABEL =
   /^\W*(?:notes?|nb|comments?|details?|description|location|where|venue|address|duration|length|ends?|end time|finish|until)\b ?:/i;
@@ -36,8 +37,19 @@ const BRACKET_AFTER = /^[)\]]/;
 const LONGEST_SEARCHED_TEXT = 400;
 
 function isAddress(text: string, time: TimeMention): boolean {
-  const isNumber = isBareNumber(time) || time.start?.notation === 'digits';
-  return isNumber && STREET_ADDRESS.test(text.slice(time.startIndex, time.endIndex + 30));
+  if (!isBareNumber(time) && time.start?.notation !== 'digits') return false;
+  const address = STREET_ADDRESS.exec(text.slice(time.startIndex, time.endIndex + 30));
+  return address !== null && address.index < time.text.length;
+}
+
+/** True for the 2.10 of "Room 2.10" and the 4A of "Scene 4A". */
+function isIdentifier(text: string, time: TimeMention): boolean {
+  const mayBeIdentifier = !isCertainTime(time) || NUMBER_WITH_LETTER.test(time.text);
+  return (
+    mayBeIdentifier &&
+    !TIME_PREPOSITION.test(time.text) &&
+    NUMBERED_NOUN_BEFORE.test(text.slice(0, time.startIndex))
+  );
 }
 
 function chooseTime(text: string): TimeMention | undefined {
@@ -55,7 +67,7 @@ function chooseTime(text: string): TimeMention | undefined {
   const others = times.filter(
     (time) =>
       (!isBareNumber(time) || TIME_PREPOSITION.test(time.text)) &&
-      !QUANTITY_BEFORE.test(text.slice(0, time.startIndex)) &&
+      !isIdentifier(text, time) &&
       !(parseDuration(time.text) !== null && text.includes(`(${time.text}`)),
   );
   const certain = others.filter(isCertainTime);
@@ -79,7 +91,7 @@ export function splitAtTime(lineText: string): TimeSplit | null {
     .slice(0, time.startIndex)
     .replace(BRACKET_BEFORE, '')
     .replace(TIME_LABEL_BEFORE, '');
-  const isMarker = ROW_NUMBER.test(prefix) || MISREAD_CHECKBOX.test(prefix) || !hasWord(prefix);
+  const isMarker = ROW_NUMBER.test(prefix) || MISREAD_MARKER.test(prefix) || !hasWord(prefix);
   const after = text.slice(time.endIndex).replace(BRACKET_AFTER, '');
   const closingTitle = isMarker && !hasWord(after) ? CLOSING_TITLE.exec(time.text)?.[0] : '';
   return {

@@ -1,7 +1,13 @@
 import { hasWord } from '../language/phrases';
-import { findLeadingTime, findTimes, isBareNumber } from '../language/times';
+import {
+  findLeadingTime,
+  findTimes,
+  isBareNumber,
+  isCertainTime,
+  type TimeMention,
+} from '../language/times';
 import type { Line } from '../layout/types';
-import { splitWhere } from '../statistics';
+import { getPairs, splitWhere } from '../statistics';
 
 const CONJUNCTION = /^(?:,|,? ?(?:&|and)) ?$/;
 const TIME_PREPOSITION = /^(?:at|around) /i;
@@ -11,11 +17,18 @@ const CONJUNCTION_BEFORE_DIGIT = /(?:[,&]|and) ?\d/;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
 const BARE_HOUR_FIRST = /^(?:1[0-2]|[1-9]) \p{L}/u;
 const INTRODUCTION = /(?<=\D):\s(.*)/;
+const CAPITALIZED_TITLE = /^:? (?:[-–—] )?\p{Lu}/u;
 const FEWEST_CLAUSES = 3;
+const SHORTEST_UNPUNCTUATED_SERIES = 40;
+
+function isYear({ start, startIndex }: TimeMention): boolean {
+  return start?.notation === 'digits' && start.hour === 20 && startIndex > 0;
+}
 
 function hasTimedTitle(text: string): boolean {
   const time = findTimes(text).find(
-    (candidate) => !isBareNumber(candidate) || TIME_PREPOSITION.test(candidate.text),
+    (candidate) =>
+      !(isBareNumber(candidate) || isYear(candidate)) || TIME_PREPOSITION.test(candidate.text),
   );
   return time !== undefined && hasWord(text.replace(time.text, ''));
 }
@@ -47,14 +60,31 @@ function splitClauses(text: string): string[] {
   return clauses;
 }
 
+/** Splits "2pm Vows 3pm Drinks 6pm Dinner 8pm Band", whose line breaks a copy has lost. */
+function splitBeforeTimes(text: string, times: TimeMention[]): string[] | null {
+  const starts = times
+    .filter((time) => isCertainTime(time) && !TIME_PREPOSITION.test(time.text))
+    .filter((time) => CAPITALIZED_TITLE.test(text.slice(time.endIndex, time.endIndex + 5)))
+    .map((time) => time.startIndex);
+  if (starts.length <= FEWEST_CLAUSES) return null;
+  return getPairs([0, ...starts, text.length])
+    .map(([start, end]) => text.slice(start, end).trim())
+    .filter(Boolean);
+}
+
 /**
  * Gives each item of a paragraph such as "2pm vows, 3pm drinks, 5pm dinner" a line of its own. In
  * a sheet with one item a line, a second time is a remark, unless every clause starts with a time.
  */
 export function splitRunOnLines(lines: Line[]): Line[] {
-  const clausesByLine = lines.map(({ text }) =>
-    CLAUSE_BOUNDARY.test(text) && findTimes(text).length > 1 ? splitClauses(text) : [text],
-  );
+  const clausesByLine = lines.map(({ text }) => {
+    if (text.length < SHORTEST_UNPUNCTUATED_SERIES && !CLAUSE_BOUNDARY.test(text)) return [text];
+    const times = findTimes(text);
+    return (
+      splitBeforeTimes(text, times) ??
+      (times.length > 1 && CLAUSE_BOUNDARY.test(text) ? splitClauses(text) : [text])
+    );
+  });
   const runOnCount = clausesByLine
     .filter((clauses) => clauses.length > 1)
     .flat()

@@ -3,14 +3,31 @@ import { parseLabelledValue } from '../language/fieldNames';
 import { startsInLowerCase } from '../language/phrases';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import { isWrappedHeadline } from '../layout/wrapping';
-import { getShare } from '../statistics';
+import { getMedian, getPairs, getShare, splitWhere } from '../statistics';
 import type { ListLine } from './listLines';
 
 const BYLINE_SEPARATOR = /^[|·•]/;
 const FEWEST_BYLINES = 3;
+/** The gap between the lines of one item is less than this share of the gap between items. */
+const INNER_GAP_RATIO = 0.75;
 
 function isLoneTime(line: ListLine): boolean {
   return line.startsItem && line.timed?.position === 'alone';
+}
+
+/** Returns the gap above each of `lines`, grouped so that each group ends at a lone time. */
+function listGapsBetweenTimes(lines: ListLine[]): number[][] {
+  const pairs = getPairs(
+    lines.slice(lines.findIndex(isLoneTime), lines.findLastIndex(isLoneTime) + 1),
+  );
+  return splitWhere(pairs, ([, line]) => isLoneTime(line)).map((group) =>
+    group.map((pair) => getLineGap(...pair)),
+  );
+}
+
+/** The usual gap between items, which is the widest between one time and the next. */
+function measureItemGap(lines: ListLine[]): number {
+  return getMedian(listGapsBetweenTimes(lines).map((gaps) => Math.max(...gaps)));
 }
 
 /** True for a time between a possible title and a location, which does not precede its title. */
@@ -31,6 +48,9 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   });
   if (getShare(gapRatios, (ratio) => ratio > 1.15) > 0.6) return true;
   if (getShare(gapRatios, (ratio) => ratio < 0.87) > 0.4) return false;
+  const innerGap = measureItemGap(lines) * INNER_GAP_RATIO;
+  if (getShare(listGapsBetweenTimes(lines), (gaps) => (gaps.at(-1) ?? 0) < innerGap) > 0.7)
+    return true;
   const underTitleShare = getShare(indexes, (index) =>
     isUnderTitle(lines[index - 1], lines[index + 1]),
   );
@@ -40,9 +60,13 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   return getLineGap(last, below) > getLineGap(above, last) * 1.5;
 }
 
-function isPartOfItem(line: ListLine | undefined, below: ListLine | undefined): boolean {
+function isPartOfItem(
+  line: ListLine | undefined,
+  below: ListLine | undefined,
+  innerGap: number,
+): boolean {
   if (!line || line.startsItem) return false;
-  if (!below || isWrappedHeadline(line, below)) return true;
+  if (!below || isWrappedHeadline(line, below) || getLineGap(line, below) < innerGap) return true;
   const field = parseLabelledValue(below.text)?.field;
   const isDetail =
     (field !== undefined && field !== 'title') || findDayHeading(below.text) !== null;
@@ -52,9 +76,24 @@ function isPartOfItem(line: ListLine | undefined, below: ListLine | undefined): 
 /** Moves each time above the title that it follows, so that a time always starts its item. */
 export function moveTimesAboveTitles(lines: ListLine[]): ListLine[] {
   const moved: ListLine[] = [];
+  const innerGap = measureItemGap(lines) * INNER_GAP_RATIO;
+  const usualLineCount = getMedian(
+    listGapsBetweenTimes(lines).map(
+      (gaps) => gaps.length - 1 - gaps.findLastIndex((gap) => gap >= innerGap),
+    ),
+  );
   for (const line of lines) {
     let index = moved.length;
-    while (isLoneTime(line) && isPartOfItem(moved[index - 1], moved[index])) index -= 1;
+    // A heading may be as close to a title as the lines of an item are to each other.
+    while (
+      isLoneTime(line) &&
+      isPartOfItem(
+        moved[index - 1],
+        moved[index],
+        moved.length - index < usualLineCount ? innerGap : 0,
+      )
+    )
+      index -= 1;
     const titleLines = moved.splice(index);
     const dayLines = titleLines.filter(({ text }) => titleLines.length > 1 && findDayHeading(text));
     moved.push(...dayLines, line, ...titleLines.filter((other) => !dayLines.includes(other)));

@@ -128,6 +128,7 @@ describe('other documents', () => {
     ['video chapters', '0:00 Intro\n1:42 Lenses\n4:18 Lighting'],
     ['opening hours', 'Monday 9:00 - 17:00\nTuesday 9:00 - 17:00\nFriday 9:00 - 19:00'],
     ['a log', '2:41 PM Delivered\n8:12 AM Out for delivery\n4:55 AM Sorted\n3:18 AM Received'],
+    ['opening hours', 'Monday 9am - 5pm\nTuesday 9am - 5pm\nFriday 9am - 4pm\nSaturday 10am - 1pm'],
   ])('refuses %s', async (_, text) => {
     await expect(parseLines(text)).rejects.toMatchObject({ reason: 'notRunSheet' });
   });

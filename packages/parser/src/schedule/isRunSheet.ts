@@ -6,6 +6,7 @@ import { type Entry, isDraft } from '../rows/types';
 import { getMedian, getShare, getSum } from '../statistics';
 
 const FEWEST_DOUBTFUL_ROWS = 3;
+const MOST_TIMES_IN_LETTER = 4;
 const LONGEST_USUAL_INTERVAL = 5 * 60;
 const LONGEST_USUAL_ROW_WORDS = 9;
 
@@ -17,18 +18,32 @@ function getRoundShare(clocks: Clock[]): number {
   return getShare(clocks, (clock) => clock.minute % 5 === 0);
 }
 
-/**
- * Planned times are round or in order. The times of a log and the lengths of songs are neither, and
- * the chapters of a recording start at 0:00.
- */
-function arePlannedTimes(clocks: Clock[]): boolean {
-  if (getRoundShare(clocks) >= 0.65) return true;
-  const [first] = clocks;
-  const startsAtZero = first?.notation === 'colon' && first.hour === 0 && first.minute === 0;
+/** The share of `clocks` that are shortly before the one above, as in a log with the newest first. */
+function getReversedShare(clocks: Clock[]): number {
+  return getShare(
+    listIntervals(clocks.toReversed()),
+    (minutes) => minutes > 0 && minutes < MINUTES_PER_DAY / 2.5,
+  );
+}
+
+/** Song lengths are short and in no order, and the chapters of a recording start at 0:00. */
+function areMinutesAndSeconds(clocks: Clock[]): boolean {
+  if (clocks.some(({ notation }) => notation !== 'colon')) return false;
+  const startsAtZero = clocks[0]?.hour === 0 && clocks[0].minute === 0;
+  return (
+    (startsAtZero && getRoundShare(clocks) < 0.5) ||
+    (getOrderedShare(clocks) < 0.6 && clocks.every(({ hour }) => hour < 8))
+  );
+}
+
+/** Planned times are in order, or else round and in rows, which those of a log or a letter are not. */
+function arePlannedTimes(clocks: Clock[], isProse: boolean): boolean {
   const ascendsInOneDay =
     clocks.every(({ meridiem }) => meridiem !== null) &&
     getSum(listIntervals(clocks)) < MINUTES_PER_DAY;
-  return !startsAtZero && (ascendsInOneDay || getOrderedShare(clocks) >= 0.7);
+  if (ascendsInOneDay || getOrderedShare(clocks) >= 0.7) return true;
+  const isShortLetter = isProse && clocks.length <= MOST_TIMES_IN_LETTER;
+  return getRoundShare(clocks) >= 0.65 && getReversedShare(clocks) < 0.75 && !isShortLetter;
 }
 
 /** Numbers such as 2.30 and 1430 are times when they are round, and in order or clearly no prices. */
@@ -47,6 +62,8 @@ export function isRunSheet(entries: Entry[]): boolean {
   const drafts = entries
     .filter(isDraft)
     .filter((draft) => draft.time?.start && hasWord(draft.title));
+  // Opening hours are times with no titles.
+  if (drafts.length < entries.filter(isDraft).length * 0.3) return false;
   const times = drafts.flatMap((draft) => draft.time ?? []);
   const looseTexts = entries.flatMap((entry) => (isDraft(entry) ? [] : entry.text));
   const isCommercial = looseTexts.some((text) => COMMERCIAL.test(text));
@@ -59,6 +76,7 @@ export function isRunSheet(entries: Entry[]): boolean {
   if (getShare(times, isCertainTime) < 0.3) {
     return areUsualTimes(clocks, entries) && !(isCommercial && (isProse || !startWithTime));
   }
-  if (drafts.length >= FEWEST_DOUBTFUL_ROWS) return arePlannedTimes(clocks);
+  if (drafts.length >= FEWEST_DOUBTFUL_ROWS)
+    return arePlannedTimes(clocks, isProse) && !areMinutesAndSeconds(clocks);
   return !isCommercial && (startWithTime || (!isProse && looseTexts.length <= drafts.length));
 }

@@ -31,7 +31,9 @@ function placeAfter(previous: number, minutes: number, draft: Draft, startsTrack
       midnight > 0 && (isBackBeforeMidnight || (restartsDay && previousMinutes < DAWN));
     return midnight + minutes - (returns ? MINUTES_PER_DAY : 0);
   }
-  const isNight = minutes < DAWN - (startsTrack ? HOUR : 0) && previousMinutes >= LATE_AFTERNOON;
+  const isNight =
+    (minutes < DAWN - (startsTrack ? HOUR : 0) && previousMinutes >= LATE_AFTERNOON) ||
+    (minutes < 3 * HOUR && previousMinutes >= DAWN);
   const isOvernight =
     !startsTrack && getForwardMinutes(previousMinutes, minutes) <= LONGEST_OVERNIGHT_GAP;
   const isMorningAfter =
