@@ -5,7 +5,6 @@ import { useTravelLegs } from '../../hooks/useTravelLegs';
 import type { JobData } from '../../sync/AccountState';
 import { SCREEN_MARGIN, ScreenScroll } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
-import { AlarmPermissionBanner } from '../alarms/AlarmPermissionBanner';
 import { UnappliedSheetNotice } from '../imports/UnappliedSheetNotice';
 import { SyncStatus } from '../SyncStatus';
 import { NowNextBanner } from './banner/NowNextBanner';
@@ -29,7 +28,6 @@ export function Timeline({ jobData }: { jobData: JobData }): ReactElement {
     <Column fills>
       <Column gap="sm" style={styles.top}>
         <NowNextBanner jobData={jobData} legs={legs} />
-        <AlarmPermissionBanner />
         <TimelineNotices jobData={jobData} />
       </Column>
       <TimelineList key={jobData.job.id} jobData={jobData} legs={legs} />
