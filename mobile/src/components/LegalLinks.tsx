@@ -9,7 +9,7 @@ export function LegalLinks(): ReactElement {
   const { appInfo, links } = useServices();
   const urlsByLabel = { Terms: appInfo.termsUrl, Privacy: appInfo.privacyUrl };
   return (
-    <Row gap="md" justify="center">
+    <Row gap="xl" justify="center">
       {Object.entries(urlsByLabel).map(([label, url]) => (
         <Touchable key={label} role="link" onPress={() => void links.openUrl(url)}>
           <Text variant="caption" color="textSecondary" align="center" style={styles.link}>

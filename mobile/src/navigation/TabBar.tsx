@@ -115,6 +115,7 @@ const useStyles = createStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     height: 66,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.banner,
     borderWidth: 1,
     borderColor: colors.border,

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     minHeight: 50,
     gap: spacing.md,
     paddingLeft: 14,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
 });

@@ -82,7 +82,7 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
   function getDirection(): Direction | null {
     if (nowIndex === null || visibleRange === null) return null;
     if (nowIndex < visibleRange.first) return 'above';
-    if (nowIndex === visibleRange.first) return null;
+    if (isAtNow) return null;
     // The last viewable row is behind the floating tab bar.
     return nowIndex >= visibleRange.last ? 'below' : null;
   }

@@ -2,7 +2,8 @@ import { MINUTE_MS, type TravelLeg } from '@cuelight/domain';
 import Car from 'lucide-react-native/icons/car';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useNow } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -16,9 +17,6 @@ import { formatDriveLabel, listLegCaveats } from './describeLeg';
 import { DriveSheet } from './DriveSheet';
 import { useDirections } from './useDirections';
 
-/** Below this window width, divided by the font scale, the chip needs the whole row. */
-const SIDE_BY_SIDE_WIDTH = 240;
-
 interface DriveChipProps {
   jobData: JobData;
   leg: TravelLeg;
@@ -28,7 +26,7 @@ interface DriveChipProps {
 export function DriveChip({ jobData, leg }: DriveChipProps): ReactElement {
   const { drive, itemId, itemTitle } = leg;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const now = useNow(MINUTE_MS);
   const format = useTimeFormat(jobData.job.timeZone);
   const isOnline = useDevice((state) => state.isOnline);
@@ -37,18 +35,22 @@ export function DriveChip({ jobData, leg }: DriveChipProps): ReactElement {
   const openDirections = useDirections(leg.destination);
   const openSheet = (): void => setIsSheetOpen(true);
   const caveats = listLegCaveats(leg, { now, isOnline, isLocationAllowed, isAlarmOff });
-  const label = drive ? formatDriveLabel(drive, format, now) : 'Add drive time';
+  const label = drive ? formatDriveLabel(drive, format, { now, isNarrow }) : 'Add drive time';
   const isDue = drive !== null && drive.leaveAt <= now;
 
   return (
     <Column>
-      <Row wraps={width / fontScale < SIDE_BY_SIDE_WIDTH} style={styles.controls}>
+      <Row style={styles.controls}>
         <Touchable
           aria-label={`${label}, ${drive && openDirections ? 'directions ' : ''}to ${itemTitle}`}
           onPress={(drive && openDirections) ?? openSheet}
           style={styles.chip}
         >
-          <Chip icon={Car} label={label} tone={isDue ? 'warning' : 'travel'} />
+          <Chip
+            icon={isNarrow ? undefined : Car}
+            label={label}
+            tone={isDue ? 'warning' : 'travel'}
+          />
         </Touchable>
         {drive && (
           <Touchable
@@ -79,7 +81,7 @@ export function DriveChip({ jobData, leg }: DriveChipProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: 0 },
-  chip: { flexShrink: 1, alignItems: 'flex-start' },
+  chip: { flexShrink: 1, alignItems: 'flex-start', paddingVertical: 6 },
   edit: { alignItems: 'center' },
   caveats: { marginTop: -4, marginBottom: 6 },
 });

@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Column } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { CurrentLocationRow } from './CurrentLocationRow';
 import {
   AT_VENUE_CHOICE,
@@ -37,6 +38,7 @@ function LocationSearch({
   onChoose,
 }: LocationSearchProps): ReactElement {
   const { height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [query, setQuery] = useState(initialQuery);
   const pastedCoordinates = parseCoordinates(query);
   const searchText = pastedCoordinates ? '' : query.slice(0, LIMITS.addressCharacters);
@@ -47,7 +49,7 @@ function LocationSearch({
       <TextField
         label="Address, town or coordinates"
         isLabelHidden
-        placeholder="Address, town or coordinates"
+        placeholder={hasLargeText ? 'Address or town' : 'Address, town or coordinates'}
         icon={Search}
         value={query}
         onChangeText={setQuery}

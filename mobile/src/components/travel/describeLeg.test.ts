@@ -22,13 +22,21 @@ const LEG: TravelLeg = {
 const CONDITIONS = { now: NOW, isOnline: true, isLocationAllowed: true, isAlarmOff: false };
 
 it('puts the day label beside the leave time', () => {
-  expect(formatDriveLabel({ ...DRIVE, dayLabel: 'day before' }, FORMAT, NOW)).toBe(
-    'Leave 22:40 day before\n35 min drive',
+  expect(
+    formatDriveLabel({ ...DRIVE, dayLabel: 'day before' }, FORMAT, { now: NOW, isNarrow: false }),
+  ).toBe('Leave 22:40 day before\n35 min drive');
+});
+
+it('puts the duration on a second line in a narrow layout', () => {
+  expect(formatDriveLabel(DRIVE, FORMAT, { now: NOW, isNarrow: true })).toBe(
+    'Leave 22:40\n35 min drive',
   );
 });
 
 it('says to leave now once the leave time has passed', () => {
-  expect(formatDriveLabel(DRIVE, FORMAT, DRIVE.leaveAt)).toBe('Leave now · 35 min');
+  expect(formatDriveLabel(DRIVE, FORMAT, { now: DRIVE.leaveAt, isNarrow: false })).toBe(
+    'Leave now · 35 min',
+  );
 });
 
 it('has no caveat for a current estimate', () => {

@@ -12,6 +12,9 @@ import {
 /** An estimate of this age has missed its recomputation. */
 const STALE_ESTIMATE_MS = RECOMPUTE_INTERVAL_MS + 5 * MINUTE_MS;
 
+/** The characters that a chip holds in a timeline row of a 390-point phone. */
+const MAXIMUM_LINE_LENGTH = 25;
+
 export const ORIGIN_LABELS: Record<TravelLeg['origin'], string> = {
   currentLocation: 'From where you are',
   previousItem: 'From the previous item',
@@ -30,12 +33,17 @@ export function formatLeaveTime({ leaveAt, dayLabel }: Drive, format: TimeFormat
   return formatTime(leaveAt, format) + (dayLabel ? ` ${dayLabel}` : '');
 }
 
-/** "Leave 17:15 · 35 min". With a day label it is too long for one line, so it has two. */
-export function formatDriveLabel(drive: Drive, format: TimeFormat, now: number): string {
+/** "Leave 17:15 · 35 min", or two lines where one would break inside the time or the duration. */
+export function formatDriveLabel(
+  drive: Drive,
+  format: TimeFormat,
+  { now, isNarrow }: { now: number; isNarrow: boolean },
+): string {
+  const leaveLabel = `Leave ${drive.leaveAt <= now ? 'now' : formatLeaveTime(drive, format)}`;
   const duration = formatDuration(drive.minutes);
-  if (drive.leaveAt <= now) return `Leave now · ${duration}`;
-  const leaveLabel = `Leave ${formatLeaveTime(drive, format)}`;
-  return drive.dayLabel ? `${leaveLabel}\n${duration} drive` : `${leaveLabel} · ${duration}`;
+  const oneLine = `${leaveLabel} · ${duration}`;
+  const fitsOneLine = !isNarrow && oneLine.length <= MAXIMUM_LINE_LENGTH;
+  return fitsOneLine ? oneLine : `${leaveLabel}\n${duration} drive`;
 }
 
 /** What limits the leave time's accuracy, in the user's words. */

@@ -11,6 +11,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { FieldButton } from '../../ui/FieldButton';
 import { Row } from '../../ui/Stack';
@@ -31,6 +32,7 @@ export function ClipStartFields({
   onChange,
 }: ClipStartFieldsProps): ReactElement {
   const { uses24HourClock } = useTimeFormat(timeZone);
+  const isNarrow = useIsNarrowLayout();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
   const [typedSeconds, setTypedSeconds] = useState<string | null>(null);
   const localTime = getLocalTime(clipStart, timeZone);
@@ -48,7 +50,7 @@ export function ClipStartFields({
 
   return (
     <Row wraps align="flex-start">
-      <View style={styles.picker}>
+      <View style={isNarrow ? styles.fullRow : styles.picker}>
         <FieldButton
           label="Day"
           value={formatDate(localTime.date, 'short')}
@@ -97,6 +99,7 @@ export function ClipStartFields({
 }
 
 const styles = StyleSheet.create({
+  fullRow: { width: '100%' },
   picker: { flexGrow: 2, minWidth: 84 },
   seconds: { flexGrow: 1, minWidth: 74 },
   secondsInput: { width: 44, flexBasis: 44 },

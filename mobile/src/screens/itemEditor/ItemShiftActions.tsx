@@ -15,6 +15,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ShiftSheet } from '../../components/timeline/shift/ShiftSheet';
 import { useApplyShift, type ApplyShift } from '../../components/timeline/shift/useApplyShift';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getJobSchedule } from '../../store/timeline/getJobSchedule';
@@ -45,6 +46,8 @@ export function ItemShiftActions({
   const { job } = jobData;
   const format = useTimeFormat(job.timeZone);
   const now = useNow(MINUTE_MS);
+  // Without their icons, the two buttons fit on one line.
+  const hasIcons = !useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const scope: ShiftScope = { kind: 'from', itemId: timedItem.item.id };
   const isNear = Math.abs(now - timedItem.start) <= STARTS_NOW_WINDOW_MS;
@@ -73,7 +76,7 @@ export function ItemShiftActions({
       {startsNowTotal !== null && (
         <Button
           label="Starts now"
-          icon={Play}
+          icon={hasIcons ? Play : undefined}
           variant="soft"
           isCompact
           isDisabled={isDisabled}
@@ -85,7 +88,7 @@ export function ItemShiftActions({
         label="Shift from here"
         isCompact
         isDisabled={isDisabled}
-        icon={History}
+        icon={hasIcons ? History : undefined}
         variant="soft"
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}

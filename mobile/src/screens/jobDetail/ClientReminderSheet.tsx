@@ -12,7 +12,7 @@ import {
 } from '@cuelight/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
@@ -28,6 +28,9 @@ import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/Stack';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+
+/** At a font scale of 1. */
+const FIELD_WIDTH = 130;
 
 interface ClientReminderSheetProps {
   title: string;
@@ -47,6 +50,7 @@ export function ClientReminderSheet({
   const { job } = jobData;
   const format = useTimeFormat(job.timeZone);
   const now = useNow(MINUTE_MS);
+  const fieldStyle = { flexGrow: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
   const { clientContactNote, clientReminderAt, isClientReminderEnabled } = clientDetails;
   const reminderAt = clientReminderAt ?? getDefaultClientReminderAt(job);
@@ -96,14 +100,14 @@ export function ClientReminderSheet({
       {isClientReminderEnabled && (
         <>
           <Row align="flex-start" wraps>
-            <View style={styles.field}>
+            <View style={fieldStyle}>
               <FieldButton
                 label="Day"
                 value={formatDate(localTime.date, 'short')}
                 onPress={() => setPickerMode('date')}
               />
             </View>
-            <View style={styles.field}>
+            <View style={fieldStyle}>
               <FieldButton
                 label="Time"
                 value={formatTime(reminderAt, format)}
@@ -130,5 +134,3 @@ export function ClientReminderSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 130 } });

@@ -6,6 +6,7 @@ import Link from 'lucide-react-native/icons/link';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import type { JobData } from '../../sync/AccountState';
 import { Card } from '../../ui/Card';
@@ -20,10 +21,16 @@ interface QuickActionProps {
 }
 
 function QuickAction({ icon, label, onPress }: QuickActionProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Card aria-label={label} onPress={onPress} isFlush style={styles.action}>
+    <Card
+      aria-label={label}
+      onPress={onPress}
+      isFlush
+      style={[styles.action, isNarrow && styles.halfWidth]}
+    >
       <Icon source={icon} size={22} color="primary" />
-      <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Card>
@@ -35,7 +42,7 @@ export function QuickActions({ jobData: { job, role } }: { jobData: JobData }): 
   const openGatedAction = usePlanGate();
   const jobId = job.id;
   return (
-    <Row align="stretch">
+    <Row align="stretch" wraps>
       {role === 'owner' && (
         <>
           <QuickAction
@@ -66,11 +73,13 @@ export function QuickActions({ jobData: { job, role } }: { jobData: JobData }): 
 
 const styles = StyleSheet.create({
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },
+  halfWidth: { flexBasis: '40%' },
 });

@@ -21,7 +21,7 @@ import { createStyles } from '../../../ui/theme';
 
 /** The sheet does not scroll, because the wheel does. */
 const COMPACT_TEXT = { maxFontSizeMultiplier: 1.2 };
-const MAXIMUM_VISIBLE_WARNINGS = 3;
+const MAXIMUM_VISIBLE_WARNINGS = 2;
 
 interface MoveRowProps {
   label: string;
