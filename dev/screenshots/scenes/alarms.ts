@@ -1,5 +1,5 @@
 import { formatMinuteOfDay } from '@cuelight/domain';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import { getSampleInstant, SAMPLE_PLACES, seedJob, seedUser, seedWedding } from '../../seeds';
 import type { Scene, SceneContext } from '../Scene';
 
@@ -70,6 +70,20 @@ export const scenes: Scene[] = [
       await press(/^Test an alarm/);
       await showText(page, /Lock your phone/);
       await capture('test-alarm');
+    },
+  },
+  {
+    name: 'countdown-failed',
+    async run(context) {
+      const { page, open, capture, control } = context;
+      await open({ user: (await seedWedding()).owner });
+      await showReadiness(context, /^Amara & Theo/);
+      await control(({ countdown, lifecycle }) => {
+        countdown.setFailure(new Error('The countdown could not be shown'));
+        lifecycle.enterForeground();
+      });
+      await showText(page, /Couldn’t update the Lock Screen/);
+      await capture();
     },
   },
   {
@@ -168,6 +182,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'current-location',
+    async run({ page, open, press, capture, control }) {
+      await open({ user: await seedUser({ planTier: 'solo' }) });
+      await press(/^Add job/);
+      await press('Find on the map');
+      await control(({ location }) => {
+        location.setPosition(null);
+        location.setSearching(true);
+      });
+      await press(/^Use my current location/);
+      await showText(page, 'Finding you…');
+      await capture('searching');
+      await control(({ location }) => location.setSearching(false));
+      await showText(page, /Couldn’t find you/);
+      await capture('no-fix');
+    },
+  },
+  {
     name: 'location',
     async run({ page, open, press, capture }) {
       await open({ user: await seedUser({ planTier: 'solo' }) });
@@ -177,7 +209,7 @@ export const scenes: Scene[] = [
       await press('Find on the map');
       const searchField = page.getByLabel('Address, town or coordinates');
       await searchField.fill('Richmond');
-      await showText(page, /Not listed/);
+      await page.getByText(/Not listed/).waitFor();
       await capture('matches');
       await searchField.fill('Castle Combe');
       await showText(page, /No match/);
@@ -185,14 +217,19 @@ export const scenes: Scene[] = [
       await searchField.fill('51.4934, -2.2285');
       await showText(page, 'Use these coordinates');
       await capture('coordinates');
-      await page.route('**/searchPlaces', (route) =>
-        route.fulfill({ json: { result: {} }, headers: { 'Access-Control-Allow-Origin': '*' } }),
-      );
+      const heldSearch = new Promise<Route>((resolve) => {
+        void page.route('**/searchPlaces', resolve, { times: 1 });
+      });
       await searchField.fill('Ravello');
+      await showText(page, 'Searching…');
+      await capture('searching');
+      const route = await heldSearch;
+      await route.fulfill({
+        json: { result: {} },
+        headers: { 'Access-Control-Allow-Origin': '*' },
+      });
       await showText(page, /Couldn’t reach/);
       await capture('failed');
-      await page.unroute('**/searchPlaces');
-
       await press('Try again');
       await press(/^Ravello/);
       await showText(page, /centre of town/);

@@ -1,4 +1,6 @@
+import { COLLECTION_PATHS } from '@cuelight/domain';
 import type { Page } from 'playwright-core';
+import { getDatabase } from '../../backend/admin';
 import {
   getSampleInstant,
   SAMPLE_PLACES,
@@ -7,13 +9,17 @@ import {
   seedUser,
   seedWedding,
 } from '../../seeds';
+import { seedUpload } from '../../seeds/seedUpload';
 import type { Scene } from '../Scene';
+import { CURRENT_FESTIVAL_TITLE, seedFestival } from '../seedFestival';
 
 const VENUE = {
   venueAddress: 'Fernleigh Estate, Bowral NSW',
   venueLat: SAMPLE_PLACES.fernleighEstate.latitude,
   venueLng: SAMPLE_PLACES.fernleighEstate.longitude,
 };
+
+const FIRESTORE_URL_PATTERN = /google\.firestore/;
 
 const BANNER_PHASES = [
   { name: 'days-before', now: getSampleInstant('09:41', -4), text: '4 days' },
@@ -39,7 +45,7 @@ export const scenes: Scene[] = [
     async run({ page, open, press, capture, control }) {
       await open({ user: (await seedWedding()).owner });
       await press('Today', 'tab');
-      await waitForText(page, 'Now · Ceremony');
+      await waitForText(page, '35 min');
       await capture();
       await scrollDown(page, 2000);
       await page.getByRole('button', { name: 'Back to now' }).waitFor();
@@ -66,6 +72,77 @@ export const scenes: Scene[] = [
         await waitForText(page, text);
         await capture(name);
       }
+    },
+  },
+  {
+    name: 'loading',
+    async run({ page, open, press, capture }) {
+      // A handler that does nothing leaves the request pending.
+      await page.route(FIRESTORE_URL_PATTERN, () => undefined);
+      await open({ user: (await seedWedding()).owner });
+      await press('Today', 'tab');
+      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+      await capture();
+      await page.getByRole('status').getByText('Waiting for signal').waitFor();
+      await capture('slow');
+      await page.unroute(FIRESTORE_URL_PATTERN);
+    },
+  },
+  {
+    name: 'notices',
+    async run({ page, open, press, capture, control }) {
+      const { owner, crewMember, job } = await seedWedding();
+      await seedUpload(job, { rows: [{ title: 'Ceremony', startTime: '15:30' }] });
+      await open({ user: owner });
+      await press('Today', 'tab');
+      await waitForText(page, 'Now · Ceremony');
+      await waitForText(page, /new run sheet/i);
+      await control(({ connectivity }) => connectivity.setOnline(false));
+      await capture('owner');
+
+      await open({ user: crewMember, permissions: { notifications: 'denied' } });
+      await press('Today', 'tab');
+      await waitForText(page, 'Now · Ceremony');
+      await waitForText(page, 'Up to date');
+      await getDatabase()
+        .collection(COLLECTION_PATHS.jobs())
+        .doc(job.id)
+        .update({ shiftMinutes: 25 });
+      await waitForText(page, /See changes|Run sheet changed/);
+      await control(({ connectivity }) => connectivity.setOnline(false));
+      await capture('crew');
+      const summaryButton = page.getByRole('button', { name: 'Details' });
+      if (!(await summaryButton.isVisible())) return;
+      await summaryButton.click();
+      await capture('details');
+    },
+  },
+  {
+    name: '500-items',
+    async run({ page, open, press, capture }) {
+      await open({ user: await seedFestival() });
+      await press('Today', 'tab');
+      await waitForText(page, new RegExp(`^${CURRENT_FESTIVAL_TITLE}$`));
+      await capture();
+      await press('Shift the day');
+      await press('From an item', 'radio');
+      await press('5 minutes earlier');
+      await press('5 minutes earlier');
+      await capture('shift');
+      await press('Close sheet');
+      await press(/^Act 357: /);
+      await capture('editor');
+      await press('Close');
+      await press('Jobs', 'tab');
+      await press(/^Harbour Lights/);
+      await press('Overview', 'tab');
+      await capture('overview');
+      await press('Checklists', 'tab');
+      await capture('checklists');
+      await press('Add shots');
+      await capture('add-shots');
+      await scrollDown(page, 600);
+      await capture('add-shots-scrolled');
     },
   },
   {
