@@ -4,9 +4,10 @@ import {
   type ScheduleEntry,
   type TimeFormat,
 } from '@cuelight/domain';
+import { spacing } from '@cuelight/theme';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
-import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 
@@ -33,13 +34,15 @@ interface ChangeRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tone
 }
 
 /** With large text, the times move under the title, which would otherwise break inside words. */
-function ChangeRow({ time, oldTime, subtitle, ...row }: ChangeRowProps): ReactElement {
-  const timeTexts = [time, oldTime && `was ${oldTime}`].filter(Boolean);
-  if (useHasLargeText()) {
-    return <ListRow {...row} subtitle={[...timeTexts, subtitle].filter(Boolean).join('\n')} />;
-  }
+function ChangeRow({ time, oldTime, ...row }: ChangeRowProps): ReactElement {
+  const isStacked = useHasLargeText();
   const times = (
-    <Column accessible role="group" aria-label={timeTexts.join(', ')} align="flex-end">
+    <View
+      accessible
+      role="group"
+      aria-label={[time, oldTime && `was ${oldTime}`].filter(Boolean).join(', ')}
+      style={isStacked ? styles.timesBelow : styles.timesBeside}
+    >
       {time && (
         <Text weight="bold" color="primary" isTabular>
           {time}
@@ -50,9 +53,14 @@ function ChangeRow({ time, oldTime, subtitle, ...row }: ChangeRowProps): ReactEl
           {oldTime}
         </Text>
       )}
-    </Column>
+    </View>
   );
-  return <ListRow {...row} subtitle={subtitle} trailing={times} />;
+  return (
+    <View>
+      <ListRow {...row} trailing={isStacked ? null : times} />
+      {isStacked && times}
+    </View>
+  );
 }
 
 interface ScheduleChangeRowProps {
@@ -76,3 +84,16 @@ export function ScheduleChangeRow({ change, timeFormat }: ScheduleChangeRowProps
     }
   }
 }
+
+const styles = StyleSheet.create({
+  timesBeside: { alignItems: 'flex-end' },
+  timesBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+    marginTop: -spacing.md,
+    paddingHorizontal: 14,
+    paddingBottom: spacing.md,
+  },
+});
