@@ -92,6 +92,17 @@ describe('Import', () => {
     expect(await app.screen.findByText(/over the 20 MB limit/)).toBeOnTheScreen();
   });
 
+  it('appends the clipboard to the text', async () => {
+    const { app } = await openImport();
+    await app.press(/^Paste text/);
+    await app.type('Run sheet text', '2:00pm Ceremony');
+    app.services.sharing.copyText('6:00pm Reception');
+
+    await app.press('Paste from clipboard');
+
+    expect(await app.screen.findByDisplayValue(/Ceremony\s6:00pm Reception/)).toBeOnTheScreen();
+  });
+
   it('asks before it discards pasted text that is out of view', async () => {
     const { app } = await openImport();
     await app.press(/^Paste text/);

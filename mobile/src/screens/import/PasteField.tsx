@@ -19,22 +19,20 @@ export function PasteField({ text, onChange }: PasteFieldProps): ReactElement {
     const clipboardText = await sharing.readClipboard().catch(() => '');
     if (clipboardText.trim() === '')
       showToast({ message: 'Copy the run sheet first, then paste it here.' });
-    else onChange(clipboardText);
+    else onChange(text.trim() === '' ? clipboardText : `${text}\n${clipboardText}`);
   }
 
   return (
     <>
-      {text === '' && (
-        <Button
-          label="Paste from clipboard"
-          icon={ClipboardPaste}
-          variant="soft"
-          onPress={pasteClipboard}
-        />
-      )}
+      <Button
+        label="Paste from clipboard"
+        icon={ClipboardPaste}
+        variant="soft"
+        onPress={pasteClipboard}
+      />
       <TextField
         label="Run sheet text"
-        placeholder={'2:00pm Ceremony, the chapel\n3:15pm Family photos\n6:00pm Reception'}
+        placeholder={'2:00pm Ceremony\n3:15pm Portraits\n6:00pm Reception'}
         hint="Greetings and contact details can stay in."
         value={text}
         onChangeText={onChange}

@@ -11,6 +11,7 @@ import {
 } from '@cuelight/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
 import type { RequestState } from '../../hooks/useRequest';
@@ -94,66 +95,69 @@ export function ReviewForm({
 
   return (
     <Screen>
-      <ScreenHeader
-        title={REVIEW_TITLE}
-        subtitle={subtitle.filter(Boolean).join(' · ')}
-        exit="close"
-      >
-        <IconButton
-          icon={FileText}
-          label="View the original"
-          onPress={() => setIsSourceOpen(true)}
+      {/* TalkBack ignores the overlay's `aria-modal`. */}
+      <View aria-hidden={isSourceOpen} collapsable={false} style={styles.content}>
+        <ScreenHeader
+          title={REVIEW_TITLE}
+          subtitle={subtitle.filter(Boolean).join(' · ')}
+          exit="close"
+        >
+          <IconButton
+            icon={FileText}
+            label="View the original"
+            onPress={() => setIsSourceOpen(true)}
+          />
+        </ScreenHeader>
+        <ReviewList
+          key={filter}
+          entries={entries}
+          jobData={jobData}
+          actions={actions}
+          header={
+            <Column gap="md">
+              <ReviewSummary
+                review={review}
+                isRevision={jobData.items.length > 0}
+                filter={filter}
+                onChangeFilter={setFilter}
+              />
+              <SheetDateControls
+                job={jobData.job}
+                hasCreatedJob={upload.hasCreatedJob}
+                review={review}
+                onChooseFirstDay={() => setIsChoosingDate(true)}
+              />
+              <TimeZoneNotice jobData={jobData} />
+            </Column>
+          }
+          footer={
+            filter !== 'all' ? (
+              <Button
+                label="Show all rows"
+                variant="text"
+                isCompact
+                onPress={() => setFilter('all')}
+              />
+            ) : (
+              <Button
+                label="Discard this run sheet"
+                variant="text"
+                isCompact
+                isDisabled={!isOnline}
+                onPress={onDiscard}
+              />
+            )
+          }
         />
-      </ScreenHeader>
-      <ReviewList
-        key={filter}
-        entries={entries}
-        jobData={jobData}
-        actions={actions}
-        header={
-          <Column gap="md">
-            <ReviewSummary
-              review={review}
-              isRevision={jobData.items.length > 0}
-              filter={filter}
-              onChangeFilter={setFilter}
-            />
-            <SheetDateControls
-              job={jobData.job}
-              hasCreatedJob={upload.hasCreatedJob}
-              review={review}
-              onChooseFirstDay={() => setIsChoosingDate(true)}
-            />
-            <TimeZoneNotice jobData={jobData} />
-          </Column>
-        }
-        footer={
-          filter !== 'all' ? (
-            <Button
-              label="Show all rows"
-              variant="text"
-              isCompact
-              onPress={() => setFilter('all')}
-            />
-          ) : (
-            <Button
-              label="Discard this run sheet"
-              variant="text"
-              isCompact
-              isDisabled={!isOnline}
-              onPress={onDiscard}
-            />
-          )
-        }
-      />
-      <ReviewFooter
-        jobData={jobData}
-        review={review}
-        request={request}
-        onChooseDate={() => setIsChoosingDate(true)}
-        onShowMarkedRows={() => setFilter('marked')}
-        onApply={(shouldResetShift) => onApply(review, shouldResetShift)}
-      />
+        <ReviewFooter
+          jobData={jobData}
+          review={review}
+          request={request}
+          onChooseDate={() => setIsChoosingDate(true)}
+          onShowMarkedRows={() => setFilter('marked')}
+          onApply={(shouldResetShift) => onApply(review, shouldResetShift)}
+        />
+      </View>
       {openEditor?.kind === 'time' && (
         <DateTimeSheet
           title={openEditor.row.title}
@@ -185,3 +189,5 @@ export function ReviewForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
