@@ -1,29 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
-import type { StorageService } from '../../mobile/src/services/StorageService';
-import type { RemoteDatabase, RemoteObserver } from '../../mobile/src/sync/RemoteDatabase';
-import { startSyncEngine, type SyncEngine } from '../../mobile/src/sync/startSyncEngine';
+import { startSyncEngine } from '../../mobile/src/sync/startSyncEngine';
 import { JOB_ID, UID, type ModelServer } from './ModelServer';
-
-type Step = () => void;
-
-interface Listener {
-  observer: RemoteObserver<never>;
-  deliverDocuments(): void;
-}
 
 /**
  * The real sync engine on a phone whose storage and network advance only when told to, so that a
  * test can disconnect or kill it between any two steps.
  */
-export class SimulatedDevice {
-  engine!: SyncEngine;
+class SimulatedDevice {
+  engine;
   isOnline = true;
   clockErrorMs = 0;
-  storedValues = new Map<string, string>();
-  storageError: Error | null = null;
-  listeners = new Set<Listener>();
-  private storageSteps: Step[] = [];
-  private networkSteps: Step[] = [];
+  storedValues = new Map();
+  storageError = null;
+  listeners = new Set();
+  private storageSteps = [];
+  private networkSteps = [];
   private isCommitting = false;
   private idCount = 0;
 
@@ -44,10 +35,10 @@ export class SimulatedDevice {
     return this.state.notesByJobId[JOB_ID] ?? [];
   }
 
-  private createStorage(): StorageService {
+  private createStorage() {
     const steps = this.storageSteps;
-    const defer = async (operation: Step) => {
-      await new Promise<void>((resolve) => steps.push(resolve));
+    const defer = async (operation) => {
+      await new Promise((resolve) => steps.push(resolve));
       if (this.storageError) throw this.storageError;
       operation();
     };
@@ -59,14 +50,11 @@ export class SimulatedDevice {
     };
   }
 
-  private createRemote(): RemoteDatabase {
+  private createRemote() {
     const { networkSteps, listeners, server } = this;
-    const waitForNetwork = () => new Promise<void>((resolve) => networkSteps.push(resolve));
-    const listen = <Document>(
-      listDocuments: () => Document[],
-      observer: RemoteObserver<Document>,
-    ) => {
-      const listener = { observer, deliverDocuments: () => observer.onDocuments(listDocuments()) };
+    const waitForNetwork = () => new Promise((resolve) => networkSteps.push(resolve));
+    const listen = (listDocuments, observer) => {
+      const listener = { listDocuments, observer };
       listeners.add(listener);
       return () => listeners.delete(listener);
     };
@@ -75,7 +63,6 @@ export class SimulatedDevice {
         listen(() => server.listJobs(minimumEndDate), observer),
       listenToCollection: (address, observer) =>
         listen(() => server.listDocuments(address), observer),
-      fetchPastJobs: async () => [],
       setNetworkEnabled: async () => undefined,
       fetchServerTime: () => waitForNetwork().then(() => server.now),
       commit: async (patches, updatedAt) => {
@@ -105,14 +92,14 @@ export class SimulatedDevice {
     this.setOnline(this.isOnline);
   }
 
-  setOnline(isOnline: boolean) {
+  setOnline(isOnline) {
     this.isOnline = isOnline;
     if (!isOnline) for (const { observer } of this.listeners) observer.onCurrentChange(false);
     this.engine.connect({ isOnline });
   }
 
   /** Returns whether there was a step to run. */
-  private async runStep(steps: Step[]) {
+  private async runStep(steps) {
     await setImmediate();
     const step = steps.shift();
     step?.();
@@ -131,8 +118,8 @@ export class SimulatedDevice {
   /** Like the Firestore adapter, it withholds snapshots while a write is unconfirmed. */
   deliverSnapshots() {
     if (!this.isOnline || this.isCommitting) return;
-    for (const { deliverDocuments, observer } of this.listeners) {
-      deliverDocuments();
+    for (const { listDocuments, observer } of this.listeners) {
+      observer.onDocuments(listDocuments());
       observer.onCurrentChange(true);
     }
   }
@@ -144,7 +131,7 @@ export class SimulatedDevice {
   }
 }
 
-export async function launchSyncedDevice(name: string, server: ModelServer) {
+export async function launchSyncedDevice(name, server) {
   const device = new SimulatedDevice(name, server);
   await device.launch();
   await device.runUntilIdle();

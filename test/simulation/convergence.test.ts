@@ -1,21 +1,17 @@
 import { buildItem, DAY_MS, HOUR_MS } from '@cuelight/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import type { CollectionName } from '../../mobile/src/sync/collections';
-import { buildSetPatch, buildUpdatePatch, type Patch } from '../../mobile/src/sync/patches';
+import { buildSetPatch, buildUpdatePatch } from '../../mobile/src/sync/patches';
 import { JOB_ID, ModelServer, UID } from './ModelServer';
-import { launchSyncedDevice, type SimulatedDevice } from './SimulatedDevice';
+import { launchSyncedDevice } from './SimulatedDevice';
 
 const SEQUENCE_COUNT = Number(process.env.SIMULATION_SEQUENCE_COUNT ?? 150);
 const CLOCK_ERRORS_MS = [0, 0, 90_000, -HOUR_MS, DAY_MS, -400 * DAY_MS];
 
-type Edit = (device: SimulatedDevice, label: string, choice: number) => Patch[] | undefined;
-type DeviceEvent = (device: SimulatedDevice, server: ModelServer, choice: number) => unknown;
-
-const pickElement = <Element>(list: Element[], choice: number) => list[choice % list.length];
+const pickElement = (list, choice) => list[choice % list.length];
 
 /** Each returns the patches of an edit that carries the unique `label`, or nothing to edit. */
-const EDITS: Record<string, Edit> = {
+const EDITS = {
   renameItem(device, label, choice) {
     const item = pickElement(device.items, choice);
     return item && [buildUpdatePatch('items', JOB_ID, item.id, { title: label })];
@@ -47,7 +43,7 @@ const EDITS: Record<string, Edit> = {
   ],
 };
 
-const EVENTS: Record<string, DeviceEvent> = {
+const EVENTS = {
   advanceStorage: (device) => device.advanceStorage(),
   advanceNetwork: (device) => device.advanceNetwork(),
   deliverSnapshots: (device) => device.deliverSnapshots(),
@@ -55,16 +51,9 @@ const EVENTS: Record<string, DeviceEvent> = {
   toggleConnection: (device) => device.setOnline(!device.isOnline),
   restart: (device) => device.launch(),
   setClock: (device, _server, choice) =>
-    void (device.clockErrorMs = pickElement(CLOCK_ERRORS_MS, choice) ?? 0),
+    void (device.clockErrorMs = pickElement(CLOCK_ERRORS_MS, choice)),
   refuseNextCommit: (_device, server) => void (server.shouldRefuseNextCommit = true),
 };
-
-interface Step {
-  action: string;
-  deviceIndex: 0 | 1;
-  choice: number;
-  elapsedMs: number;
-}
 
 const stepArbitrary = fc.record({
   action: fc.oneof(
@@ -73,19 +62,16 @@ const stepArbitrary = fc.record({
     fc.constantFrom('advanceStorage', 'advanceNetwork'),
     fc.constantFrom('advanceStorage', 'advanceNetwork'),
   ),
-  deviceIndex: fc.constantFrom(0, 1),
+  deviceIndex: fc.nat(1),
   choice: fc.nat(100),
   elapsedMs: fc.nat(120_000),
 });
 
 /** Runs `steps` on two phones of one owner, then lets both reconnect and finish. */
-async function runSequence(steps: Step[]) {
+async function runSequence(steps) {
   const server = new ModelServer();
-  const devices = [
-    await launchSyncedDevice('a', server),
-    await launchSyncedDevice('b', server),
-  ] as const;
-  const storedEdits: { device: SimulatedDevice; label: string; action: string }[] = [];
+  const devices = [await launchSyncedDevice('a', server), await launchSyncedDevice('b', server)];
+  const storedEdits = [];
   for (const [index, { action, deviceIndex, choice, elapsedMs }] of steps.entries()) {
     server.now += elapsedMs;
     const device = devices[deviceIndex];
@@ -107,7 +93,7 @@ async function runSequence(steps: Step[]) {
   await devices[0].runUntilIdle();
   const commits = server.commits.map((commit) => ({
     ...commit,
-    label: String(commit.patches[0]?.fields.title ?? commit.patches[0]?.fields.text),
+    label: commit.patches[0].fields.title ?? commit.patches[0].fields.text,
   }));
   return {
     server,
@@ -118,7 +104,7 @@ async function runSequence(steps: Step[]) {
   };
 }
 
-function checkProperty(checkResult: (result: Awaited<ReturnType<typeof runSequence>>) => void) {
+function checkProperty(checkResult) {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 30, maxLength: 120 }),
     async (steps) => checkResult(await runSequence(steps)),
@@ -126,19 +112,17 @@ function checkProperty(checkResult: (result: Awaited<ReturnType<typeof runSequen
   return fc.assert(property, { seed: 20270313, numRuns: SEQUENCE_COUNT });
 }
 
-const sortById = (documents: { id: string }[]) =>
+const sortById = (documents) =>
   [...documents].sort((first, second) => first.id.localeCompare(second.id));
 
 it('converges both phones on the state of the server', () =>
   checkProperty(({ server, devices }) => {
-    const listVisible = (collection: CollectionName) =>
+    const listVisible = (collection) =>
       sortById(
-        server
-          .listDocuments({ scopeId: JOB_ID, collection })
-          .filter((document) => !('deleted' in document && document.deleted)),
+        server.listDocuments({ scopeId: JOB_ID, collection }).filter(({ deleted }) => !deleted),
       );
     for (const device of devices) {
-      expect([device.state.jobs[JOB_ID]?.job]).toEqual(listVisible('jobs'));
+      expect([device.state.jobs[JOB_ID].job]).toEqual(listVisible('jobs'));
       expect(sortById(device.items)).toEqual(listVisible('items'));
       expect(sortById(device.notes)).toEqual(listVisible('notes'));
       expect(device.state.pendingWriteCount).toBe(0);
@@ -148,9 +132,7 @@ it('converges both phones on the state of the server', () =>
 it('applies or reports every stored edit', () =>
   checkProperty(({ storedEdits, acceptedCommits }) => {
     for (const { device, label } of storedEdits) {
-      const reportedLabels = device.state.issues.flatMap((issue) =>
-        issue.kind === 'refusedWrite' ? issue.description : [],
-      );
+      const reportedLabels = device.state.issues.map(({ description }) => description);
       expect([...acceptedCommits.map((commit) => commit.label), ...reportedLabels]).toContain(
         label,
       );
@@ -169,7 +151,7 @@ it('replays the item edits of each phone in order, with one updatedAt each', () 
   checkProperty(({ acceptedCommits }) => {
     for (const deviceName of ['a', 'b']) {
       const commits = acceptedCommits.filter(
-        (commit) => commit.deviceName === deviceName && commit.patches[0]?.collection === 'items',
+        (commit) => commit.deviceName === deviceName && commit.patches[0].collection === 'items',
       );
       const indexes = commits.map(({ label }) => Number(label.slice('edit'.length)));
       expect(indexes).toEqual([...indexes].sort((first, second) => first - second));
@@ -193,7 +175,7 @@ it('never drops an edit because the clock of its phone is ahead', () =>
 it('keeps a deleted item deleted', () =>
   checkProperty(({ acceptedCommits, devices }) => {
     const deletedIds = acceptedCommits
-      .filter(({ patches }) => patches[0]?.fields.deleted)
-      .map(({ patches }) => patches[0]?.id);
+      .filter(({ patches }) => patches[0].fields.deleted)
+      .map(({ patches }) => patches[0].id);
     expect(devices[0].items.filter(({ id }) => deletedIds.includes(id))).toEqual([]);
   }));

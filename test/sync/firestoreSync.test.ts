@@ -1,31 +1,31 @@
-import { COLLECTION_PATHS, type Job, type User } from '@cuelight/domain';
+import { COLLECTION_PATHS } from '@cuelight/domain';
 import fc from 'fast-check';
 import { setLogLevel } from 'firebase/firestore';
 import { afterEach, expect, it } from 'vitest';
 import { revokeShareLink } from '../../functions/src/sharing/revokeShareLink';
 import { buildUpdatePatch } from '../../mobile/src/sync/patches';
 import { createId, getDatabase, seedCrewMember, seedJob, seedUser } from '../support';
-import { launchPhone, type EmulatorPhone } from './emulatorPhone';
+import { launchPhone } from './emulatorPhone';
 
 // The SDK logs every refused write, and these tests provoke them.
 setLogLevel('silent');
 
 const POLL_OPTIONS = { timeout: 20_000 };
-const runningPhones = new Set<EmulatorPhone>();
+const runningPhones = new Set();
 
 afterEach(async () => {
   await Promise.all([...runningPhones].map((phone) => phone.stop()));
   runningPhones.clear();
 });
 
-async function launchSyncedPhone(user: User) {
+async function launchSyncedPhone(user) {
   const phone = await launchPhone(user.id);
   runningPhones.add(phone);
   await phone.waitUntilSynced();
   return phone;
 }
 
-async function restartPhone(phone: EmulatorPhone, user: User, isOnline: boolean) {
+async function restartPhone(phone, user, isOnline) {
   await phone.stop();
   runningPhones.delete(phone);
   const restartedPhone = await launchPhone(user.id, phone.storage, isOnline);
@@ -33,20 +33,16 @@ async function restartPhone(phone: EmulatorPhone, user: User, isOnline: boolean)
   return restartedPhone;
 }
 
-async function seedOwnedJob(itemCount: number) {
+async function seedOwnedJob(itemCount) {
   const owner = await seedUser();
-  const items = Array.from({ length: itemCount }, (_, index) => ({
-    id: `item${index}`,
-    title: `Item ${index}`,
-  }));
+  const items = Array.from({ length: itemCount }, (_, index) => ({ title: `Item ${index}` }));
   return { owner, ...(await seedJob(owner, { items, shareToken: createId() })) };
 }
 
-const getState = (phone: EmulatorPhone) => phone.engine.store.getState();
-const listTitles = (phone: EmulatorPhone, job: Job) =>
-  getState(phone).jobs[job.id]?.items.map(({ title }) => title);
-const renameItem = (phone: EmulatorPhone, job: Job, index: number, title: string) =>
-  phone.engine.write(title, [buildUpdatePatch('items', job.id, `item${index}`, { title })]);
+const getState = (phone) => phone.engine.store.getState();
+const listTitles = (phone, job) => getState(phone).jobs[job.id]?.items.map(({ title }) => title);
+const renameItem = (phone, item, title) =>
+  phone.engine.write(title, [buildUpdatePatch('items', item.jobId, item.id, { title })]);
 
 it('keeps 40 stored items when a cold start offline delivers empty cached snapshots', async () => {
   const { owner, job } = await seedOwnedJob(40);
@@ -57,11 +53,11 @@ it('keeps 40 stored items when a cold start offline delivers empty cached snapsh
 });
 
 it('rolls back and reports an edit that the rules refuse', async () => {
-  const { job } = await seedOwnedJob(1);
+  const { job, items } = await seedOwnedJob(1);
   const member = await seedUser();
   await seedCrewMember(job, member);
   const phone = await launchSyncedPhone(member);
-  await renameItem(phone, job, 0, 'Not allowed');
+  await renameItem(phone, items[0], 'Not allowed');
   await phone.waitUntilSynced();
   expect(listTitles(phone, job)).toEqual(['Item 0']);
   expect(getState(phone).issues).toMatchObject([{ description: 'Not allowed' }]);
@@ -91,7 +87,7 @@ it('is live after a reconnect only once the server has answered', async () => {
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom('edit', 'edit', 'edit', 'disconnect', 'connect', 'restart'),
-  phoneIndex: fc.constantFrom(0, 1),
+  phoneIndex: fc.nat(1),
   itemIndex: fc.nat(2),
 });
 const sequences = fc.sample(fc.array(stepArbitrary, { minLength: 15, maxLength: 20 }), {
@@ -103,15 +99,12 @@ it.each(sequences.map((steps, index) => [index, steps]))(
   'converges on the last edits after random sequence %i',
   async (_, steps) => {
     const { owner, job, items } = await seedOwnedJob(3);
-    const phones: [EmulatorPhone, EmulatorPhone] = [
-      await launchSyncedPhone(owner),
-      await launchSyncedPhone(owner),
-    ];
+    const phones = [await launchSyncedPhone(owner), await launchSyncedPhone(owner)];
     const lastTitlesByPhone = items.map(({ title }) => [title, title]);
     for (const [index, { action, phoneIndex, itemIndex }] of steps.entries()) {
       if (action === 'edit') {
-        await renameItem(phones[phoneIndex], job, itemIndex, `Edit ${index}`);
-        lastTitlesByPhone[itemIndex]?.splice(phoneIndex, 1, `Edit ${index}`);
+        await renameItem(phones[phoneIndex], items[itemIndex], `Edit ${index}`);
+        lastTitlesByPhone[itemIndex][phoneIndex] = `Edit ${index}`;
       } else if (action === 'restart') {
         phones[phoneIndex] = await restartPhone(phones[phoneIndex], owner, index % 2 === 0);
       } else {

@@ -1,16 +1,14 @@
-import type { JobDetails } from '@cuelight/domain';
 import { describe, expect, it, vi } from 'vitest';
 import { buildJobData } from '../../../../test/fixtures/alarmFixtures';
-import type { SessionContext } from '../SessionContext';
 import { updateJob } from './jobActions';
 
 describe('updateJob on a job that has no date yet', () => {
   const jobData = buildJobData([], { hasPlaceholderDate: true });
 
-  async function getWrittenFields(changes: Partial<JobDetails>) {
+  async function getWrittenFields(changes) {
     const write = vi.fn();
-    await updateJob({ write } as unknown as SessionContext, jobData, changes);
-    return write.mock.lastCall?.[1][0].fields;
+    await updateJob({ write }, jobData, changes);
+    return write.mock.lastCall[1][0].fields;
   }
 
   it('clears the flag when the chosen date equals the placeholder', async () => {
