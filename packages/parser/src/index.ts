@@ -1,4 +1,4 @@
 export { stopOcrWorker } from './ocr/ocrWorker';
 export { parseRunSheet } from './parseRunSheet';
-export { RunSheetError, type RunSheetErrorReason } from './RunSheetError';
+export { RunSheetError } from './RunSheetError';
 export type { RunSheetFile } from './extract/extractBlocks';

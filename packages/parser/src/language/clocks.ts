@@ -1,4 +1,4 @@
-import { getPairs } from '../statistics';
+import { getPairs, getShare } from '../statistics';
 import { findSpokenClocks } from './spokenClocks';
 
 /** From the most to the least certain to be a time: `2pm`, `2:30`, `2.30`, `1430`, `2`. */
@@ -22,9 +22,9 @@ export interface ClockMatch {
 export const MINUTES_PER_DAY = 1440;
 export const NOON = 720;
 
-const NOT_INSIDE_WORD_OR_NUMBER = String.raw`(?<![\p{L}\d$£€#]|\d[:.,/])`;
+const NOT_INSIDE_WORD_OR_NUMBER = String.raw`(?<![\p{L}\d$£€#]|\d[:.,/]|\bT[-+])`;
 const NAMED_HOUR = String.raw`(?:12(?:[:.]00)? ?)?(?<name>noon|midday|midnight|minuit|(?<=12(?:[:.]00)? ?)(?:nn|mn))`;
-const DIGITS = String.raw`(?<prefix>kl\.? ?|ore )?(?<hour>\d{1,2})(?:(?<separator> ?:(?: (?!\d\d[:.]\d))?|[.;h]| h |-(?=(?:00|1[3-9]|[2-5]\d) ?[ap]\.?m))(?<minute>\d\d)(?::\d\d)?|(?<packedMinute>\d\d))?`;
+const DIGITS = String.raw`(?<prefix>kl\.? ?|ore )?(?<hour>\d{1,2})(?:(?<separator> ?:(?: (?!\d\d[:.]\d))?|[.;hu]| h |-(?=(?:00|1[3-9]|[2-5]\d) ?[ap]\.?m))(?<minute>\d\d)(?::\d\d)?|(?<packedMinute>\d\d))?`;
 const MERIDIEM = String.raw`\.? ?(?<meridiem>[ap])\.? ?m\.?|(?<letter>[ap])`;
 const UNIT = String.raw` ?(?<unit>hs|(?<=h\d\d)min|h(?! \d\d? ?m(?:ins?)?\b)|uhr|uur|o['’]?clock)|(?<=\d\d[:.]?\d\d) ?(?<hours>hrs?|hours)`;
 const END_OF_TOKEN = String.raw`(?=ish\b|(?![\p{L}\d%°]|(?<=\d)[.:/,]\d))`;
@@ -34,16 +34,19 @@ const CLOCK = new RegExp(
 );
 /** One plain search rules out most titles. */
 const MAY_HAVE_CLOCK = /\d|noon|mid|minuit/i;
+/** French and Dutch write 14h30 and 14u30. */
+const HOUR_LETTER = /[hu]/i;
 const MIDNIGHT = /^(midnight|minuit|mn)$/i;
 /** Broadcast and club sheets count on past midnight: 25:30 is 01:30. */
 const LAST_HOUR = 27;
+const FEWEST_DESCENDING_CLOCKS = 4;
 
 type ClockGroups = Record<string, string | undefined>;
 
 function getNotation(groups: ClockGroups): Notation {
   if (groups.meridiem ?? groups.letter ?? groups.unit ?? groups.hours ?? groups.prefix)
     return 'explicit';
-  if (groups.separator?.includes('h')) return 'explicit';
+  if (HOUR_LETTER.test(groups.separator ?? '')) return 'explicit';
   if (groups.separator) return groups.separator === '.' ? 'dot' : 'colon';
   return groups.packedMinute ? 'digits' : 'bare';
 }
@@ -101,6 +104,15 @@ export function getShortestInterval(start: Clock, end: Clock): number {
 /** Returns the fewest minutes that can pass from each of `clocks` to the next. */
 export function listIntervals(clocks: Clock[]): number[] {
   return getPairs(clocks).map(([start, end]) => getShortestInterval(start, end));
+}
+
+/** True when nearly all of `clocks` are shortly before the one above them. */
+export function areDescending(clocks: Clock[]): boolean {
+  const descendingShare = getShare(
+    getPairs(clocks),
+    ([above, below]) => getShortestInterval(below, above) < getShortestInterval(above, below),
+  );
+  return clocks.length >= FEWEST_DESCENDING_CLOCKS && descendingShare >= 0.8;
 }
 
 export function formatMinutes(minutes: number): string {

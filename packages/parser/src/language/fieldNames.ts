@@ -34,7 +34,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'start',
-    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|clock|slot|timeslot|eta|est|tod|ko|kick ?off|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|air|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
+    /^(?:(?:approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|hrs|clock|slot|timeslot|eta|est|local|tod|ko|kick ?off|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|air|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
   ],
   ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
   [
@@ -47,7 +47,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'title',
-    /^(?:(?:the|key|agenda|schedule|programme|program|running) )?(?:events?|activity|activities|items?|what|whats|sessions?|segments?|actions?|function|title|tasks?|acts?|artists?|band|performer|performance|moments?|topic|subject|agenda|programme|program|schedule|element|happening|milestone|formality|plan|summary|slug|fixture|activité|événement|déroulé|programm|programmpunkt|was|actividad|evento)(?: (?:happens|happening|is happening|on|name|title|description|details?|event|activity|item|action|task|topic|segment|session|act))?$/,
+    /^(?:(?:the|key|agenda|schedule|programme|program|running) )?(?:events?|activity|activities|items?|what|whats|sessions?|segments?|actions?|function|title|tasks?|acts?|artists?|band|performer|performance|moments?|topic|subject|agenda|programme|program|schedule|element|happening|milestone|formality|plan|summary|slug|fixture|momento|activité|événement|déroulé|programm|programmpunkt|was|actividad|evento)(?: (?:happens|happening|is happening|on|name|title|description|details?|event|activity|item|action|task|topic|segment|session|act))?$/,
   ],
   [
     'description',
@@ -72,7 +72,10 @@ export function classifyFieldName(name: string): Field | null {
     .replace(APOSTROPHE, '')
     .replace(PUNCTUATION, ' ')
     .trim();
-  return FIELD_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+  const field = FIELD_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
+  // "Lugar / Place" names its column twice.
+  const slashIndex = name.indexOf('/');
+  return field ?? (slashIndex > 0 ? classifyFieldName(name.slice(0, slashIndex)) : null);
 }
 
 export interface LabelledValue {

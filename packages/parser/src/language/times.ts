@@ -18,9 +18,11 @@ const PLACEHOLDER =
 /** The remains of a time that was mistyped or misread, at the start of a row: `7:5pm`, `6:75`. */
 const MALFORMED_TIME =
   /^(?:\d\d?[:;]\w{1,3}(?: ?[ap]m)?|(?:\S{0,5}\d\S{0,4}|[^\s\p{L}]{0,3})[ap]m|\S{1,2}pm|\S{1,2}: ?\w\w ?[ap]m)(?=\s+[-–—|*•]\s|\t|:? \p{Lu}|$)/u;
+/** The same at the end of a row, as OCR reads old-style numerals: `s:ispm`, `mpm`. */
+const MALFORMED_LAST_TIME = /(?<=[-–—~\t] ?)(?:\w\w?:\w\w ?[ap]m|\w{1,2}pm|[mnu]am)$/;
 const TIME_ZONE = String.raw`(?:[ECMP][SD]?T|(?:A[ECWK]|NZ|[AHN])[SD]T|GMT|BST|UTC|[CEW]ES?T|(?:[GIJK]S|SG|HK|SAS)T)\b`;
 const RANGE_CONNECTOR = new RegExp(
-  String.raw`^(?:ish)?\s*(?:[-–—~〜→>=]{1,2}|to|until|till?|'til|thru|through|bis|tot|alle|às|à|a|[|,]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
+  String.raw`^(?:ish)?\s*(?:[-–—~〜→>=]{1,2}|to|until|till?|'til|thru|through|bis|tot|alle|às|à|a|[|,;]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
   'i',
 );
 const BETWEEN_BEFORE = /\bbetween $/i;
@@ -28,6 +30,7 @@ const ONLY_WHITESPACE = /^\s+$/;
 const TIGHT_DASH = /^[-–—]$/;
 const FIELD_END = /^(?:\s*$|\t|\s*[-–—:|)\]]\s)/;
 const LOWERCASE_WORD = /^ \p{Ll}/u;
+const CAPITALIZED_WORD = /^ \p{Lu}/u;
 const STARTS_WITH_CAPITAL = /^\p{Lu}/u;
 const QUALIFIER_BEFORE =
   /(?:(?:\b(?:at|from|by|between|ab|um|von|van|dalle|das|de|à)|@) ?)?(?<approximate>(?:[~≈±]|\b(?:approx(?:imately)?\.?|around|about|circa|ca?\.|est\.?|roughly|vers|^after|^no later than)) ?)?$/i;
@@ -77,7 +80,13 @@ function isRange(text: string, start: ClockMatch, end: ClockMatch): boolean {
   if (TIGHT_DASH.test(connector)) return true;
   if (isPartNumber(text, start, end)) return false;
   // "3 - 4:30pm Drinks" is a range, "2pm - 3 course meal" and "11pm - Midnight snack" are not.
-  if (notation === 'bare') return FIELD_END.test(rest) || WORD.test(connector);
+  if (notation === 'bare') {
+    const isShortRange =
+      !start.clock.meridiem && getShortestInterval(start.clock, end.clock) <= LONGEST_PART_MINUTES;
+    return (
+      FIELD_END.test(rest) || WORD.test(connector) || (isShortRange && CAPITALIZED_WORD.test(rest))
+    );
+  }
   if (notation === 'digits') return start.clock.notation === 'digits';
   // In "Look back at 2026 - 9:20am", the year is part of the title.
   if (start.clock.notation === 'digits' && WORD.test(getTextBefore(text, start))) return false;
@@ -161,6 +170,8 @@ export function findTimes(text: string): TimeMention[] {
   ) {
     return [createPlaceholder(malformed)];
   }
+  const malformedLast = clocks.length === 0 && text.endsWith('m') && MALFORMED_LAST_TIME.exec(text);
+  if (malformedLast) return [createPlaceholder(malformedLast)];
   if (text.search(PLACEHOLDER) === -1) return mentions;
   const placeholders = [...text.matchAll(PLACEHOLDER)].map(createPlaceholder);
   return [...mentions, ...placeholders].sort((a, b) => a.startIndex - b.startIndex);

@@ -7,7 +7,7 @@ function matchAnyWord(words: string): RegExp {
 
 /** A line about the document or a message, whose date or time is not the event's. */
 export const METADATA =
-  /^(?:from|to|cc|sent|subject):|^on .{6,80} wrote:|\b(?:updated|revised|printed|generated|issued|exported|created|edited|modified|last saved|signed electronically|as of|version \d|rev\.? ?\d|page \d+ of \d|rsvp|(?:office|opening|business) hours|due(?=:? (?:by |on )?(?:\d\d?(?:[./]\d\d?[./]|\w* [a-z]{3})|[a-z]{3,9} \d)))\b/i;
+  /^(?:from|to|cc|sent|subject):|^on .{6,80} wrote:|\b(?:updated|revised|printed|generated|issued|exported|created|edited|modified|posted|reviewed|last (?:saved|reply)|signed electronically|as of|version \d|rev\.? ?\d|page \d+ of \d|rsvp|(?:office|opening|business) hours|due(?=:? (?:by |on )?(?:\d\d?(?:[./]\d\d?[./]|\w* [a-z]{3})|[a-z]{3,9} \d)))\b/i;
 
 export const CONTACT_DETAILS =
   /\S@\S+\.\w|https?:|www\.|\(?\b\d{3,5}\)?[ .-]\d{3,4}[ .-]\d{3,4}\b|\+\d[\d ]{8}/;
@@ -39,7 +39,7 @@ export const PLACE = matchAnyWord(`
 `);
 
 export const STREET_ADDRESS =
-  /\b\d{1,5}[a-z]? (?:[\p{L}'’.]+ |\d+(?:st|nd|rd|th) ){1,3}(?:street|st|road|rd|avenue|ave|lane|ln|drive|dr|way|boulevard|blvd|highway|hwy|court|ct|place|pl|parade|crescent)\b|\b\d{1,4},? (?:rue|route|chemin|esplanade)\b/iu;
+  /\b\d{1,5}[a-z]? (?:(?!(?:to|for|at|in|on|from) )[\p{L}'’.]+ |\d+(?:st|nd|rd|th) ){1,3}(?:street|st|road|rd|avenue|ave|lane|ln|drive|dr|way|boulevard|blvd|highway|hwy|court|ct|place|pl|parade|crescent)\b|\b\d{1,4},? (?:rue|route|chemin|esplanade)\b/iu;
 
 export const WEDDING = matchAnyWord(`
   wedding weds bride bridal bridesmaids? groom groomsmen elopement nuptials? baraat mehndi nikah

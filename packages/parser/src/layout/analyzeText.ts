@@ -12,6 +12,7 @@ import type { Block, Line, TextRun } from './types';
 
 const LINE_BREAK = /\r\n|[\n\r\f\u2028]/;
 const HTML_LINE_BREAK = /<br ?\/?>/g;
+const WIKI_HEADER = /^\|\|.+\|\|$/;
 const BOXED_ROW = /^\s*(?:\|.*\||[+┌├└╔╠╚][-=─═].*)\s*$/;
 /** Plain text is positioned as a monospaced page on which a character is 1 unit wide. */
 const FONT_SIZE = 2;
@@ -70,10 +71,13 @@ function analyzeTextLines(lines: Line[]): Block[] {
   ];
 }
 
+/** Replaces the timestamp and the sender of a chat message with a blank line. */
+function separateMessage(text: string): string[] {
+  return CHAT_TIMESTAMP.test(text) ? ['', text.replace(CHAT_TIMESTAMP, '')] : [text];
+}
+
 function cleanLine(text: string): string {
-  return removeEmphasis(
-    text.replace(QUOTE_MARKERS, '').replace(CHAT_TIMESTAMP, '').replace(EMOJI_SHORTCODE, ''),
-  )
+  return removeEmphasis(text.replace(QUOTE_MARKERS, '').replace(EMOJI_SHORTCODE, ''))
     .replace(TIME_BEFORE_TITLE, '$1 ')
     .replace(VERTICAL_BAR, '|');
 }
@@ -83,12 +87,17 @@ function isBoxedRow(text: string): boolean {
 }
 
 function splitBoxedRow(text: string): string[] {
-  return text.trim().slice(1, -1).replaceAll(HTML_LINE_BREAK, '\n').split('|');
+  return text
+    .trim()
+    .replace(WIKI_HEADER, (row) => row.replaceAll('||', '|'))
+    .slice(1, -1)
+    .replaceAll(HTML_LINE_BREAK, '\n')
+    .split('|');
 }
 
 /** Finds the tables and lists in pasted or typed text, CSV included. */
 export function analyzeText(text: string): Block[] {
-  const texts = normalizeCharacters(text).split(LINE_BREAK).map(cleanLine);
+  const texts = normalizeCharacters(text).split(LINE_BREAK).flatMap(separateMessage).map(cleanLine);
   const grid = findDelimitedTable(texts) ?? findFlattenedTable(texts);
   if (grid) return [createGridBlock(grid)];
 

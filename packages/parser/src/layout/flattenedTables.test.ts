@@ -29,3 +29,22 @@ it('refuses pasted columns of different lengths, whose pairs are unknown', async
   const sheet = parseLines('2pm', '3pm', '6pm', '8pm', 'Vows', 'Drinks', 'Dinner');
   await expect(sheet).rejects.toMatchObject({ reason: 'notRunSheet' });
 });
+
+it('reads pasted columns that each have a header', async () => {
+  const sheet = parseLines(
+    'Time',
+    '2pm',
+    '3pm',
+    '6pm',
+    '8pm',
+    '',
+    'Event',
+    'Vows',
+    'Drinks',
+    'Dinner',
+    'Band',
+    '',
+    'Times may move',
+  );
+  expect(await formatItems(sheet)).toContain('20:00 Band');
+});

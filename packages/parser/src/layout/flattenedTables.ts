@@ -1,9 +1,19 @@
 import { classifyFieldName, isHeaderRow } from '../language/fieldNames';
+import { countWords } from '../language/phrases';
 import { splitWhere } from '../statistics';
 import { isOnlyTime } from './timeColumns';
 
+interface PastedColumn {
+  name: string;
+  cells: string[];
+}
+
 const FEWEST_ROWS = 3;
 const FEWEST_TIMES_IN_COLUMN = 4;
+
+function isColumnName(text: string): boolean {
+  return countWords(text) === 1 && classifyFieldName(text) !== null;
+}
 
 /** Returns the last run of column names in `texts`. */
 function findHeader(texts: string[]): string[] {
@@ -42,28 +52,49 @@ function rebuildFromRows(texts: string[]): string[][] | null {
   ];
 }
 
-/** Rebuilds a table that was pasted column by column: all the times, then as many titles. */
-function rebuildFromColumns(texts: string[]): string[][] | null {
-  const groups = splitWhere(texts, (previous, next) => isOnlyTime(previous) !== isOnlyTime(next));
-  const timeGroups = groups.filter(([first = '']) => isOnlyTime(first));
-  const [times = []] = timeGroups;
-  const index = groups.indexOf(times);
-  const titles = groups[index + 1] ?? [];
-  if (
-    timeGroups.length > 1 ||
-    times.length < FEWEST_TIMES_IN_COLUMN ||
-    titles.length !== times.length
-  )
-    return null;
-  return [
-    ...(groups[index - 1] ?? []).map((text) => [text]),
-    ...times.map((time, rowIndex) => [time, titles[rowIndex] ?? '']),
-  ];
+/** Splits `lines` into the lists that may each be a column: at a blank line and around the times. */
+function splitIntoColumns(lines: string[]): PastedColumn[] {
+  const groups = splitWhere(
+    lines,
+    (previous, next) =>
+      previous === '' ||
+      classifyFieldName(next) === 'start' ||
+      (isOnlyTime(previous) !== isOnlyTime(next) && !isColumnName(previous)),
+  );
+  return groups
+    .map((group) => group.filter(Boolean))
+    .filter((group) => group.length > 0)
+    .map(([first = '', ...rest]) =>
+      isColumnName(first) ? { name: first, cells: rest } : { name: '', cells: [first, ...rest] },
+    );
+}
+
+/** Rebuilds a table that was pasted column by column, each with as many lines as the times. */
+function rebuildFromColumns(lines: string[]): string[][] | null {
+  const columns = splitIntoColumns(lines);
+  const times = columns.find(
+    ({ cells }) => cells.length >= FEWEST_TIMES_IN_COLUMN && cells.every(isOnlyTime),
+  );
+  if (!times) return null;
+  const groups = splitWhere(
+    columns,
+    (previous, next) => previous.cells.length !== next.cells.length,
+  );
+  const table = groups.find((group) => group.includes(times)) ?? [];
+  if (table.length < 2) return null;
+  return groups.flatMap((group) =>
+    group === table
+      ? [
+          table.map(({ name }) => name),
+          ...times.cells.map((_, index) => table.map(({ cells }) => cells[index] ?? '')),
+        ]
+      : group.flatMap(({ name, cells }) => [name, ...cells].map((text) => [text])),
+  );
 }
 
 /** Returns the cells of a table that copying has reduced to one cell a line, or null for other text. */
 export function findFlattenedTable(lines: string[]): string[][] | null {
-  const texts = lines.map((line) => line.trim()).filter(Boolean);
+  const texts = lines.map((line) => line.trim());
   if (texts.filter(isOnlyTime).length < FEWEST_ROWS) return null;
-  return rebuildFromRows(texts) ?? rebuildFromColumns(texts);
+  return rebuildFromRows(texts.filter(Boolean)) ?? rebuildFromColumns(texts);
 }

@@ -1,4 +1,9 @@
-import { areTrackNames, mayBeHeaderRow, parseLabelledValue } from '../language/fieldNames';
+import {
+  areTrackNames,
+  classifyFieldName,
+  mayBeHeaderRow,
+  parseLabelledValue,
+} from '../language/fieldNames';
 import { endsMidSentence } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
 import { getShare } from '../statistics';
@@ -91,7 +96,9 @@ function findLabelledRows(lines: Line[]): Line[] | null {
   const rows = lines.filter(
     ({ spans }) => spans.length > 1 && spans.some((span) => times.has(span)),
   );
-  const labelledCount = rows.filter(({ spans: [first] }) => !isTimeCell(first)).length;
+  const labelledCount = rows.filter(
+    ({ spans: [first] }) => !isTimeCell(first) && classifyFieldName(first?.text ?? '') !== 'start',
+  ).length;
   const isTable =
     rows.length >= Math.max(FEWEST_ROWS_WITH_TIME_LATER, times.size * 0.8) &&
     labelledCount > rows.length * OVERFLOW_SHARE;

@@ -1,14 +1,14 @@
 import { getCenter } from './lines';
+import { isOnlyTime } from './timeColumns';
 import type { TextRun } from './types';
 
 /** The text of one line of a table in each column. */
 type LineCells = (TextRun | null)[];
 
-const MERGED_LINE_CELL_COUNT = 2;
 const SAMPLE_LINE_COUNT = 20;
 
-function countFilledCells(cells: LineCells): number {
-  return cells.filter(Boolean).length;
+function countTextCells(cells: LineCells): number {
+  return cells.filter((cell) => cell && !isOnlyTime(cell.text)).length;
 }
 
 function isAligned(cell: TextRun, other: TextRun): boolean {
@@ -22,13 +22,13 @@ function isAligned(cell: TextRun, other: TextRun): boolean {
  */
 export function findMergedLines(cellsByLine: LineCells[]): Set<LineCells> {
   const fullLines = cellsByLine
-    .filter((cells) => countFilledCells(cells) > MERGED_LINE_CELL_COUNT)
+    .filter((cells) => countTextCells(cells) > 1)
     .slice(0, SAMPLE_LINE_COUNT);
   return new Set(
     cellsByLine.filter((cells) => {
       const column = cells.findLastIndex(Boolean);
       const cell = cells[column];
-      if (!cell || countFilledCells(cells) !== MERGED_LINE_CELL_COUNT) return false;
+      if (!cell || countTextCells(cells) !== 1) return false;
       const others = fullLines.flatMap((fullCells) => fullCells[column] ?? []);
       return others.length > 0 && !others.some((other) => isAligned(cell, other));
     }),

@@ -1,7 +1,7 @@
 import { parseDuration } from '../language/durations';
 import { classifyFieldName } from '../language/fieldNames';
 import { hasWord } from '../language/phrases';
-import { findLeadingTime } from '../language/times';
+import { findLeadingTime, findTimes, isCertainTime } from '../language/times';
 import { findMaximum, getPairs, getShare, splitWhere } from '../statistics';
 import { findHeaderSpans } from './headers';
 import { getCenter, getLineGap, groupLines } from './lines';
@@ -17,6 +17,7 @@ export interface PanelSplit {
 }
 
 const FEWEST_CARDS_IN_ROW = 2;
+const FEWEST_TIME_LAST_ROWS = 3;
 /** In font sizes. */
 const WIDEST_GAP_TO_TITLE = 2.6;
 const WIDEST_GAP_TO_CARD_TITLE = 5;
@@ -84,8 +85,10 @@ export function splitBand(
 function findPanelLeft(column: TextRun[], spans: TextRun[]): number {
   const timeLeft = Math.min(...column.map((time) => time.left));
   const size = column[0]?.size ?? 0;
-  const centered = spans.filter((span) =>
-    column.some((time) => Math.abs(getCenter(time) - getCenter(span)) < size / 2),
+  const centered = spans.filter(
+    (span) =>
+      span.size < size * 2 &&
+      column.some((time) => Math.abs(getCenter(time) - getCenter(span)) < size / 2),
   );
   const isCentered = centered.length >= column.length * 1.8;
   const outdented = spans.filter(
@@ -105,11 +108,29 @@ function hasCardRow(lines: Line[]): boolean {
   );
 }
 
+function endsWithTime({ text }: TextRun): boolean {
+  const time = findTimes(text).at(-1);
+  return time !== undefined && isCertainTime(time) && time.endIndex === text.length;
+}
+
+/** Finds two lists that are side by side, and whose rows each end in a time. */
+function findTimeLastSplit(lines: Line[]): PanelSplit | null {
+  const rows = lines.flatMap((line) => line.spans.filter(endsWithTime));
+  const [, secondColumn] = groupTimeColumns(rows, FEWEST_TIME_LAST_ROWS);
+  if (!secondColumn) return null;
+  const x = findPanelLeft(
+    secondColumn,
+    lines.flatMap((line) => line.spans),
+  );
+  return splitBand(lines, x, (line) => line.spans.some(endsWithTime));
+}
+
 /** Finds two schedules that are side by side: columns, cards or the two sides of a timeline. */
 export function findPanelSplit(lines: Line[]): PanelSplit | null {
   const fewestTimes = hasCardRow(lines) ? 1 : 2;
   const spans = lines.flatMap((line) => line.spans);
   const times = spans.filter(isTimeSpan);
+  if (times.length === 0) return findTimeLastSplit(lines);
   const [firstColumn, ...otherColumns] = groupTimeColumns(times, fewestTimes).slice(
     0,
     MOST_GUTTER_CANDIDATES,

@@ -19,8 +19,8 @@ const MOST_TIMES_IN_SIDEBAR = 2;
 const WIDEST_PITCH_IN_PARAGRAPH = 1.6;
 const LEVEL_TOLERANCE = 0.25;
 
-function isLevel(middle: number, times: TextRun[]): boolean {
-  return times.some((time) => Math.abs(time.middle - middle) < time.size * LEVEL_TOLERANCE);
+function isLevel(middle: number, runs: TextRun[]): boolean {
+  return runs.some((run) => Math.abs(run.middle - middle) < run.size * LEVEL_TOLERANCE);
 }
 
 /** The tops, middles or bottoms of cells are level with their times, and paragraphs only by chance. */
@@ -38,6 +38,7 @@ function measureLevelShare(paragraphs: Line[][], times: TextRun[]): number {
 function isSidebar(lines: Line[], times: TextRun[]): boolean {
   if (lines.filter((line) => line.spans.some(isTimeSpan)).length > MOST_TIMES_IN_SIDEBAR)
     return false;
+  if (getShare(times, (time) => isLevel(time.middle, lines)) >= 0.8) return false;
   if (lines.some((line) => SIDEBAR_HEADING.test(line.text))) {
     return getShare(lines, (line) => isLevel(line.middle, times)) <= 0.55;
   }

@@ -8,8 +8,8 @@ const FEWEST_RANGES = 3;
 /** In font sizes. */
 const WIDEST_PITCH_IN_RANGE = 1.9;
 
-function isSingleTime({ text }: TextRun): boolean {
-  return isOnlyTime(text) && !findLeadingTime(text)?.end;
+function hasEnd({ text }: TextRun): boolean {
+  return Boolean(findLeadingTime(text)?.end);
 }
 
 /** Pairs each time with the next when they are closer to each other than to their neighbours. */
@@ -20,7 +20,8 @@ function findRanges(column: TextRun[]): [TextRun, TextRun][] {
       getLineGap(times[index - 1], start),
       getLineGap(end, times[index + 2]),
     );
-    return getLineGap(start, end) < Math.min(WIDEST_PITCH_IN_RANGE, outerPitch * 0.85);
+    const isClose = getLineGap(start, end) < Math.min(WIDEST_PITCH_IN_RANGE, outerPitch * 0.85);
+    return isClose && !hasEnd(start) && !hasEnd(end);
   });
   return ranges.length >= Math.max(FEWEST_RANGES, times.length * 0.4) ? ranges : [];
 }
@@ -33,7 +34,7 @@ function replaceSpan(line: Line, span: TextRun, replacements: TextRun[]): Line[]
 
 /** Calendar apps print the end time under the start. Moves each end to the span of its start. */
 export function joinStackedRanges(lines: Line[]): Line[] {
-  const times = lines.flatMap((line) => line.spans.filter(isSingleTime));
+  const times = lines.flatMap((line) => line.spans.filter(({ text }) => isOnlyTime(text)));
   const replacementsBySpan = new Map<TextRun, TextRun[]>();
   for (const [start, end] of groupTimeColumns(times, FEWEST_RANGES * 2).flatMap(findRanges)) {
     const confidence = Math.min(start.confidence, end.confidence);

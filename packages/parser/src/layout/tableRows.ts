@@ -6,6 +6,7 @@ import { findMaximum, getMedian, getPairs, splitWhere } from '../statistics';
 import { crossesBoundary, splitIntoColumns } from './columns';
 import { getLineGap } from './lines';
 import { findMergedLines } from './mergedCells';
+import { isOnlyTime } from './timeColumns';
 import type { Line, TableRow, TextRun } from './types';
 import { joinCellLines } from './wrapping';
 
@@ -39,6 +40,16 @@ function findTimeColumn(cellsByLine: (TextRun | null)[][]): number {
   return counts.findIndex((count) => count >= highestCount * 0.7);
 }
 
+/** True when the cell of "Sun" continues with "10am" on the `next` line, beside shorter cells. */
+function wrapsToTime(line: Line | undefined, next: Line | undefined): boolean {
+  if (!line || !next || hasTime(line.spans[0])) return false;
+  return (
+    next.spans.length < line.spans.length &&
+    getLineGap(line, next) < WIDEST_PARAGRAPH_PITCH &&
+    isOnlyTime(next.spans[0]?.text ?? '')
+  );
+}
+
 function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
   const cellsByLine = lines.map((line) => splitIntoColumns(line, boundaries));
   const timeColumn = findTimeColumn(cellsByLine);
@@ -49,11 +60,13 @@ function classifyLines(lines: Line[], boundaries: number[]): TableLine[] {
     const isAlone = line.spans.length === 1;
     const isWide = boundaries.some((x) => crossesBoundary(line, x));
     const isDay = findDayHeading(line.text) !== null && !hasTime(line);
-    if (isDay && (isAlone || time)) return { line, cells, role: 'banner' };
+    const hasTimeBelow = isDay && wrapsToTime(line, lines[index + 1]);
+    if (isDay && !hasTimeBelow && (isAlone || time)) return { line, cells, role: 'banner' };
     if (!time) return { line, cells, role: isAlone && isWide ? 'banner' : 'continuation' };
 
     const continuesTime =
       OPEN_RANGE.test(previousTime) ||
+      (findDayHeading(previousTime) !== null && wrapsToTime(lines[index - 1], line)) ||
       TIME_CONTINUATION.test(time.text) ||
       (LONE_DASH.test(time.text) &&
         getLineGap(lines[index - 1], line) < WIDEST_PARAGRAPH_PITCH &&

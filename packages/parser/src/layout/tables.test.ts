@@ -72,3 +72,26 @@ it('reads a page with too few rows for a table as part of the page before', asyn
   const second = layOutTable([50, 400], [['Vans leave', '19:00']]);
   expect(await parsePages(first, second)).toEqual([...EXPECTED, '19:00 Vans leave']);
 });
+
+it('does not join rows that have only a start among rows that have a range', async () => {
+  const times = Array.from({ length: 12 }, (_, index) =>
+    index % 3 === 2 ? `${index + 10}:00-${index + 10}:30` : `${index + 10}:00`,
+  );
+  const rows = times.map((time, index) => [time, `Heat ${index}`]);
+  expect(await parsePages(layOutTable([50, 140], rows, 100, 14))).toHaveLength(12);
+});
+
+it('reads a time that wraps under its weekday', async () => {
+  const page: PdfText[] = [
+    ...layOutTable(
+      [50, 140, 300],
+      [
+        ['When', 'What', 'Where'],
+        ['Sat 10pm', 'Karaoke', 'Gym'],
+        ['Sun', 'Ramen', 'Cafe'],
+      ],
+    ),
+    [50, 152, '12:00am'],
+  ];
+  expect(await parsePages(page)).toEqual(['22:00 Karaoke @ Gym', '+1 00:00 Ramen @ Cafe']);
+});

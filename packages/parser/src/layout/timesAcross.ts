@@ -8,7 +8,7 @@ import { isTimeHeader, transposeTable } from './transposeTable';
 
 /** Distances between lines, in font sizes. */
 const WIDEST_PITCH_IN_CELL = 1.5;
-const WIDEST_PITCH_IN_TABLE = 6;
+const WIDEST_PITCH_IN_TABLE = 8;
 
 /** The corner cell may have a label or be empty. */
 function isTimeHeaderLine({ spans }: Line): boolean {

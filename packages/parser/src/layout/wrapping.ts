@@ -11,14 +11,26 @@ const WIDEST_HEADLINE_PITCH = 1.5;
 /** A column narrower than this many characters is the extent of short texts, not a margin. */
 const NARROWEST_WRAPPING_TEXT = 8;
 
+function canContinue(previous: TextRun, next: TextRun): boolean {
+  return (
+    previous.style === next.style &&
+    next.middle - previous.middle <= previous.size * WIDEST_LINE_PITCH &&
+    !getBullet(next.text) &&
+    !parseLabelledValue(next.text)
+  );
+}
+
+/** True when `previous` ends in a word such as "and", so that `next` must continue it. */
+export function isUnfinishedLine(previous: TextRun, next: TextRun): boolean {
+  return OPEN_ENDING.test(previous.text) && canContinue(previous, next);
+}
+
 /**
  * True when `next` continues the paragraph of `previous`. `wrapWidth` is the width at which text
  * of their column wraps, or Infinity when it is unknown.
  */
 export function isWrappedLine(previous: TextRun, next: TextRun, wrapWidth: number): boolean {
-  if (previous.style !== next.style || getBullet(next.text)) return false;
-  if (next.middle - previous.middle > previous.size * WIDEST_LINE_PITCH) return false;
-  if (parseLabelledValue(next.text)) return false;
+  if (!canContinue(previous, next)) return false;
   if (OPEN_ENDING.test(previous.text)) return true;
   if (SENTENCE_END.test(previous.text) || next.text.startsWith('(')) return false;
 

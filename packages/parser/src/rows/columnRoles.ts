@@ -18,7 +18,8 @@ export interface Column {
 const CUE_NUMBER = /^\w{1,5} ?\d+\w?$/;
 const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
 const NUMBER = /^\d{1,3}\.?$/;
-const MAY_NAME_LOCATION = /^(?:at|set|setting|position|spot|destination|meet(?:ing point| at))$/i;
+const MAY_NAME_LOCATION =
+  /^(?:at|set|setting|position|spot|point|ring|pitch|court|studio|building|destination|meet(?:ing point| at))$/i;
 const LONGEST_PLACE_WORDS = 5;
 
 function isTime(value: string): boolean {

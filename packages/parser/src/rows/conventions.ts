@@ -16,6 +16,8 @@ export interface Conventions {
   dotShare: number;
 }
 
+const ENDS_WITH_DASH = / [-–—]$/;
+
 /** `tableRowCount` rows of tables count as lines that start with a time. */
 function detectListStyle(lines: ListLine[], tableRowCount: number): ListStyle {
   const positions = lines.flatMap(({ timed }) =>
@@ -28,11 +30,14 @@ function detectListStyle(lines: ListLine[], tableRowCount: number): ListStyle {
     ({ timed, spans }) =>
       timed?.position === 'trailing' && spans.length === 2 && spans[1]?.text === timed.time.text,
   ).length;
+  const afterDashCount = lines.filter(
+    ({ timed }) => timed?.position === 'trailing' && ENDS_WITH_DASH.test(timed.rest),
+  ).length;
   const weights = {
     leading: count('leading') + tableRowCount * 2,
     alone: count('alone'),
     // Notes and headers mention times too, but seldom start with one or set it apart.
-    trailing: count('trailing', 'inline') / 2 + timeCellCount * 0.8,
+    trailing: count('trailing', 'inline') / 2 + timeCellCount * 0.8 + afterDashCount * 0.4,
   };
   return (
     findMaximum<ListStyle>(['leading', 'alone', 'trailing'], (style) => weights[style]) ?? 'leading'

@@ -13,7 +13,7 @@ import type { Draft, Entry } from './types';
 
 const NUMBERED_NAME = /^\p{L}+\.? ?\d+\w?$|\b(?:INT|EXT)\b/u;
 const LOCATION_IN_TITLE =
-  /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|loc|venue|where|room|place|ort|lieu|lugar): ?)(?<location>[^\d\s].*?|\d+ \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
+  /(?:(?<=^|[\s(])@ ?|📍 ?|[([]?\b(?:location|loc|venue|where|room|place|ort|lieu|lugar): ?)(?<location>[^\d\s].*?|\d+(?:st|nd|rd|th)? \p{L}.*?)(?=[)\]]?$| [-–—|] | \(|[)\]] |\. \p{Lu}{1}\p{Ll}+ \p{Ll})[)\]]?/iu;
 const END_IN_TITLE = /[(,]? ?\b(?:and )?(?:until|till?|ends?(?: at)?|finish(?:es)?(?: at)?|to) $/i;
 const TRAILING_BRACKETS = /\s[([](?<remark>[^()[\]]+)[)\]]$/;
 const LEADING_BRACKETS = /^\s*\((?<remark>[^()]+ [^()]+)\)(?=.*\p{L})/u;
@@ -70,9 +70,9 @@ function addField(draft: Draft, text: string): void {
   const minutes = parseDuration(value);
   if (field === 'location' && draft.location === null) setLocation(draft, value);
   else if (field === 'title' && draft.title === '') draft.title = value;
+  else if (field === 'end' && setEndTime(draft, value)) return;
   else if (minutes !== null && draft.durationMinutes === null) draft.durationMinutes = minutes;
   else if (field === 'notes') draft.notes.push(value);
-  else if (field === 'end' && setEndTime(draft, value)) return;
   else if (hasLetterOrDigit(text)) draft.notes.push(text.slice(getBullet(text).length).trim());
 }
 

@@ -8,12 +8,16 @@ export interface DayInText {
 }
 
 const BEFORE_WORD = /^ \p{L}/u;
+/** The 15.07 of "15.07  5pm Talk", which a time in another notation shows to be a date. */
+const DOTTED_DATE_BEFORE_TIME =
+  /^(\d\d?)\.(0[1-9]|1[0-2])\.?(?=\t(?:\d\d?:\d\d|\d[\d. –-]*[ap]m\b))/i;
 const FIELD_SEPARATOR = /(\t| ?\| ?| [-–—·] |, (?=\p{Lu})| ?[()])/u;
 /** "Sun" and "Sat" are also words. */
 const LONGEST_ABBREVIATION = 4;
 
 /** Removes the day from "Sat 2pm Vows". */
-export function extractLeadingDay(text: string): DayInText {
+export function extractLeadingDay(lineText: string): DayInText {
+  const text = lineText.replace(DOTTED_DATE_BEFORE_TIME, '$1/$2');
   const day = findDay(text);
   if (!day || hasLetterOrDigit(text.slice(0, day.startIndex))) return { day: null, text };
   const rest = text.slice(day.endIndex);

@@ -46,3 +46,17 @@ it('ends a location before a remark', async () => {
   const { items } = await parseLines('2pm Vows', 'Room: Elms, led by Sam');
   expect(items).toMatchObject([{ location: 'Elms', notes: 'led by Sam' }]);
 });
+
+it('reads a second time in a field of its own as the end', async () => {
+  const sheet = parseLines('4pm | 4:30pm | Welcome', '4:30pm | 6pm | Games', '11pm | | Coaches');
+  expect(await formatItems(sheet)).toEqual([
+    '16:00-16:30 Welcome',
+    '16:30-18:00 Games',
+    '23:00 Coaches',
+  ]);
+});
+
+it('reads a labelled end in the French notation as a time, not a duration', async () => {
+  const sheet = parseLines('What: Get-in; Start: 08h30; End: 10h30');
+  expect(await formatItems(sheet)).toEqual(['08:30-10:30 Get-in']);
+});

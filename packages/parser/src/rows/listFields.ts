@@ -2,9 +2,10 @@ import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, hasLetterOrDigit, hasWord, trimDecoration } from '../language/phrases';
 import { PLACE, SUPPLIER } from '../language/vocabulary';
+import { isOnlyTime } from '../layout/timeColumns';
 import { getShare } from '../statistics';
 import { isPlaceList } from './columnRoles';
-import { addDetail, refineTitle } from './drafts';
+import { addDetail, refineTitle, setEndTime } from './drafts';
 import type { Draft } from './types';
 
 const LEADING_SEPARATOR = /^[-–—,]\s*/;
@@ -19,7 +20,7 @@ const OCCASIONAL_SEPARATORS = [
   /,\s(?=\p{Lu})/u,
 ];
 const TITLE_LABEL =
-  /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?: ?:-? ?|\t)/i;
+  /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?: ?:-? ?|(?: \d+)?\t)/i;
 const BRACKETED_ENDING = /(?<=\p{L}) [([]([^()[\]:@]+)[)\]]$/u;
 const LONGEST_PLACE_NAME_WORDS = 3;
 const USUAL_SHARE = 0.6;
@@ -45,6 +46,9 @@ function splitTitle(draft: Draft, separator: RegExp | undefined): void {
       separator && !parseLabelledValue(field) ? splitFields(field, separator) : field,
     )
     .map((field) => field.trim());
+  const [first = ''] = fields;
+  if (fields.length > 1 && isOnlyTime(first) && !draft.time?.end && setEndTime(draft, first))
+    fields.shift();
   const candidates = fields.filter((field) => parseDuration(field) === null);
   const title = candidates.find(hasWord) ?? candidates[0] ?? '';
   const laterNotes = draft.notes.splice(0);

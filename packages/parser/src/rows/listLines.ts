@@ -1,3 +1,4 @@
+import { getShortestInterval } from '../language/clocks';
 import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
@@ -38,18 +39,20 @@ export interface ListLine extends Line {
 
 const FIELD_SEPARATOR = /^\s*(?:$|[\t|(@,·•]|[-–—]\s)/;
 const LEADING_SEPARATOR = /^[\s|·•–—-]+/;
-const LATER_SEPARATOR = /[\t|·•]| [-–—] /;
+const FIELD_BOUNDARY = /[\t|·•]| [-–—] /;
 const AUXILIARY_AT_END = / (?:is|are|will be)(?= $)/;
 const CALL_LABEL = /^(?:CALL(?: TIME)?|Call [Tt]ime):? $/;
 const FROM_FIRST_DIGIT = /\d.*/;
 const LABEL_COLON = /:\s*$/;
 const LOWERCASE_WORD_AFTER = /^ \p{Ll}/u;
 const TIME_BEFORE_TITLE = /^[\d:.\s–—|-]+(?:[ap]m[\d:.\s–—|-]+)*(?<!\. )\p{Lu}\p{Ll}/u;
+const STARTS_WITH_LETTER = /^\p{L}/u;
+const LONGEST_STEP_MINUTES = 3 * 60;
 const FEWEST_HEADER_BOXES = 3;
 
 function isOnlyLocation(text: string): boolean {
-  const [first = '', ...otherFields] = text.replace(LEADING_SEPARATOR, '').split(LATER_SEPARATOR);
-  return otherFields.length === 0 && parseLabelledValue(first)?.field === 'location';
+  const labelled = parseLabelledValue(text.replace(LEADING_SEPARATOR, ''));
+  return labelled?.field === 'location' && !FIELD_BOUNDARY.test(labelled.value);
 }
 
 function getPosition(before: string, after: string): TimePosition {
@@ -94,6 +97,17 @@ function isInHeaderBoxes({ spans }: Line): boolean {
   );
 }
 
+/** True for "Sunday Drivers 5pm" shortly after the row `above`, unlike "Sunday brunch 10am". */
+function isWeekdayInTitle(split?: TimeSplit | null, above?: TimeSplit | null): boolean {
+  const [start, aboveStart] = [split?.time.start, above?.time.start];
+  if (!split?.day || split.day.dates.length > 0 || above?.day || !start || !aboveStart)
+    return false;
+  return (
+    STARTS_WITH_LETTER.test(split.before) &&
+    getShortestInterval(aboveStart, start) <= LONGEST_STEP_MINUTES
+  );
+}
+
 /** Finds the time that each line would have as an item. */
 export function classifyLines(sourceLines: Line[]): ListLine[] {
   const lines = splitRepeatedItems(splitRunOnLines(joinSplitRanges(sourceLines)));
@@ -106,7 +120,13 @@ export function classifyLines(sourceLines: Line[]): ListLine[] {
       getLineGap(previous, line) < PARAGRAPH_GAP;
     return isWrapped || isInHeaderBoxes(line) ? null : splitAtTime(line.text);
   });
-  const trimmedSplits = removeBoilerplate(splits);
+  const trimmedSplits = removeBoilerplate(
+    lines.map(({ text }, index) =>
+      isWeekdayInTitle(splits[index], splits[index - 1])
+        ? splitAtTime(text, { readsDay: false })
+        : (splits[index] ?? null),
+    ),
+  );
   return lines.map((line, index) => {
     const split = trimmedSplits[index];
     return { ...line, timed: split ? createTimedText(line.text, split) : null, startsItem: false };

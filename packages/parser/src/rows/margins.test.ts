@@ -19,3 +19,11 @@ it('makes a note of the line under the longest title when short titles have note
   );
   expect(items[0]?.title).toBe(LONG_TITLE);
 });
+
+it('does not continue a location on the next line', async () => {
+  const { items } = await parseLines(
+    '10:30am Readings and the vows @ Darbar hall',
+    'heads covered',
+  );
+  expect(items).toMatchObject([{ location: 'Darbar hall', notes: 'heads covered' }]);
+});

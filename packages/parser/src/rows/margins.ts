@@ -1,6 +1,8 @@
 import { startsInLowerCase } from '../language/phrases';
 import type { Line } from '../layout/types';
+import { isUnfinishedLine, isWrappedLine } from '../layout/wrapping';
 import { getPairs } from '../statistics';
+import { hasLocationMarker } from './drafts';
 
 /** The right edge of the text of a list. */
 export interface Margin {
@@ -11,6 +13,8 @@ export interface Margin {
 
 /** Text that reaches this many characters may have been wrapped by a margin. */
 const SHORTEST_WRAPPED_LINE = 40;
+/** Mail programs wrap text near this length. */
+const SHORTEST_FULL_LINE = 65;
 
 /** `items` holds the lines of each item. */
 export function findMargin(items: Line[][]): Margin {
@@ -19,14 +23,20 @@ export function findMargin(items: Line[][]): Margin {
   function isLong(line: Line): boolean {
     return line.right - line.left > (right - line.left) * 0.75;
   }
-  const hasWrappedLine = pairs.some(([line, next]) => isLong(line) && startsInLowerCase(next.text));
+  const hasWrappedLine = pairs.some(
+    ([line, next]) =>
+      isLong(line) && startsInLowerCase(next.text) && line.text.length >= SHORTEST_WRAPPED_LINE,
+  );
   const noteCount = pairs.filter(([line]) => !isLong(line)).length;
   return { right, wrapsText: hasWrappedLine || noteCount < 2 };
 }
 
-/** Returns the width at which `line` could have wrapped to `next`, or Infinity if at none. */
-export function getWrapWidth(line: Line, next: Line, { right, wrapsText }: Margin): number {
+/** True when `next` continues the paragraph of `line`. */
+export function continuesLine(line: Line, next: Line, { right, wrapsText }: Margin): boolean {
+  const endsInLocation = line.text.length < SHORTEST_FULL_LINE && hasLocationMarker(line.text);
   const mayWrap =
-    startsInLowerCase(next.text) || (wrapsText && line.text.length >= SHORTEST_WRAPPED_LINE);
-  return mayWrap ? right - line.left : Infinity;
+    wrapsText &&
+    !endsInLocation &&
+    (startsInLowerCase(next.text) || line.text.length >= SHORTEST_WRAPPED_LINE);
+  return mayWrap ? isWrappedLine(line, next, right - line.left) : isUnfinishedLine(line, next);
 }

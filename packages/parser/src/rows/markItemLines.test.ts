@@ -47,3 +47,35 @@ it('reads a row under a note that ends in a preposition', async () => {
   );
   expect(await formatItems(sheet)).toContain('11:20 Roundtable');
 });
+
+it('reads a paragraph of rows that was wrapped at arbitrary points', async () => {
+  const sheet = parseLines(
+    '2pm Vows under the elms 3pm Drinks on the lawn 6pm',
+    'Dinner in the barn 7pm Toasts by the family 8pm Band',
+  );
+  expect(await formatItems(sheet)).toContain('18:00 Dinner in the barn');
+});
+
+it('reads a sheet that has the time first on some rows and last on others', async () => {
+  const sheet = parseLines('Cake - 9am', 'Bells - 1pm', '3pm Drinks', '4pm Photos', 'Band - 9pm');
+  expect((await formatItems(sheet))[0]).toBe('09:00 Cake');
+});
+
+it('keeps a weekday in the name of an act', async () => {
+  const sheet = parseLines('Los Faros 15:30', 'Sunday Drivers 17:00', 'Tin Kites 19:15');
+  expect(await formatItems(sheet)).toEqual([
+    '15:30 Los Faros',
+    '17:00 Sunday Drivers',
+    '19:15 Tin Kites',
+  ]);
+});
+
+it('reads a dotted date before a time as the day', async () => {
+  const sheet = parseLines('15.07   5pm Arrival', '        7pm Dinner', '16.07   9am Papers');
+  expect(await formatItems(sheet)).toEqual(['17:00 Arrival', '19:00 Dinner', '+1 09:00 Papers']);
+});
+
+it('does not read a title that ends like a street as an address', async () => {
+  const sheet = parseLines('0730 Games', '1145 Leave for the court', '1400 Check in');
+  expect(await formatItems(sheet)).toContain('11:45 Leave for the court');
+});

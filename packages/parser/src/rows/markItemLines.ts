@@ -11,6 +11,7 @@ import type { ListLine } from './listLines';
 import { isAlmanacLine, selectRegularLines } from './selectRegularLines';
 
 const FULL_STOP = /(?<![ap]\.m)\.\W?$/i;
+const CAPITALIZED_WORD = /^\W*\p{Lu}/u;
 const LONGEST_STRAY_ITEM_WORDS = 9;
 
 function isSibling(line: ListLine, item: ListLine): boolean {
@@ -50,7 +51,9 @@ function isStrayItem(
     !isSibling(line, item)
   )
     return false;
-  if (countWords(timed.rest) > LONGEST_STRAY_ITEM_WORDS || REMARK.test(line.text)) return false;
+  const hasTitleAfterTime = timed.position === 'leading' && CAPITALIZED_WORD.test(timed.rest);
+  const isLong = countWords(timed.rest) > LONGEST_STRAY_ITEM_WORDS && !hasTitleAfterTime;
+  if (isLong || REMARK.test(line.text)) return false;
   if (timed.time.start?.notation === 'digits' && timed.position !== 'leading') return false;
   const isClauseOfItemLine = line.middle === item.middle;
   if (

@@ -1,11 +1,11 @@
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { getBullet, hasWord } from '../language/phrases';
-import { isWrappedHeadline, isWrappedLine } from '../layout/wrapping';
+import { isWrappedHeadline } from '../layout/wrapping';
 import { splitWhere } from '../statistics';
 import { addDetail, createDraft } from './drafts';
 import type { ListLine } from './listLines';
-import { getWrapWidth, type Margin } from './margins';
+import { continuesLine, type Margin } from './margins';
 import type { Draft } from './types';
 
 const GENERIC_TIME_LABEL = /^(?:time|when|start|from)/i;
@@ -45,8 +45,7 @@ export function readListItem(itemLine: ListLine, details: ListLine[], margin: Ma
   });
   const paragraphs = splitWhere([itemLine, ...details], (previous, next) => {
     if (isTimeAlone && previous !== itemLine && isWrappedHeadline(previous, next)) return false;
-    const wrapWidth = getWrapWidth(previous, next, margin);
-    return (previous === itemLine && isTimeAlone) || !isWrappedLine(previous, next, wrapWidth);
+    return (previous === itemLine && isTimeAlone) || !continuesLine(previous, next, margin);
   }).map((lines) =>
     lines.map((line) => (line === itemLine ? (timed?.rest ?? '') : line.text)).join(' '),
   );

@@ -52,8 +52,9 @@ function isUntimedItem(row: TableRow, table: Table): boolean {
   return (
     hasWord(title) &&
     !startsInLowerCase(title) &&
-    countCells(row) > 1 &&
-    ![METADATA, SUMMARY_ROW].some((pattern) => pattern.test(text)) &&
+    (countCells(row) > 1 || title.split('\n').slice(1).some(parseLabelledValue)) &&
+    !METADATA.test(text) &&
+    ![text, title].some((start) => SUMMARY_ROW.test(start)) &&
     !CONTACT_DETAILS.test(title) &&
     !findDayHeading(getCell(row, table, 'start'))
   );

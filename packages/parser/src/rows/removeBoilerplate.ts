@@ -1,4 +1,5 @@
 import { findDay } from '../language/days';
+import { parseLabelledValue } from '../language/fieldNames';
 import { countWords, hasDigit, hasWord, trimDecoration } from '../language/phrases';
 import { isCertainTime } from '../language/times';
 import { findMaximum, getPairs, getShare } from '../statistics';
@@ -66,7 +67,9 @@ function removePrefixes(splits: Splits): Splits {
 
 /** Removes the "Book now" after each time. */
 function removeSuffixes(splits: Splits): Splits {
-  const repeated = findRepeated(splits, (split) => (split.before ? '' : getSuffix(split)));
+  const repeated = findRepeated(splits, (split) =>
+    split.before || parseLabelledValue(split.after) ? '' : getSuffix(split),
+  );
   const hasOtherTitles =
     getShare([...repeated], (split) => hasWord(split.after.slice(getSuffix(split).length))) > 0.7 ||
     haveLinesBetween(splits, repeated);

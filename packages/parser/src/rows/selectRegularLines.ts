@@ -1,5 +1,5 @@
 import { getShortestInterval } from '../language/clocks';
-import { countWords, getBullet, hasDigit } from '../language/phrases';
+import { countWords, getBullet, hasDigit, startsInLowerCase } from '../language/phrases';
 import { isBareNumber, isCertainTime } from '../language/times';
 import { ALMANAC, BOOKED_HOURS, REMARK } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
@@ -8,7 +8,7 @@ import type { Conventions } from './conventions';
 import { fitsBetween } from './lineOrder';
 import type { ListLine } from './listLines';
 
-const FIELD_SEPARATOR = /[\t/|]/;
+const FIELD_SEPARATOR = /[\t/|:]/;
 const SEPARATOR_AT_END = /(?:[-–—:|·•(@,]|\.\.|…) ?$|\t$/;
 const LONGEST_PREAMBLE_ITEM_WORDS = 9;
 const LONGEST_SENTENCE_ITEM_WORDS = 22;
@@ -69,6 +69,13 @@ function keepTrustedNotations(
   });
 }
 
+/** Only the text up to the time counts, because a row may end in a remark of its own. */
+function isRemark({ text, timed }: ListLine): boolean {
+  if (!timed || timed.position === 'leading' || countWords(text) <= 5) return false;
+  const upToTime = text.slice(0, text.indexOf(timed.time.text) + timed.time.text.length);
+  return REMARK.test(timed.position === 'trailing' ? upToTime : text);
+}
+
 function selectTrailingLines(timedLines: ListLine[], conventions: Conventions): ListLine[] {
   const isProse = getShare(timedLines, ({ timed }) => timed?.position === 'inline') > 0.25;
   const lines = keepTrustedNotations(
@@ -89,13 +96,11 @@ function selectTrailingLines(timedLines: ListLine[], conventions: Conventions): 
   const rows = lines.filter((line, index) => {
     if (hasHeaderParagraph && index < firstRowIndex) return false;
     const isIndented = isLeftAligned && line.left - usualLeft >= line.size * 0.9;
-    const isRemark =
-      line.timed?.position !== 'leading' && REMARK.test(line.text) && countWords(line.text) > 5;
     const isPreamble =
       index === 0 && !isProse && countWords(line.text) > LONGEST_PREAMBLE_ITEM_WORDS;
     const isHeaderFact =
       (isAlmanacLine(line) || isPreamble) && !fitsBetween(line, lines[index - 1], lines[index + 1]);
-    return !isIndented && !isRemark && !isHeaderFact;
+    return !isIndented && !isRemark(line) && !isHeaderFact;
   });
   return isProse ? rows : keepUsualPattern(rows);
 }
@@ -119,9 +124,11 @@ export function selectRegularLines(lines: ListLine[], conventions: Conventions):
   const firstMiddle = leadingLines[0]?.middle ?? 0;
   const rows = keepTrustedNotations(
     timedLines.filter(({ timed, left, middle, size }) => {
-      // Between times that stand alone, "Midnight snacks" is a title.
-      if (timed?.position === 'leading')
-        return style === 'leading' || !timed.time.start || hasDigit(timed.time.text);
+      // "Midnight snacks" may be a title or a remark, and between times that stand alone it is.
+      if (timed?.position === 'leading') {
+        const isPhrase = style === 'alone' || startsInLowerCase(timed.rest);
+        return !isPhrase || !timed.time.start || hasDigit(timed.time.text);
+      }
       // Among times with titles, one that has a date, or is beside or above them, is a timestamp.
       const isTimestamp =
         timed?.day !== null ||

@@ -66,7 +66,7 @@ function chooseTime(text: string): TimeMention | undefined {
   }
   const others = times.filter(
     (time) =>
-      (!isBareNumber(time) || TIME_PREPOSITION.test(time.text)) &&
+      (!isBareNumber(time) || time.text.endsWith('ish') || TIME_PREPOSITION.test(time.text)) &&
       !isIdentifier(text, time) &&
       !(parseDuration(time.text) !== null && text.includes(`(${time.text}`)),
   );
@@ -80,9 +80,10 @@ function removeMarker(text: string): string {
   return isTimeLabel ? labelled.value : text.slice(getBullet(text).length);
 }
 
-export function splitAtTime(lineText: string): TimeSplit | null {
+export function splitAtTime(lineText: string, { readsDay } = { readsDay: true }): TimeSplit | null {
   if (DETAIL_LABEL.test(lineText)) return null;
-  const dated = extractLeadingDay(removeMarker(lineText));
+  const unmarked = removeMarker(lineText);
+  const dated = readsDay ? extractLeadingDay(unmarked) : { day: null, text: unmarked };
   const text = dated.text.trim();
   const time = chooseTime(text.slice(0, LONGEST_SEARCHED_TEXT));
   if (!time) return null;

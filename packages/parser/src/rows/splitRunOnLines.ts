@@ -6,23 +6,28 @@ import {
   isCertainTime,
   type TimeMention,
 } from '../language/times';
+import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import type { Line } from '../layout/types';
 import { getPairs, splitWhere } from '../statistics';
 
 const CONJUNCTION = /^(?:,|,? ?(?:&|and)) ?$/;
 const TIME_PREPOSITION = /^(?:at|around) /i;
 const CLAUSE_BOUNDARY =
-  /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
+  /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|sc|no|vs|feat|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
 const CONJUNCTION_BEFORE_DIGIT = /(?:[,&]|and) ?\d/;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
 const BARE_HOUR_FIRST = /^(?:1[0-2]|[1-9]) \p{L}/u;
 const INTRODUCTION = /(?<=\D):\s(.*)/;
 const CAPITALIZED_TITLE = /^:? (?:[-–—] )?\p{Lu}/u;
+const SEPARATOR_AT_END = /[,;|/•·→>] ?$/;
+const ENDS_WITH_TIME = /\d(?: ?[ap]m)?$/i;
 const FEWEST_CLAUSES = 3;
 const SHORTEST_UNPUNCTUATED_SERIES = 40;
 
 function isYear({ start, startIndex }: TimeMention): boolean {
-  return start?.notation === 'digits' && start.hour === 20 && startIndex > 0;
+  return (
+    start?.notation === 'digits' && start.hour === 20 && (startIndex > 0 || start.minute % 5 !== 0)
+  );
 }
 
 function hasTimedTitle(text: string): boolean {
@@ -60,13 +65,39 @@ function splitClauses(text: string): string[] {
   return clauses;
 }
 
-/** Splits "2pm Vows 3pm Drinks 6pm Dinner 8pm Band", whose line breaks a copy has lost. */
-function splitBeforeTimes(text: string, times: TimeMention[]): string[] | null {
-  const starts = times
+/** Returns the index of each time that a title follows with no punctuation between rows. */
+function listRowStarts(text: string): number[] {
+  if (text.length < SHORTEST_UNPUNCTUATED_SERIES || text.includes('\t')) return [];
+  return findTimes(text)
     .filter((time) => isCertainTime(time) && !TIME_PREPOSITION.test(time.text))
+    .filter(
+      (time) =>
+        !SEPARATOR_AT_END.test(text.slice(Math.max(0, time.startIndex - 2), time.startIndex)),
+    )
     .filter((time) => CAPITALIZED_TITLE.test(text.slice(time.endIndex, time.endIndex + 5)))
     .map((time) => time.startIndex);
-  if (starts.length <= FEWEST_CLAUSES) return null;
+}
+
+/** Joins the lines of a paragraph of rows that was wrapped at arbitrary points. */
+function joinWrappedSeries(lines: Line[]): Line[] {
+  const startCounts = new Map(lines.map((line) => [line, listRowStarts(line.text).length]));
+  const groups = splitWhere(lines, (previous, next) => {
+    const [count, nextCount] = [startCounts.get(previous) ?? 0, startCounts.get(next) ?? 0];
+    const continues =
+      count > 1 ? nextCount > 0 || ENDS_WITH_TIME.test(previous.text) : count > 0 && nextCount > 1;
+    return !continues || getLineGap(previous, next) >= PARAGRAPH_GAP;
+  });
+  return groups.flatMap((group) => {
+    const [first] = group;
+    const isSeries = group.filter((line) => (startCounts.get(line) ?? 0) > 1).length > 1;
+    return first && isSeries ? { ...first, text: group.map(({ text }) => text).join(' ') } : group;
+  });
+}
+
+/** Splits "2pm Vows 3pm Drinks 6pm Dinner 8pm Band", whose line breaks a copy has lost. */
+function splitBeforeTimes(text: string): string[] {
+  const starts = listRowStarts(text);
+  if (starts.length <= FEWEST_CLAUSES) return [text];
   return getPairs([0, ...starts, text.length])
     .map(([start, end]) => text.slice(start, end).trim())
     .filter(Boolean);
@@ -76,14 +107,13 @@ function splitBeforeTimes(text: string, times: TimeMention[]): string[] | null {
  * Gives each item of a paragraph such as "2pm vows, 3pm drinks, 5pm dinner" a line of its own. In
  * a sheet with one item a line, a second time is a remark, unless every clause starts with a time.
  */
-export function splitRunOnLines(lines: Line[]): Line[] {
+export function splitRunOnLines(sourceLines: Line[]): Line[] {
+  const lines = joinWrappedSeries(sourceLines);
   const clausesByLine = lines.map(({ text }) => {
-    if (text.length < SHORTEST_UNPUNCTUATED_SERIES && !CLAUSE_BOUNDARY.test(text)) return [text];
-    const times = findTimes(text);
-    return (
-      splitBeforeTimes(text, times) ??
-      (times.length > 1 && CLAUSE_BOUNDARY.test(text) ? splitClauses(text) : [text])
-    );
+    const rows = splitBeforeTimes(text);
+    const hasClauses =
+      rows.length === 1 && CLAUSE_BOUNDARY.test(text) && findTimes(text).length > 1;
+    return hasClauses ? splitClauses(text) : rows;
   });
   const runOnCount = clausesByLine
     .filter((clauses) => clauses.length > 1)

@@ -170,3 +170,18 @@ describe('the event', () => {
     });
   });
 });
+
+it('puts a line-up that starts with its last act in order', async () => {
+  const { items } = await parseLines('Nightjar 1:30am', 'Okoro 11pm', 'Mika 9:30pm', 'Doors 9pm');
+  expect(items.map((item) => `${item.dayOffset} ${item.title}`)).toEqual([
+    '0 Doors',
+    '0 Mika',
+    '0 Okoro',
+    '1 Nightjar',
+  ]);
+});
+
+it('warns about a row with two times and no dash, of which one may be struck out', async () => {
+  const { items } = await parseLines('09:00 Doors', '09:25 09:40 Welcome', '10:35 Demo');
+  expect(items[1]?.warnings.map(({ code }) => code)).toContain('lowConfidence');
+});

@@ -11,7 +11,7 @@ import { resolveDays } from './resolveDays';
 import { scheduleDay } from './scheduleDay';
 import { markShortDateHeadings } from './shortDateHeadings';
 
-const ARROW = /[→>]/;
+const ARROW_OR_SPACE = /[→>]|[\dm] +\d/i;
 
 function is24HourClock({ hour, hasLeadingZero, meridiem, notation }: Clock): boolean {
   const isMilitary = hasLeadingZero && !meridiem && notation !== 'colon' && notation !== 'dot';
@@ -26,11 +26,11 @@ function uses24HourClock(drafts: Draft[]): boolean {
   );
 }
 
-/** An arrow between two times is a range on a sheet that uses it throughout, and else may be a change. */
-function warnAboutArrows(drafts: Draft[]): void {
-  const arrowDrafts = drafts.filter(({ time }) => time?.end && ARROW.test(time.text));
-  if (arrowDrafts.length >= drafts.length / 2) return;
-  for (const draft of arrowDrafts) {
+/** Two times with an arrow or a space between them may be a change, unless most rows have them. */
+function warnAboutDoubtfulRanges(drafts: Draft[]): void {
+  const doubtfulDrafts = drafts.filter(({ time }) => time?.end && ARROW_OR_SPACE.test(time.text));
+  if (doubtfulDrafts.length >= drafts.length / 2) return;
+  for (const draft of doubtfulDrafts) {
     draft.warnings.push({
       code: 'lowConfidence',
       message: 'Read as a start and an end. Is it a new time?',
@@ -53,7 +53,7 @@ export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRu
   if (!isRunSheet(entries)) throw new RunSheetError('notRunSheet');
   if (drafts.length > LIMITS.itemsPerJob) throw new RunSheetError('tooManyItems');
 
-  warnAboutArrows(drafts);
+  warnAboutDoubtfulRanges(drafts);
   const is24Hour = uses24HourClock(drafts);
   const { sections, startDate } = resolveDays(markShortDateHeadings(entries), referenceDate);
   const items = sections

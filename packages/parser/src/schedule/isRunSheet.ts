@@ -1,4 +1,4 @@
-import { type Clock, listIntervals, MINUTES_PER_DAY } from '../language/clocks';
+import { areDescending, type Clock, listIntervals, MINUTES_PER_DAY } from '../language/clocks';
 import { countWords, hasWord } from '../language/phrases';
 import { isCertainTime } from '../language/times';
 import { COMMERCIAL } from '../language/vocabulary';
@@ -18,14 +18,6 @@ function getRoundShare(clocks: Clock[]): number {
   return getShare(clocks, (clock) => clock.minute % 5 === 0);
 }
 
-/** The share of `clocks` that are shortly before the one above, as in a log with the newest first. */
-function getReversedShare(clocks: Clock[]): number {
-  return getShare(
-    listIntervals(clocks.toReversed()),
-    (minutes) => minutes > 0 && minutes < MINUTES_PER_DAY / 2.5,
-  );
-}
-
 /** Song lengths are short and in no order, and the chapters of a recording start at 0:00. */
 function areMinutesAndSeconds(clocks: Clock[]): boolean {
   if (clocks.some(({ notation }) => notation !== 'colon')) return false;
@@ -43,7 +35,7 @@ function arePlannedTimes(clocks: Clock[], isProse: boolean): boolean {
     getSum(listIntervals(clocks)) < MINUTES_PER_DAY;
   if (ascendsInOneDay || getOrderedShare(clocks) >= 0.7) return true;
   const isShortLetter = isProse && clocks.length <= MOST_TIMES_IN_LETTER;
-  return getRoundShare(clocks) >= 0.65 && getReversedShare(clocks) < 0.75 && !isShortLetter;
+  return getRoundShare(clocks) >= (areDescending(clocks) ? 0.9 : 0.65) && !isShortLetter;
 }
 
 /** Numbers such as 2.30 and 1430 are times when they are round, and in order or clearly no prices. */

@@ -1,5 +1,10 @@
 import type { RowWarning } from '@cuelight/domain';
-import { getForwardMinutes, listReadings, MINUTES_PER_DAY } from '../language/clocks';
+import {
+  areDescending,
+  getForwardMinutes,
+  listReadings,
+  MINUTES_PER_DAY,
+} from '../language/clocks';
 import { MORNING_AFTER } from '../language/vocabulary';
 import type { Draft } from '../rows/types';
 import type { DaySection } from './resolveDays';
@@ -90,10 +95,15 @@ function followRow(draft: Draft, above: ScheduledRow & { start: number }): [numb
 
 /** Gives the rows under one day heading their times, carrying those after midnight over. */
 export function scheduleDay(section: DaySection, is24Hour: boolean): ScheduledRow[] {
-  const minutesByDraft = resolveMeridiems(section.drafts, section.trackStarts, is24Hour);
+  // A line-up may list the headliner first.
+  const isReversed =
+    section.trackStarts.size === 0 &&
+    areDescending(section.drafts.flatMap(({ time }) => time?.start ?? []));
+  const drafts = isReversed ? section.drafts.toReversed() : section.drafts;
+  const minutesByDraft = resolveMeridiems(drafts, section.trackStarts, is24Hour);
   let above: (ScheduledRow & { start: number }) | null = null;
   let startsTrack = false;
-  return section.drafts.map((draft) => {
+  return drafts.map((draft) => {
     startsTrack ||= section.trackStarts.has(draft);
     const minutes = minutesByDraft.get(draft);
     const warnings: RowWarning[] = [];
