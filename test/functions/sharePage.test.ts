@@ -34,7 +34,7 @@ describe('the shared run sheet', () => {
   });
 
   it.each([
-    ['en-US', '2:00 pm'],
+    ['en-US', '2:00\u00A0pm'],
     ['de-DE', '14:00'],
     ['*', '14:00'],
   ])('shows times for the language %s as %s', async (language, time) => {

@@ -52,7 +52,7 @@ describe('item alarms', () => {
   it('state the start, the location and the job', () => {
     const source = buildAlarmSource([{ ...CEREMONY, location: 'The Chapel' }]);
     expect(deriveAlarms([source], { ...ALARM_SETTINGS, uses24HourClock: false })).toMatchObject([
-      { title: 'Ceremony at 2:00 pm', body: 'The Chapel · Amara & Theo' },
+      { title: 'Ceremony at 2:00\u00A0pm', body: 'The Chapel · Amara & Theo' },
     ]);
   });
 

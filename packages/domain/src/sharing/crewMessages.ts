@@ -1,5 +1,11 @@
 import type { JobSummary } from '../schemas';
-import { formatDateRange, formatTimeZoneCity, getLocalDate, type TimeFormat } from '../time';
+import {
+  formatDateRange,
+  formatTimeZoneCity,
+  getLocalDate,
+  NO_BREAK_SPACE,
+  type TimeFormat,
+} from '../time';
 import { formatTimeFromDate } from '../timeline/formatTimeline';
 import type { TimedItem } from '../timeline/types';
 
@@ -31,7 +37,8 @@ export function buildUpdateMessage(options: UpdateMessageOptions): string {
   const upcomingLines = timedItems
     .filter(({ start }) => start >= now)
     .slice(0, UPCOMING_ITEM_COUNT)
-    .map(({ start, item }) => `${formatTimeFromDate(start, today, timeFormat)} ${item.title}`);
+    .map(({ start, item }) => `${formatTimeFromDate(start, today, timeFormat)} ${item.title}`)
+    .map((line) => line.replace(NO_BREAK_SPACE, ' '));
   const upcomingHeading = `Next (${formatTimeZoneCity(timeFormat.timeZone)} time):`;
   return [
     `${options.jobTitle}: ${options.summary}.`,

@@ -72,4 +72,24 @@ describe('buildUpdateMessage', () => {
       'Open Cuelight to update your alarms: https://cuelight.example/join/abc',
     ]);
   });
+
+  it('writes a 12-hour time with a plain space', () => {
+    const item = buildItem({
+      id: 'item',
+      jobId: 'job',
+      title: 'Vows',
+      sortKey: 0,
+      originalStart: NOON,
+    });
+    const job = { startDate: '2027-03-13', timeZone: 'Europe/London', ...NO_SHIFT };
+    const message = buildUpdateMessage({
+      jobTitle: 'Gala',
+      summary: 'Vows moved',
+      timedItems: getTimedItems(getScheduledItems(job, [item])),
+      shareUrl: 'https://cuelight.example/join/abc',
+      now: NOON,
+      timeFormat: { timeZone: job.timeZone, uses24HourClock: false },
+    });
+    expect(message).toContain('12:00 pm Vows');
+  });
 });

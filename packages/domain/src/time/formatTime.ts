@@ -8,6 +8,8 @@ export interface TimeFormat {
   uses24HourClock: boolean;
 }
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 const DATE_PATTERNS = {
   weekday: 'ddd',
   dayOfMonth: 'D',
@@ -56,10 +58,10 @@ function formatClock(minuteOfDay: number, secondsSuffix: string, uses24HourClock
   const hour = Math.floor(minuteOfDay / 60);
   const rest = `:${padTwoDigits(minuteOfDay % 60)}${secondsSuffix}`;
   if (uses24HourClock) return padTwoDigits(hour) + rest;
-  return `${hour % 12 || 12}${rest} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${hour % 12 || 12}${rest}${NO_BREAK_SPACE}${hour < 12 ? 'am' : 'pm'}`;
 }
 
-/** "14:05" or "2:05 pm". */
+/** "14:05" or "2:05 pm", which never wraps. */
 export function formatMinuteOfDay(minuteOfDay: number, uses24HourClock: boolean): string {
   return formatClock(minuteOfDay, '', uses24HourClock);
 }
@@ -106,7 +108,11 @@ export function formatAge(ageMs: number): string {
   return hours < 48 ? `${hours} h ago` : `${Math.floor(hours / 24)} days ago`;
 }
 
-/** "Sydney" for `Australia/Sydney`. */
+/** "Sydney" for `Australia/Sydney`, and "GMT+8" for `Etc/GMT-8`, whose IANA sign is inverted. */
 export function formatTimeZoneCity(timeZone: string): string {
+  if (/^Etc\/GMT[+-]\d+$/.test(timeZone)) {
+    const offsetHours = -Number(timeZone.slice('Etc/GMT'.length));
+    return offsetHours === 0 ? 'GMT' : `GMT${offsetHours > 0 ? '+' : ''}${offsetHours}`;
+  }
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }

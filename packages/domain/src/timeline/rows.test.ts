@@ -122,7 +122,7 @@ describe('labels', () => {
       ...schedule.format,
       uses24HourClock: false,
     });
-    expect(rows[1]).toMatchObject({ startLabel: '2:00 pm' });
+    expect(rows[1]).toMatchObject({ startLabel: '2:00\u00A0pm' });
   });
 
   it('shows the original time of a shifted item', () => {
