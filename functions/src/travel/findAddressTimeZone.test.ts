@@ -51,3 +51,34 @@ it('finds the zone of such a country when the address names one of its towns', a
     'Europe/Rome',
   );
 });
+
+it.each([
+  ['Home, WA', 'Australia/Perth'],
+  ['Home, WA', 'America/New_York'],
+  ['Home, Washington', 'America/New_York'],
+  ['Church, IA', 'America/New_York'],
+  ['Office', 'America/New_York'],
+])('finds no zone for the small namesake in "%s" from %s', async (address, homeTimeZone) => {
+  expect(await findAddressTimeZone(address, homeTimeZone)).toBeNull();
+});
+
+it('finds the zone of a small town with a postal code', async () => {
+  expect(await findAddressTimeZone('Yountville, CA 94599', 'America/New_York')).toBe(
+    'America/Los_Angeles',
+  );
+});
+
+it.each([
+  ['Kent, WA', 'Australia/Perth'],
+  ['Ontario, CA', 'America/Toronto'],
+])('finds no zone abroad for the abbreviation in "%s" from %s', async (address, homeTimeZone) => {
+  expect(await findAddressTimeZone(address, homeTimeZone)).toBeNull();
+});
+
+it('finds the zone of an abbreviation in the home country', async () => {
+  expect(await findAddressTimeZone('Napa, CA', 'America/New_York')).toBe('America/Los_Angeles');
+});
+
+it('finds no zone for a country that is also a first name', async () => {
+  expect(await findAddressTimeZone('With Sam, Jordan', HOME_TIME_ZONE)).toBeNull();
+});

@@ -11,8 +11,8 @@ export interface TownMatch {
   town: Town;
   /** How much of the query supports the match. At least 1. */
   score: number;
-  /** True when only the town's own areas and a postal code follow its name in the query. */
-  isQualified: boolean;
+  /** The rest of the query, if it holds only the town's own areas and a postal code. Else empty. */
+  qualifierWords: string[];
 }
 
 /** A run of words that could be a town's name, with the other words of its comma-separated part. */
@@ -54,7 +54,7 @@ function listRegionAndCountryNames(town: Town): string[][] {
   ];
 }
 
-function countNamedAreas(words: readonly string[], town: Town): number {
+export function countNamedAreas(words: readonly string[], town: Town): number {
   const text = ` ${words.join(' ')} `;
   return listRegionAndCountryNames(town).filter((names) =>
     names.some((name) => text.includes(` ${name} `)),
@@ -82,7 +82,7 @@ function matchPhrase(
 ): TownMatch {
   const endsPart = wordsAfter.every(isPostalCode) || countNamedAreas(wordsAfter, town) > 0;
   if (!endsPart || STREET_WORD_PATTERN.test(wordsAfter[0] ?? '')) {
-    return { town, score: 0, isQualified: false };
+    return { town, score: 0, qualifierWords: [] };
   }
   const previousWord = wordsBefore.at(-1);
   const startsPart =
@@ -91,7 +91,7 @@ function matchPhrase(
   return {
     town,
     score: Number(startsPart) + 2 * countNamedAreas(followingWords, town),
-    isQualified: startsPart && isQualifiedBy(followingWords, town),
+    qualifierWords: startsPart && isQualifiedBy(followingWords, town) ? followingWords : [],
   };
 }
 
@@ -101,7 +101,7 @@ function matchPrefix(index: TownIndex, prefix: string): TownMatch[] {
     .filter((name) => name.startsWith(prefix))
     .sort((first, second) => first.length - second.length)
     .flatMap((name) => index.get(name) ?? [])
-    .map((town) => ({ town, score: 1, isQualified: false }));
+    .map((town) => ({ town, score: 1, qualifierWords: [] }));
 }
 
 /** Finds the towns that an address names. Failing that, `query` is taken as an unfinished name. */
