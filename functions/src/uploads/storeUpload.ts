@@ -78,7 +78,7 @@ function buildSheetJob(runSheet: ParsedRunSheet, request: ParseUploadRequest, ui
     title: runSheet.title ?? UNTITLED_JOB_TITLE,
     startDate,
     endDate: getLastEventDate(runSheet.items, startDate),
-    hasPlaceholderDate: runSheet.startDate === null,
+    ...(request.supportsPlaceholderDate && { hasPlaceholderDate: runSheet.startDate === null }),
     timeZone: request.timeZone,
     venueAddress: runSheet.venue ?? '',
     isWedding: runSheet.isWedding,

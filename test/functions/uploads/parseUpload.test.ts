@@ -30,6 +30,7 @@ function buildRequest(jobId: string | null, text = SHEET_TEXT): ParseUploadReque
     jobId,
     timeZone: 'Europe/Rome',
     today: SAMPLE_DATE,
+    supportsPlaceholderDate: true,
     kind: 'text',
     content: { text },
   };
@@ -191,6 +192,15 @@ describe('parseUpload without a job', () => {
       startDate: SAMPLE_DATE,
       hasPlaceholderDate: true,
     });
+  });
+
+  it('does not mark the placeholder date for an app that cannot clear the mark', async () => {
+    const user = await createTestUser({ planTier: 'solo' });
+    const { supportsPlaceholderDate, ...request } = buildRequest(null);
+
+    const { jobId } = await user.call(parseUploadCallable, request);
+
+    expect(await readStoredJob(jobId)).not.toHaveProperty('hasPlaceholderDate');
   });
 
   it('spends an event credit and the first of its uploads', async () => {

@@ -50,6 +50,7 @@ export async function sendUpload(session: ImportSession, attempt: UploadAttempt)
       jobId,
       timeZone,
       today: getLocalDate(session.services.clock.now(), timeZone),
+      supportsPlaceholderDate: true,
       kind: getSourceKind(source),
       content: await readSourceContent(source, session.services.files),
     });

@@ -18,6 +18,8 @@ const parseUploadRequestSchema = z.object({
   jobId: idSchema.nullable(),
   timeZone: timeZoneSchema,
   today: dateSchema,
+  /** An app that omits it never clears `hasPlaceholderDate`, so its jobs must not get that field. */
+  supportsPlaceholderDate: z.boolean().optional(),
   kind: uploadKindSchema,
   content: z.union([
     z.object({ text: z.string() }),
