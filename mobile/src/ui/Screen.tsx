@@ -1,6 +1,13 @@
 import { spacing } from '@cuelight/theme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,8 +15,12 @@ import { createStyles } from './theme';
 
 export const SCREEN_MARGIN = spacing.lg;
 
-/** Keeps the focused field above both the keyboard and a `ScreenFooter`. */
-const FOCUSED_FIELD_OFFSET = 110;
+/** The space under the caret for the rest of its field and for a hint or an error. */
+const FOCUSED_FIELD_MARGIN = 48;
+
+/** The height of the screen's `ScreenFooter` when it rests on the keyboard; 0 without a footer. */
+const FooterHeightContext = createContext(0);
+const SetFooterHeightContext = createContext<(height: number) => void>(() => undefined);
 
 /** The padding that lets the end of a list scroll clear of the floating tab bar or the home bar. */
 export function useBottomInset(): number {
@@ -20,16 +31,25 @@ export function useBottomInset(): number {
 
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <View style={[useStyles().screen, { paddingTop: top }]}>{children}</View>;
+  const styles = useStyles();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <SetFooterHeightContext value={setFooterHeight}>
+      <FooterHeightContext value={footerHeight}>
+        <View style={[styles.screen, { paddingTop: top }]}>{children}</View>
+      </FooterHeightContext>
+    </SetFooterHeightContext>
+  );
 }
 
 /** A screen's scrolling content, with margins and with gaps between its children. */
 export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
+  const footerHeight = useContext(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_OFFSET}
+      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...props}
@@ -41,9 +61,16 @@ export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProp
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const setFooterHeight = useContext(SetFooterHeightContext);
+  useEffect(() => () => setFooterHeight(0), [setFooterHeight]);
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>{children}</View>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}
+        style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+      >
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }

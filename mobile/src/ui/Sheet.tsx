@@ -1,8 +1,7 @@
 import { spacing } from '@cuelight/theme';
-import { BottomSheetScrollView, BottomSheetView } from '@gorhom/bottom-sheet';
+import { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   SHEET_MARGIN,
@@ -11,9 +10,10 @@ import {
   SheetPortal,
   type SheetHeaderProps,
 } from './SheetFrame';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps extends SheetHeaderProps {
-  /** False for content that scrolls by itself, such as a wheel. */
+  /** False for content that scrolls by itself, such as a wheel. It cannot hold a text field. */
   isScrollable?: boolean;
   children: ReactNode;
 }
@@ -39,11 +39,9 @@ export function SheetView({
   children,
 }: SheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  const paddingBottom = Math.max(keyboardHeight, bottom) + spacing.lg;
 
   const content = (
-    <View style={[styles.content, { paddingBottom }]}>
+    <View style={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
       <SheetHeader title={title} action={action} onClose={onClose} />
       {children}
     </View>
@@ -52,7 +50,7 @@ export function SheetView({
   return (
     <SheetFrame title={title} isContentDraggable={isScrollable} onClose={onClose}>
       {isScrollable ? (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+        <SheetScrollView>{content}</SheetScrollView>
       ) : (
         <BottomSheetView>{content}</BottomSheetView>
       )}

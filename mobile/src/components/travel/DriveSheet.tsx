@@ -13,7 +13,6 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { z } from 'zod';
 import { useNow } from '../../hooks/useNow';
@@ -148,11 +147,9 @@ function DriveDetails({ jobData, leg }: Omit<DriveSheetProps, 'onClose'>): React
 }
 
 export function DriveSheet({ jobData, leg, onClose }: DriveSheetProps): ReactElement {
-  // On a small phone, the details would push the field behind the keyboard.
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Sheet title={`Drive to ${leg.itemTitle}`} onClose={onClose}>
-      {!isKeyboardVisible && <DriveDetails jobData={jobData} leg={leg} />}
+      <DriveDetails jobData={jobData} leg={leg} />
       <DriveForm jobData={jobData} leg={leg} onClose={onClose} />
     </Sheet>
   );
