@@ -132,6 +132,20 @@ describe('an alarm whose time has passed while its item is ahead', () => {
     expect(listFireTimes(plan(getJobInstant('14:03'), buildCeremony(10)))).toEqual([]);
   });
 
+  it('rings at once when it has rung and its item is then postponed by hours', () => {
+    const plan = createPlanner();
+    plan(now, buildCeremony());
+    const later = getJobInstant('16:50');
+    expect(listFireTimes(plan(later, buildCeremony(180)))).toEqual([later + CATCH_UP_DELAY_MS]);
+  });
+
+  it('rings only once for such a postponement', () => {
+    const plan = createPlanner();
+    plan(now, buildCeremony());
+    plan(getJobInstant('16:50'), buildCeremony(180));
+    expect(listFireTimes(plan(getJobInstant('16:51'), buildCeremony(180)))).toEqual([]);
+  });
+
   it('stays silent for a job that has just reached the phone', () => {
     const plan = createPlanner();
     plan(getJobInstant('13:40'), buildCeremony());

@@ -12,6 +12,9 @@ const MINIMUM_CATCH_UP_LEAD_MS = MINUTE_MS;
 /** While the user drives, each new leave time stays close to now. A later one is a new departure. */
 const NEW_DEPARTURE_LEAD_MS = 30 * MINUTE_MS;
 
+/** An alarm that has rung is no warning of an item that has since been postponed by more than this. */
+const MAXIMUM_SILENT_POSTPONEMENT_MS = 30 * MINUTE_MS;
+
 const REPLENISH_HINT = 'Open Cuelight to set your later alarms.';
 
 const alarmRecordSchema = z.object({ fireAt: instantSchema, itemStartsAt: instantSchema });
@@ -63,8 +66,12 @@ function getFireTime(
     return isRepeatedDeparture ? null : alarm.fireAt;
   }
   // A shift, an edit or a longer drive moved the alarm into the past while its item is still ahead.
-  const isMissed = isJobKnown && !hasRung && alarm.itemStartsAt - now > MINIMUM_CATCH_UP_LEAD_MS;
-  return isMissed ? Math.min(record?.fireAt ?? Infinity, now + CATCH_UP_DELAY_MS) : null;
+  const isMissable = isJobKnown && alarm.itemStartsAt - now > MINIMUM_CATCH_UP_LEAD_MS;
+  if (!isMissable) return null;
+  const catchUpAt = now + CATCH_UP_DELAY_MS;
+  if (!hasRung) return Math.min(record?.fireAt ?? Infinity, catchUpAt);
+  const postponementMs = alarm.itemStartsAt - record.itemStartsAt;
+  return postponementMs > MAXIMUM_SILENT_POSTPONEMENT_MS ? catchUpAt : null;
 }
 
 /** A record is kept for a day after its item starts, because a shift can move that item ahead again. */
