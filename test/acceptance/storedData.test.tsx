@@ -41,6 +41,11 @@ describe('a version 1 offline copy', () => {
     );
   });
 
+  it('has a user without a next plan', async () => {
+    const { account } = await openStoredAccount();
+    expect(account.user.nextPlan).toBeNull();
+  });
+
   it('schedules its shifted alarm with the lead of the user', async () => {
     const { app } = await openStoredAccount();
     const alarm = expect.objectContaining({

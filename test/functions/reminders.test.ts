@@ -1,7 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { addDays, DAY_MS, getInstant, HOUR_MS, MINUTE_MS, type Job } from '@cuelight/domain';
 import { expect, it } from 'vitest';
+import { getDatabase } from '../../dev/backend/admin';
 import type { JobSeed } from '../../dev/seeds/seedJob';
+import { hashText } from '../../functions/src/common/hashText';
 import type { Mail } from '../../functions/src/mail/MailService';
 import { mailDueReminders } from '../../functions/src/reminders/mailDueReminders';
 import { runScheduledFunction, seedJob, seedUser, waitForMail, type SeededUser } from '../support';
@@ -48,6 +50,16 @@ it('does not mail a reminder again on the next run', async () => {
   const { owner, job } = await seedOwnerAndJob();
   await collectMail(owner, getMorning(job, 1));
   expect(await collectMail(owner, getMorning(job, 1) + HOUR_MS)).toEqual([]);
+});
+
+it('treats a stored marker without a lease as sent', async () => {
+  const { owner, job } = await seedOwnerAndJob();
+  const fireAt = getMorning(job, 1);
+  await getDatabase()
+    .collection('sentReminders')
+    .doc(hashText(`runSheetReminder:${job.id}:1:${fireAt}`))
+    .set({ expiresAt: new Date(fireAt + DAY_MS) });
+  expect(await collectMail(owner, fireAt + HOUR_MS)).toEqual([]);
 });
 
 it('mails a reminder once when two runs overlap', async () => {

@@ -1,8 +1,10 @@
 import { DAY_MS, RENEWAL_LEEWAY_MS } from '@cuelight/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { describe, expect, it } from 'vitest';
 import { saveFakePurchase } from '../../../dev/servers/stores/fakeStoreClient';
 import { getUserReference, readUser } from '../../../functions/src/common/documents';
 import { getRecordReference } from '../../../functions/src/purchases/transactionRecords';
+import { updatePlan } from '../../../functions/src/purchases/updatePlan';
 import { createTestUser, runScheduledFunction } from '../../support';
 import {
   buyProduct,
@@ -116,6 +118,15 @@ describe('a tier change', () => {
       planTier: 'co',
       nextPlan: { tier: 'mini', period: 'month' },
     });
+  });
+
+  it('derives no next plan from stored documents that lack the renewal fields', async () => {
+    const user = await createTestUser();
+    const purchase = await buyProduct(user, 'appStore', 'co_year');
+    await getUserReference(user.id).update({ nextPlan: FieldValue.delete() });
+    await getRecordReference(purchase).update({ 'purchase.renewalProductId': FieldValue.delete() });
+    await updatePlan(user.id);
+    expect(await readUser(user.id)).toMatchObject({ planTier: 'co', nextPlan: null });
   });
 
   it('clears the recorded downgrade when it starts', async () => {
