@@ -35,7 +35,7 @@ const STARTS_WITH_CAPITAL = /^\p{Lu}/u;
 const QUALIFIER_BEFORE =
   /(?:(?:\b(?:at|from|by|between|ab|um|von|van|dalle|das|de|à)|@) ?)?(?<approximate>(?:[~≈±]|\b(?:approx(?:imately)?\.?|around|about|circa|ca?\.|est\.?|roughly|vers|^after|^no later than)) ?)?$/i;
 const QUALIFIER_AFTER = new RegExp(
-  String.raw`^(?:(?<approximate>[- ]?ish\b|\?| ?\((?:approx\.?|approximately|ish|est\.?|tbc)\)| approx\b\.?)| (?:sharp|prompt|onwards?)\b| ?(?:[-–—]|to|till?|until) ?(?:late|close|end|finish|onwards?)(?=\s*$|\t|\s*[-–—:|]|(?<=late) (?!night|lunch|check|bar|snack|arrival|show|supper))|\+(?!\d))*`,
+  String.raw`^(?:(?<approximate>[- ]?ish\b|\?| ?\((?:approx\.?|approximately|ish|est\.?|tbc)\)| approx\b\.?)| (?:sharp|prompt|onwards?)\b| ?[-–—] ?(?:\?+|tb[acd](?=:|\t| [-–—|] ))| ?(?:[-–—]|to|till?|until) ?(?:late|close|end|finish|onwards?)(?=\s*$|\t|\s*[-–—:|]|(?<=late) (?!night|lunch|check|bar|snack|arrival|show|supper))|\+(?!\d))*`,
   'i',
 );
 /** Of a time given in several zones, the first is the event's. */

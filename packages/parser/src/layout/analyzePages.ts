@@ -6,6 +6,7 @@ import { alignMirroredLines } from './mirroredLines';
 import { joinShortPages } from './joinShortPages';
 import { findPageFurniture } from './pageFurniture';
 import { findPanelSplit } from './panels';
+import { separateRunInHeadings } from './runInHeadings';
 import { findSidebarSplit, type SidebarSplit } from './sidebars';
 import { joinStackedRanges } from './stackedRanges';
 import { analyzeContinuedTable, analyzeTableUnderHeader, isTimedLine } from './tables';
@@ -69,11 +70,14 @@ function analyzeBesideSidebar(split: SidebarSplit, earlierHeader: TextRun[] | nu
   return [...analyzeLines(above, earlierHeader), ...sides, ...analyzeLines(below, null)];
 }
 
+function createPageLines(runs: TextRun[]): Line[] {
+  const lines = joinHeaderLevels(joinHeaderLines(groupLines(runs)));
+  return separateRunInHeadings(joinStackedRanges(lines));
+}
+
 /** Finds the tables, lists and side-by-side panels in the positioned text of a PDF or photos. */
 export function analyzePages(pages: TextRun[][]): Block[] {
-  const linesByPage = pages.map((runs) =>
-    joinStackedRanges(joinHeaderLevels(joinHeaderLines(groupLines(runs)))),
-  );
+  const linesByPage = pages.map(createPageLines);
   const furniture = findPageFurniture(linesByPage);
   const blocks: Block[] = [];
   let lastHeader: TextRun[] | null = null;

@@ -25,6 +25,7 @@ const CHAT_TIMESTAMP =
 const EMOJI_SHORTCODE = /(?<![\p{L}\d]):[a-z+][a-z\d_+-]+:/gu;
 /** Copying from a web page can lose the space in "2:30pmCeremony". */
 const TIME_BEFORE_TITLE = /(\d ?(?:[ap]m|[AP]M)|\d:\d\d)(?![AP]m\b)(?=\p{Lu}\p{Ll})/u;
+const BOLD_TITLE_BEFORE_SENTENCE = /\p{L}{3}\*\*(?= \p{Lu}\p{Ll}*(?: \S+){3})/u;
 const RULE = /^[\s\-=_*+|:~─-╿]*$/;
 const VERTICAL_BAR = /[│┃║]/g;
 
@@ -77,7 +78,12 @@ function separateMessage(text: string): string[] {
 }
 
 function cleanLine(text: string): string {
-  return removeEmphasis(text.replace(QUOTE_MARKERS, '').replace(EMOJI_SHORTCODE, ''))
+  return removeEmphasis(
+    text
+      .replace(QUOTE_MARKERS, '')
+      .replace(EMOJI_SHORTCODE, '')
+      .replace(BOLD_TITLE_BEFORE_SENTENCE, '$& —'),
+  )
     .replace(TIME_BEFORE_TITLE, '$1 ')
     .replace(VERTICAL_BAR, '|');
 }

@@ -60,3 +60,12 @@ it('reads a labelled end in the French notation as a time, not a duration', asyn
   const sheet = parseLines('What: Get-in; Start: 08h30; End: 10h30');
   expect(await formatItems(sheet)).toEqual(['08:30-10:30 Get-in']);
 });
+
+it('separates a title in capitals from the sentence after it', async () => {
+  const { items } = await parseLines(
+    '2pm VOWS Guests are seated first',
+    '3pm DRINKS The bar opens outside',
+    '6pm DINNER Top table goes first',
+  );
+  expect(items[0]).toMatchObject({ title: 'VOWS', notes: 'Guests are seated first' });
+});

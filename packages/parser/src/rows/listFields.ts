@@ -18,6 +18,8 @@ const OCCASIONAL_SEPARATORS = [
   /;\s/,
   /(?<!\([^)]{0,20}|^\p{L}{1,12} \d\d?):\s/u,
   /,\s(?=\p{Lu})/u,
+  // A title in capitals before a sentence.
+  /(?<=^[^\p{Ll}]*\p{Lu}{4})\s(?=\p{Lu}\p{Ll}* \p{Ll}+ \S+ \S)/u,
 ];
 const TITLE_LABEL =
   /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?: ?:-? ?|(?: \d+)?\t)/i;
@@ -46,9 +48,9 @@ function splitTitle(draft: Draft, separator: RegExp | undefined): void {
       separator && !parseLabelledValue(field) ? splitFields(field, separator) : field,
     )
     .map((field) => field.trim());
-  const [first = ''] = fields;
-  if (fields.length > 1 && isOnlyTime(first) && !draft.time?.end && setEndTime(draft, first))
-    fields.shift();
+  const end =
+    fields.length > 1 && !draft.time?.end ? fields.slice(0, 2).find(isOnlyTime) : undefined;
+  if (end && setEndTime(draft, end)) fields.splice(fields.indexOf(end), 1);
   const candidates = fields.filter((field) => parseDuration(field) === null);
   const title = candidates.find(hasWord) ?? candidates[0] ?? '';
   const laterNotes = draft.notes.splice(0);

@@ -19,6 +19,16 @@ describe('layouts', () => {
     ],
     ['a tide time above the rows', 'High tide: 1:50pm\n\nCeremony: 2pm\nDrinks: 3pm\nDinner: 6pm'],
     ['numbers in brackets', '(1) Ceremony - 2pm\n(2) Drinks - 3pm\n(3) Dinner - 6pm'],
+    ['times below titles, then a sign-off', 'Ceremony\n2pm\nDrinks\n3pm\nDinner\n6pm\nThanks, Kim'],
+    [
+      'labelled fields with no blank lines',
+      'Event: Ceremony\nTime: 2pm\nNotes: Be early\nEvent: Drinks\nTime: 3pm\nNotes: Cash\nEvent: Dinner\nTime: 6pm\nNotes: Buffet',
+    ],
+    [
+      'bold titles before sentences',
+      '2pm **Ceremony** Guests are seated first.\n3pm **Drinks** The bar opens outside.\n6pm **Dinner** Top table goes first.',
+    ],
+    ['ends that are not known', '2pm - TBD: Ceremony\n3pm-? Drinks\n6pm Dinner'],
     ['a list with Roman numerals', 'I. 2pm Ceremony\nII. 3pm Drinks\nIII. 6pm Dinner'],
     [
       'titles above a time and a speaker',

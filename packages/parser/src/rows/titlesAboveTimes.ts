@@ -1,12 +1,15 @@
 import { findDayHeading } from '../language/days';
 import { parseLabelledValue } from '../language/fieldNames';
 import { startsInLowerCase } from '../language/phrases';
+import { CONTACT_DETAILS } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import { isWrappedHeadline } from '../layout/wrapping';
 import { getMedian, getPairs, getShare, splitWhere } from '../statistics';
 import type { ListLine } from './listLines';
 
 const BYLINE_SEPARATOR = /^[|·•]/;
+const SIGN_OFF =
+  /^(?:(?:many )?thanks|thank you[,!]|cheers,|(?:kind |best )?regards|sent from|see you)/i;
 const FEWEST_BYLINES = 3;
 /** The gap between the lines of one item is less than this share of the gap between items. */
 const INNER_GAP_RATIO = 0.75;
@@ -30,12 +33,16 @@ function measureItemGap(lines: ListLine[]): number {
   return getMedian(listGapsBetweenTimes(lines).map((gaps) => Math.max(...gaps)));
 }
 
-/** True for a time between a possible title and a location, which does not precede its title. */
+/** True for a time between a possible title and a labelled detail, which does not precede its title. */
 function isUnderTitle(above?: ListLine, below?: ListLine): boolean {
   if (!above || above.startsItem) return false;
   const field = parseLabelledValue(below?.text ?? '')?.field;
   const aboveField = parseLabelledValue(above.text)?.field;
-  return field === 'location' && (aboveField === undefined || aboveField === 'title');
+  return (
+    field !== undefined &&
+    field !== 'title' &&
+    (aboveField === undefined ? field === 'location' : aboveField === 'title')
+  );
 }
 
 /** In a sheet with each time on its own line, the spacing shows which title a time belongs to. */
@@ -57,7 +64,8 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   if (underTitleShare > 0.8) return true;
   const lastIndex = indexes.at(-1) ?? 0;
   const [above, last, below] = [lines[lastIndex - 1], lines[lastIndex], lines[lastIndex + 1]];
-  return getLineGap(last, below) > getLineGap(above, last) * 1.5;
+  if (getLineGap(last, below) > getLineGap(above, last) * 1.5) return true;
+  return SIGN_OFF.test(below?.text ?? '') || CONTACT_DETAILS.test(below?.text ?? '');
 }
 
 function isPartOfItem(
