@@ -6,6 +6,7 @@ import {
   mergeSheet,
   NO_SHIFT,
   runSheetItemSchema,
+  shiftAddedItems,
   type ApplyUploadRequest,
   type Job,
 } from '@cuelight/domain';
@@ -14,14 +15,13 @@ import { getDatabase } from '../common/firebaseAdmin';
 import { buildRefusal } from '../common/refusal';
 import { closeUpload, readUpload } from './uploadDocuments';
 
-function getJobFields({ rows, shouldResetShift }: ApplyUploadRequest, job: Job): Partial<Job> {
+function getJobFields({ rows }: ApplyUploadRequest, job: Job): Partial<Job> {
   // Phones stop listening to a job after its end date, so the job must span the sheet's days.
   const lastEventDate = getLastEventDate(rows, job.startDate);
   return {
     hasAppliedUpload: true,
     endDate: lastEventDate > job.endDate ? lastEventDate : job.endDate,
     ...(job.hasPlaceholderDate ? { hasPlaceholderDate: false } : {}),
-    ...(shouldResetShift ? NO_SHIFT : {}),
   };
 }
 
@@ -58,7 +58,8 @@ export async function applyUpload(request: ApplyUploadRequest, uid: string): Pro
       transaction.set(collection.doc(item.id), item, { merge: true });
     }
     for (const { id } of removedItems) transaction.update(collection.doc(id), { deleted: true });
-    transaction.update(getJobReference(job.id), getJobFields(request, job));
+    const shift = request.shouldResetShift ? NO_SHIFT : shiftAddedItems(job, storedItems, items);
+    transaction.update(getJobReference(job.id), { ...getJobFields(request, job), ...shift });
     closeUpload(transaction, uid, upload, 'applied');
   });
   return {};

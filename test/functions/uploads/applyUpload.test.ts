@@ -110,6 +110,18 @@ describe('applyUpload', () => {
     ]);
   });
 
+  it('gives a new row the kept shift of the item before it', async () => {
+    const { job, applyUpload } = await seedReview({
+      items: [{ id: 'vows', title: 'Vows', start: '13:00' }],
+      itemShiftMinutes: { vows: 25 },
+    });
+
+    await applyUpload();
+
+    const { itemShiftMinutes } = await readStoredJob(job.id);
+    expect(Object.values(itemShiftMinutes)).toEqual([25, 25]);
+  });
+
   it('removes uploaded items only', async () => {
     const { job, items, applyUpload } = await seedReview({
       items: [

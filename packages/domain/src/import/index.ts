@@ -5,3 +5,4 @@ export * from './reviewDraft';
 export * from './rowForm';
 export * from './sheetDates';
 export * from './sheetRows';
+export * from './shiftAddedItems';
