@@ -184,6 +184,14 @@ describe('editing a row', () => {
     expect(setRowStartTime(buildRow('11:30', { endTime: '12:15' }), '23:30').endTime).toBe('00:15');
   });
 
+  it('moves a row to the next day when its time passes midnight', () => {
+    expect(setRowStartTime(buildRow('23:45'), '00:15').dayOffset).toBe(1);
+  });
+
+  it('puts an untimed row after midnight when it follows an evening row', () => {
+    expect(setRowStartTime(buildRow(null), '00:30', '22:00').dayOffset).toBe(1);
+  });
+
   it('keeps a warning about the text when the time is corrected', () => {
     const textWarning = { code: 'lowConfidence', message: 'Hard to read.' } as const;
     const row = buildRow(null, {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parsedItemSchema, type ParsedRunSheet, type RowWarning } from '../schemas';
-import { changeStartTime } from '../timeline';
+import { changeStartTime, countMidnightCrossings } from '../timeline';
 
 /** A row whose `dayOffset` counts from the sheet's first day. */
 const draftRowSchema = parsedItemSchema.extend({
@@ -50,10 +50,19 @@ const TIME_WARNING_CODES: RowWarning['code'][] = [
 ];
 const DAY_WARNING_CODES: RowWarning['code'][] = ['outOfOrder', 'ambiguousDay'];
 
-/** A row with an end keeps its duration, so a corrected am or pm corrects both times. */
-export function setRowStartTime(row: DraftRow, startTime: string): DraftRow {
+/**
+ * A row with an end keeps its duration, so a corrected am or pm corrects both times. The row changes
+ * day when `startTime` is across midnight from `initialTime`, but never to before the job's first.
+ */
+export function setRowStartTime(
+  row: DraftRow,
+  startTime: string,
+  initialTime = row.startTime ?? startTime,
+): DraftRow {
+  const crossedDayOffset = row.dayOffset + countMidnightCrossings(initialTime, startTime);
+  const dayOffset = crossedDayOffset < 0 ? row.dayOffset : crossedDayOffset;
   const warnings = row.warnings.filter(({ code }) => !TIME_WARNING_CODES.includes(code));
-  return { ...changeStartTime(row, startTime), warnings, isChecked: false };
+  return { ...changeStartTime(row, startTime), dayOffset, warnings, isChecked: false };
 }
 
 export function hasDayWarning({ warnings }: DraftRow): boolean {

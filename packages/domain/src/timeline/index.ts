@@ -2,6 +2,7 @@ export * from './daylightSaving';
 export * from './formatTimeline';
 export * from './itemDraft';
 export * from './itemTiming';
+export * from './midnightCrossing';
 export * from './phase';
 export * from './rows';
 export * from './scheduledItems';

@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+import { getPickedStartDate } from './midnightCrossing';
+
+const SATURDAY = '2027-03-13';
+const SUNDAY = '2027-03-14';
+const SATURDAY_EVENING = { date: SATURDAY, startTime: '23:45' };
+
+it.each([
+  ['moves an evening item past midnight', SATURDAY, '23:45', '00:15', SUNDAY],
+  ['moves a night item before midnight', SUNDAY, '00:30', '23:50', SATURDAY],
+  ['keeps the date of a corrected am or pm', SATURDAY, '15:30', '03:30', SATURDAY],
+  ['keeps the date of an early morning', SATURDAY, '22:00', '04:30', SATURDAY],
+  ['moves no item before the job', SATURDAY, '00:30', '23:50', SATURDAY],
+])('%s', (_case, date, startTime, pickedTime, expectedDate) => {
+  const initial = { date, startTime };
+  expect(getPickedStartDate(initial, pickedTime, initial, SATURDAY)).toBe(expectedDate);
+});
+
+it('follows the suggested time for an untimed item', () => {
+  const untimed = { date: SATURDAY, startTime: null };
+  expect(getPickedStartDate(untimed, '00:30', SATURDAY_EVENING, SATURDAY)).toBe(SUNDAY);
+});
+
+it('keeps a date that the user chose before the time', () => {
+  const current = { date: SUNDAY, startTime: '23:45' };
+  expect(getPickedStartDate(current, '00:15', SATURDAY_EVENING, SATURDAY)).toBe(SUNDAY);
+});
+
+it('returns to the first date when the time is picked again', () => {
+  const current = { date: SUNDAY, startTime: '00:15' };
+  expect(getPickedStartDate(current, '23:50', SATURDAY_EVENING, SATURDAY)).toBe(SATURDAY);
+});
