@@ -29,6 +29,7 @@ export function FakeDateTimePicker({
   return (
     <TextInput
       accessibilityLabel={label}
+      maxFontSizeMultiplier={1.3}
       value={partialText ?? value}
       onChangeText={handleChangeText}
       style={[
