@@ -52,15 +52,12 @@ const DAY_WARNING_CODES: RowWarning['code'][] = ['outOfOrder', 'ambiguousDay'];
 
 /**
  * A row with an end keeps its duration, so a corrected am or pm corrects both times. The row changes
- * day when `startTime` is across midnight from `initialTime`, but never to before the job's first.
+ * day when `startTime` is across midnight, but never to before the job's first.
  */
-export function setRowStartTime(
-  row: DraftRow,
-  startTime: string,
-  initialTime = row.startTime ?? startTime,
-): DraftRow {
-  const crossedDayOffset = row.dayOffset + countMidnightCrossings(initialTime, startTime);
-  const dayOffset = crossedDayOffset < 0 ? row.dayOffset : crossedDayOffset;
+export function setRowStartTime(row: DraftRow, startTime: string, previousTime?: string): DraftRow {
+  const crossingCount = countMidnightCrossings({ ...row, previousTime }, startTime);
+  const dayOffset =
+    row.dayOffset + crossingCount < 0 ? row.dayOffset : row.dayOffset + crossingCount;
   const warnings = row.warnings.filter(({ code }) => !TIME_WARNING_CODES.includes(code));
   return { ...changeStartTime(row, startTime), dayOffset, warnings, isChecked: false };
 }

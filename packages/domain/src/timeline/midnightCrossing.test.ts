@@ -16,9 +16,14 @@ it.each([
   expect(getPickedStartDate(initial, pickedTime, initial, SATURDAY)).toBe(expectedDate);
 });
 
-it('follows the suggested time for an untimed item', () => {
-  const untimed = { date: SATURDAY, startTime: null };
-  expect(getPickedStartDate(untimed, '00:30', SATURDAY_EVENING, SATURDAY)).toBe(SUNDAY);
+it('puts an untimed item after midnight when it follows an evening item', () => {
+  const untimed = { date: SATURDAY, startTime: null, previousTime: '22:00' };
+  expect(getPickedStartDate(untimed, '00:30', untimed, SATURDAY)).toBe(SUNDAY);
+});
+
+it('keeps the date of an untimed evening item that follows a night item', () => {
+  const untimed = { date: SUNDAY, startTime: null, previousTime: '00:30' };
+  expect(getPickedStartDate(untimed, '19:00', untimed, SATURDAY)).toBe(SUNDAY);
 });
 
 it('keeps a date that the user chose before the time', () => {
