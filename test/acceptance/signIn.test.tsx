@@ -12,6 +12,12 @@ describe('signing in', () => {
     expect(await app.screen.findByText(EMPTY_JOBS_TITLE)).toBeTruthy();
   });
 
+  it.each(['Google', 'Apple'])('with %s is offered with its logo', async (provider) => {
+    const app = await launchApp();
+    const button = await app.screen.findByRole('button', { name: `Continue with ${provider}` });
+    expect(button.findAll(({ type }) => type === 'RNSVGSvgView')).toHaveLength(1);
+  });
+
   it('with an e-mailed code opens Jobs', async () => {
     const email = `${createId()}@example.com`.toLowerCase();
     const app = await launchApp();

@@ -17,6 +17,7 @@ const VARIANTS = {
   soft: { foreground: 'primary', background: 'primaryContainer' },
   outline: { foreground: 'text', background: 'surface', border: 'border' },
   inverse: { foreground: 'surface', background: 'text' },
+  apple: { foreground: 'onApple', background: 'apple' },
   destructive: { foreground: 'error', background: 'errorContainer' },
   text: { foreground: 'primary' },
 } satisfies Record<string, ButtonColors>;

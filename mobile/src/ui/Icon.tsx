@@ -1,10 +1,16 @@
 import type { ColorName } from '@cuelight/theme';
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 
-export type IconSource = LucideIcon;
+export interface IconSourceProps {
+  size: number;
+  color: string;
+  strokeWidth: number;
+}
+
+/** A Lucide icon or a logo. */
+export type IconSource = ComponentType<IconSourceProps>;
 
 interface IconProps {
   source: IconSource;

@@ -17,6 +17,9 @@ export const lightColors = {
   error: '#B92323',
   errorContainer: '#FDE7E7',
   sun: '#F5A524',
+  /** Apple allows only black and white on its sign-in button. */
+  apple: '#000000',
+  onApple: '#FFFFFF',
   shadow: 'rgba(14, 27, 34, 0.07)',
 };
 
@@ -41,6 +44,8 @@ export const darkColors: Colors = {
   error: '#FF9C9C',
   errorContainer: '#3B1517',
   sun: '#F5A524',
+  apple: '#FFFFFF',
+  onApple: '#000000',
   shadow: 'rgba(0, 0, 0, 0.35)',
 };
 
@@ -51,6 +56,7 @@ export const heroGradient = { start: '#0B3B3C', end: '#082226' } as const;
 export const heroColors: Colors = {
   ...darkColors,
   surfaceMuted: '#24484B',
+  primaryContainer: '#12504E',
   text: '#F0FAF9',
   textSecondary: '#9CC6C4',
 };

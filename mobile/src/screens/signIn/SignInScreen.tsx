@@ -16,6 +16,7 @@ import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
+import { AppleLogo, GoogleLogo } from './ProviderLogos';
 import { SignInHero } from './SignInHero';
 
 const SIGN_IN_BY_PROVIDER = { apple: signInWithApple, google: signInWithGoogle };
@@ -53,7 +54,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         {services.signIn.isAppleAvailable && (
           <Button
             label="Continue with Apple"
-            variant="inverse"
+            variant="apple"
+            icon={AppleLogo}
             isLoading={request.isPending && provider === 'apple'}
             onPress={() => signIn('apple')}
           />
@@ -61,6 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Button
           label="Continue with Google"
           variant="outline"
+          icon={GoogleLogo}
           isLoading={request.isPending && provider === 'google'}
           onPress={() => signIn('google')}
         />
