@@ -1,5 +1,5 @@
 import type { User } from '@cuelight/domain';
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { getSampleInstant, seedJob, seedUser } from '../../dev/seeds';
 import { launchApp, type TestApp } from '../support/launchApp';
 import { readRunSheetFixture } from '../support/runSheetFixtures';
@@ -62,6 +62,21 @@ describe('Import', () => {
 
     await app.screen.findByRole('tab', { name: 'Timeline', selected: true });
     expect(await app.screen.findByText('Ceremony')).toBeOnTheScreen();
+  });
+
+  it('spends one upload on a double press', async () => {
+    const { app, uid } = await openImport();
+    await app.press(/^Paste text/);
+    await app.type('Run sheet text', '1:00pm First look\n2:00pm Ceremony');
+    const { onClick } = app.screen.getByRole('button', { name: 'Read run sheet' }).props;
+
+    await act(() => {
+      onClick({});
+      onClick({});
+    });
+
+    await app.screen.findByText('Check the run sheet');
+    expect(await readStoredUser(uid)).toMatchObject({ periodUploadsUsed: 1 });
   });
 
   it('sends an upload that was chosen offline after a restart', async () => {
@@ -131,7 +146,7 @@ describe('Import', () => {
     app.services.permissions.setStatus('camera', 'denied');
 
     await app.press(/^Take a photo/);
-    await app.press('Open Settings');
+    await app.press('Open settings');
 
     expect(app.services.permissions.openedSettings).toEqual(['camera']);
   });

@@ -112,9 +112,9 @@ export function ImportNotices({ upload, pickerProblem }: ImportNoticesProps): Re
         <Notice
           tone="warning"
           icon={CameraOff}
-          message="Camera access is off. Allow it in Settings, or choose a photo instead."
+          message="Camera access is off. Allow it, or choose a photo."
           action={{
-            label: 'Open Settings',
+            label: 'Open settings',
             onPress: () => void permissions.openSettings('camera'),
           }}
         />

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,6 +29,7 @@ export function useUpload(
   const [sentAttempt, setSentAttempt] = useState<UploadAttempt | null>(null);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [isAnswered, setIsAnswered] = useState(false);
+  const isSending = useRef(false);
 
   // The listener can deliver the result although the response was lost, so either one counts.
   const isStored = useAccount(({ uploads }) =>
@@ -43,6 +44,9 @@ export function useUpload(
   }, [doneUploadId, isFocused, navigation]);
 
   async function sendAttempt(attempt: UploadAttempt): Promise<void> {
+    // A second press before the next render would spend a second upload.
+    if (isSending.current) return;
+    isSending.current = true;
     setFailureMessage(null);
     setSentAttempt(attempt);
     try {
@@ -54,6 +58,8 @@ export function useUpload(
       if (navigation.isFocused() && (reason === 'planRequired' || reason === 'noUploadsLeft')) {
         navigation.navigate('PlanGate', { action: { kind: 'upload', jobId } });
       }
+    } finally {
+      isSending.current = false;
     }
   }
 
