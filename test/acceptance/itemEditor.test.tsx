@@ -178,3 +178,18 @@ it('refuses a 1,001st item and names the limit', async () => {
   await act(async () => fireEvent.press(addButton));
   await app.screen.findByText(/^A job holds up to 1,000 items/);
 });
+
+it('does not call a time that was shifted into a repeated hour the first one', async () => {
+  // Sydney's clocks go back from 03:00 to 02:00 on this date.
+  const { app } = await openToday({
+    startDate: '2027-04-04',
+    endDate: '2027-04-04',
+    shiftMinutes: 90,
+    items: [{ title: 'Pack down', start: '01:30' }],
+  });
+
+  await app.press(/^Pack down, /);
+
+  await app.screen.findByRole('button', { name: 'Starts, 02:00' });
+  expect(app.screen.queryByText(/Using the first/)).toBeNull();
+});

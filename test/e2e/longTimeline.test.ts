@@ -58,6 +58,16 @@ it('scrolls to the new current item when the app returns to the foreground', asy
   await expectRowAtTop(page, 'Act 431');
 });
 
+it('scrolls to the earlier item that a shift makes the current one', async () => {
+  const { page, press } = await openPhone({ user: await seedFestival() });
+  await press('Today', 'tab');
+  await expectRowAtTop(page, CURRENT_FESTIVAL_TITLE);
+  await press(/^Shift/);
+  await press('5 minutes later');
+  await press('Shift 5 min later');
+  await expectRowAtTop(page, 'Act 355');
+});
+
 it('renders only part of the 500 items in the Add shots sheet', async () => {
   const { page, press } = await openPhone({ user: owner });
   await press('Jobs', 'tab');

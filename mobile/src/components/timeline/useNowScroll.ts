@@ -27,7 +27,8 @@ interface NowScroll<Row> {
 
 /**
  * Opens the list at the current time. It scrolls there again when the app comes to the foreground,
- * and when the user returns to a screen that they left at the current time.
+ * when the user returns to a screen that they left at the current time, and when a shift makes an
+ * earlier row the current one.
  */
 export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): NowScroll<Row> {
   const { lifecycle } = useServices();
@@ -69,6 +70,14 @@ export function useNowScroll<Row>(rows: readonly TimelineRow[], span: JobSpan): 
     () => navigation.addListener('focus', () => setIsScrollPending(wasLeftAtNow.current)),
     [navigation],
   );
+
+  const previous = useRef({ nowIndex, isAtNow });
+  useEffect(() => {
+    const { nowIndex: previousIndex, isAtNow: wasAtNow } = previous.current;
+    const hasMovedUp = nowIndex !== null && previousIndex !== null && nowIndex < previousIndex;
+    if (wasAtNow && hasMovedUp) setIsScrollPending(true);
+    previous.current = { nowIndex, isAtNow };
+  }, [nowIndex, isAtNow]);
 
   const onViewableItemsChanged = useCallback<NonNullable<ListProps<Row>['onViewableItemsChanged']>>(
     ({ viewableItems }) => {

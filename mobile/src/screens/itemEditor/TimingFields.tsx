@@ -42,6 +42,9 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
   const { date, startTime, endTime } = timing;
   const [openPicker, setOpenPicker] = useState<'start' | 'end' | 'day' | null>(null);
   const fieldStyle = { flexGrow: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
+  // A shifted time was not typed, so it can be in the second pass of a repeated hour.
+  const daylightSavingMessages =
+    originalStartLabel === null ? describeDaylightSaving(timing, format) : [];
   const closePicker = (): void => setOpenPicker(null);
 
   return (
@@ -96,7 +99,7 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
         </Row>
       )}
       <ErrorNotice message={errorMessage} />
-      {describeDaylightSaving(timing, format).map((message, index) => (
+      {daylightSavingMessages.map((message, index) => (
         <Notice key={index} tone="warning" icon={Clock} message={message} />
       ))}
 

@@ -66,6 +66,21 @@ it('names the weekday of a next item on another date', () => {
   });
 });
 
+it('is between items before an item just after midnight', () => {
+  const lateJob = buildAlarmSource([
+    { title: 'Send-off', start: '23:00', end: '23:30' },
+    { title: 'Pack down', start: '00:10', dayOffset: 1 },
+  ]);
+  const now = getJobInstant('23:58');
+  const content = describePhase({
+    phase: getTimelinePhase(lateJob.timedItems, now, lateJob.legs),
+    now,
+    format: { timeZone: lateJob.job.timeZone, uses24HourClock: true },
+    checklists: new Map(),
+  });
+  expect(content?.status).toBe('Between items');
+});
+
 it('counts down to the end of the last item', () => {
   expect(getContent('11:00', 1)?.timer).toEqual({
     target: getJobInstant('12:00', 1),

@@ -1,7 +1,10 @@
 import {
+  addDays,
+  EVENT_DAY_START_MINUTE,
   formatCount,
   formatDate,
   formatTimeFromDate,
+  getInstant,
   getLocalDate,
   type TimedItem,
   type TimeFormat,
@@ -69,7 +72,15 @@ export function describePhase({
     const isToday = featuredItem?.date === today;
     const leaveDetail = leaveAt === null ? null : `leave ${formatInstant(leaveAt)}`;
     if (kind === 'gap') {
-      return { status: isToday ? 'Between items' : 'Done for today', statusDetail: leaveDetail };
+      const nextEventDayStart = getInstant(
+        { date: addDays(today, 1), minuteOfDay: EVENT_DAY_START_MINUTE },
+        format.timeZone,
+      );
+      const isSameEventDay = next !== null && next.start < nextEventDayStart;
+      return {
+        status: isSameEventDay ? 'Between items' : 'Done for today',
+        statusDetail: leaveDetail,
+      };
     }
     const status = isToday || !next ? 'Today' : formatDate(next.date, 'long');
     return { status, statusDetail: leaveDetail };
