@@ -1,3 +1,5 @@
+import { COLLECTION_PATHS } from '@cuelight/domain';
+import { getDatabase } from '../../dev/backend/admin';
 import { seedUser, type SeededUser } from '../../dev/seeds';
 import { buildGoogleEvent, setGoogleEvents } from '../../dev/seeds/googleEvents';
 import { readGoogleAccount, updateGoogleAccount } from '../../dev/servers/google/fakeGoogleClient';
@@ -47,6 +49,26 @@ describe('Google Calendar', () => {
     await pullToRefresh(app);
     await app.press('Settings', 'tab');
     expect(await app.screen.findByRole('button', { name: /^Reconnect calendar/ })).toBeTruthy();
+  });
+
+  it('hides a sync failure once the plan has ended', async () => {
+    const { app, user } = await launchConnectedApp();
+    await app.press('Settings', 'tab');
+    await app.press(/^Google Calendar/);
+    await app.screen.findByText('Main calendar');
+    await updateGoogleAccount(user.id, {
+      failures: Array(4).fill({ status: 503, reason: 'backendError' }),
+    });
+    await app.press('Sync now');
+    await app.screen.findByText(/isn’t responding/);
+
+    await getDatabase()
+      .collection(COLLECTION_PATHS.users())
+      .doc(user.id)
+      .update({ planTier: 'none' });
+
+    await app.screen.findByText('Syncing is paused');
+    expect(app.screen.queryByText(/isn’t responding/)).toBeNull();
   });
 
   it('revokes the grant on disconnecting', async () => {

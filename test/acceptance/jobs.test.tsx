@@ -24,6 +24,15 @@ const FOUR_DAYS_BEFORE = getSampleInstant('09:00', -4);
 const OLD_JOB = { title: 'Old gala', startDate: addDays(SAMPLE_DATE, -400) };
 
 describe('Jobs', () => {
+  it('shows one offline message before the first sync', async () => {
+    const app = await launchApp({
+      user: await seedUser(),
+      configure: ({ connectivity }) => connectivity.setOnline(false),
+    });
+    await app.screen.findByText('Your jobs aren’t on this phone yet');
+    expect(app.screen.queryByText('Offline.')).toBeNull();
+  });
+
   it('acceptance check 1: a new account sees the three add options and no sample data', async () => {
     const { screen } = await launchApp({ user: await seedUser() });
 

@@ -37,7 +37,7 @@ async function importRunSheet({ page, press }: PreviewDriver, filePath: string) 
   const fileChooser = page.waitForEvent('filechooser');
   await press(/^Choose a PDF or file/);
   await (await fileChooser).setFiles(filePath);
-  await page.getByText('12 items').waitFor();
+  await page.getByText('12 items', { exact: true }).waitFor();
   await press('Add to timeline');
 }
 

@@ -48,3 +48,23 @@ it('closes the notices when one of them opens a screen', async () => {
   await page.getByRole('button', { name: 'Update timeline' }).waitFor();
   expect(await page.getByRole('dialog').count()).toBe(0);
 });
+
+it('keeps each 12-hour time of the row editor on one line', async () => {
+  const { owner, job } = await seedWedding();
+  await seedUpload(job, { rows: [{ title: 'Brunch', startTime: '10:30', endTime: '12:30' }] });
+  const phone = { isNarrow: true, hasLargeText: true, uses12HourClock: true };
+  const { page, press } = await openPhone({ user: owner }, phone);
+  await press('Today', 'tab');
+  await press('Check it');
+  await press(/^Edit Brunch/);
+  const times = page.getByRole('dialog').getByText(/^1[02]:30\s[ap]m$/);
+  await times.first().waitFor();
+  const lineCounts = await times.evaluateAll((elements) =>
+    elements.map((element) => {
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      return range.getClientRects().length;
+    }),
+  );
+  expect(lineCounts).toEqual([1, 1]);
+});

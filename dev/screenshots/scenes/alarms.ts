@@ -208,6 +208,7 @@ export const scenes: Scene[] = [
       await capture('unresolved');
       await press('Find on the map');
       const searchField = page.getByLabel('Address, town or coordinates');
+      await searchField.click();
       await searchField.fill('Richmond');
       await page.getByText(/Not listed/).waitFor();
       await capture('matches');

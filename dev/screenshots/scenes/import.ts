@@ -94,7 +94,7 @@ export const scenes: Scene[] = [
       await page.getByText('Your first job starts here').waitFor();
       await press(/^Upload run sheet/);
       await pickFixtures(context, /^Choose a PDF/, ['twelve-items.pdf']);
-      await page.getByText('12 items').waitFor();
+      await page.getByText('12 items', { exact: true }).waitFor();
       await capture();
       await press('Choose the date');
       await capture('date');
@@ -160,7 +160,7 @@ export const scenes: Scene[] = [
       await page.getByText('Check run sheet').waitFor();
       await capture('pending');
       await press(/^Run sheet ready to check/);
-      await page.getByText('500 items').waitFor();
+      await page.getByText('500 items', { exact: true }).waitFor();
       await capture();
       await press('Change');
       await page.getByLabel('Search time zones').waitFor();

@@ -87,6 +87,7 @@ export const scenes: Scene[] = [
       await page.getByText('Give the job a title.').waitFor();
       await capture('invalid');
       await press(/^Time zone/);
+      await press('Search time zones', 'textbox');
       await page.getByLabel('Search time zones').fill('rom');
       await capture('time-zone');
       await press(/^Rome/, 'radio');

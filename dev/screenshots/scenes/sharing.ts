@@ -75,6 +75,7 @@ export const scenes: Scene[] = [
       const [{ job }, guest] = await Promise.all([seedWedding(), seedUser({ displayName: '' })]);
       await open({ user: guest });
       await press(/^Join with a crew link/);
+      await press('Crew link', 'textbox');
       await page.getByLabel('Crew link', { exact: true }).fill('See you at 2');
       await press('Continue');
       await capture('pasted-text');

@@ -1,6 +1,6 @@
 import { radii, spacing } from '@cuelight/theme';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -28,6 +28,8 @@ export function SegmentedControl<Value extends string | number>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // With enlarged text a long label needs more than an equal share of the width.
+  const hasEqualWidths = useWindowDimensions().fontScale <= 1;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {segments.map((segment) => {
@@ -39,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={segment.accessibilityLabel ?? segment.label}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(segment.value)}
-            style={styles.target}
+            style={[styles.target, hasEqualWidths && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -67,6 +69,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -15,14 +15,14 @@ interface PendingReviewRowProps {
 function PendingReviewRow({ upload, hasJobTitle }: PendingReviewRowProps): ReactElement {
   const navigation = useNavigation();
   const jobTitle = useAccount((state) => state.jobs[upload.jobId]?.job.title);
-  const rowCount = formatCount(upload.runSheet.items.length, 'row');
+  const itemCount = formatCount(upload.runSheet.items.length, 'item');
   const name = (hasJobTitle && jobTitle) || (upload.fileName ?? 'Pasted text');
   return (
     <ListRow
       icon={FileCheck}
       tone="warning"
       title="Run sheet ready to check"
-      subtitle={`${name} · ${rowCount}`}
+      subtitle={`${itemCount} · ${name}`}
       onPress={() => navigation.navigate('Review', { uploadId: upload.id })}
     />
   );

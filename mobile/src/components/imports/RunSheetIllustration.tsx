@@ -30,7 +30,7 @@ export function RunSheetIllustration(): ReactElement {
             <G key={titleWidth} transform={`translate(33 ${47 + index * 19})`}>
               <Rect width={30} height={8} rx={4} fill={colors[color]} />
               <Circle cx={47} cy={4} r={5} fill={colors[color]} />
-              <Rect x={64} width={titleWidth} height={8} rx={4} fill={colors.surfaceMuted} />
+              <Rect x={64} width={titleWidth} height={8} rx={4} fill={colors.border} />
             </G>
           ))}
         </G>

@@ -46,7 +46,7 @@ export function CalendarScreen(): ReactElement {
       <ScreenHeader title="Google Calendar" exit="back" />
       <View style={styles.notice}>
         {isOnline ? (
-          <ErrorNotice message={request.errorMessage} />
+          <ErrorNotice message={status === 'paused' ? null : request.errorMessage} />
         ) : (
           <Notice icon={CloudOff} message="You’re offline. Your jobs stay as they are." />
         )}
@@ -59,7 +59,7 @@ export function CalendarScreen(): ReactElement {
             icon={CalendarX}
             tone="warning"
             title="Cuelight can’t read your calendar"
-            message="Google’s permission was removed, has expired or was only partly given. Your jobs are safe."
+            message="Your jobs are safe. Reconnect to keep them up to date."
           />
         )}
         {status === 'paused' && (

@@ -42,7 +42,7 @@ export function AllowanceCard({ user, job, uploadsLeft }: AllowanceCardProps): R
       <Text variant="caption" color="textSecondary">
         {isEventCreditSpent
           ? 'This starts the event you bought. A sheet we can’t read uses nothing.'
-          : 'One is used only when we can read the sheet.'}
+          : 'A sheet we can’t read doesn’t count.'}
       </Text>
     </HeroCard>
   );

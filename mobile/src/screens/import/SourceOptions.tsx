@@ -28,13 +28,13 @@ export function SourceOptions(props: SourceOptionsProps): ReactElement {
         <ListRow
           icon={Camera}
           title="Take a photo"
-          subtitle="Lay the page flat, in good light"
+          subtitle="Page flat, in good light"
           onPress={props.onTakePhoto}
         />
         <ListRow
           icon={Images}
           title="Choose photos"
-          subtitle={`Screenshots too, up to ${LIMITS.imagesPerUpload} pages`}
+          subtitle={`Or screenshots, up to ${LIMITS.imagesPerUpload}`}
           onPress={props.onPickImages}
         />
         <ListRow

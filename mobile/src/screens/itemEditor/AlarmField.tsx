@@ -39,7 +39,7 @@ function OtherLeadForm({
     <>
       <TextField
         label="Minutes before the start"
-        hint={`From 0 to ${LIMITS.alarmLeadMinutes}. 0 rings at the start.`}
+        hint={`Up to ${LIMITS.alarmLeadMinutes}. Use 0 to ring at the start.`}
         errorMessage={errorMessage}
         inputMode="numeric"
         selectTextOnFocus

@@ -8,6 +8,7 @@ import { PendingReviews } from '../../components/imports/PendingReviews';
 import { UnfinishedUpload } from '../../components/imports/UnfinishedUpload';
 import { SyncStatus } from '../../components/SyncStatus';
 import { useCalendarSync } from '../../hooks/useCalendarSync';
+import { useDevice } from '../../hooks/useRuntime';
 import { ErrorNotice } from '../../ui/Notice';
 import { SCREEN_MARGIN, useBottomInset } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/Section';
@@ -49,6 +50,9 @@ export function JobListView({ list, isPast, emptyState }: JobListViewProps): Rea
   const paddingBottom = useBottomInset();
   const { isSyncing, errorMessage, syncCalendar } = useCalendarSync();
   const { entries, pastJobs, status } = list;
+  const isOnline = useDevice((state) => state.isOnline);
+  // `emptyState` then says that the phone is offline.
+  const isLoadingOffline = status === 'loading' && !isOnline;
 
   function refreshJobs(): void {
     void syncCalendar();
@@ -77,7 +81,7 @@ export function JobListView({ list, isPast, emptyState }: JobListViewProps): Rea
       }
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
-          <SyncStatus />
+          {!isLoadingOffline && <SyncStatus />}
           <ErrorNotice
             message={errorMessage}
             action={{ label: 'Try again', onPress: refreshJobs }}

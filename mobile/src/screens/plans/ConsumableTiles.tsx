@@ -3,9 +3,10 @@ import { spacing } from '@cuelight/theme';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { CONSUMABLE_TEXT } from './productText';
 import type { Checkout } from './useCheckout';
 import type { Prices } from './usePrices';
@@ -23,6 +24,7 @@ export function ConsumableTiles({
   checkout,
 }: ConsumableTilesProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
     <Row align="stretch" wraps>
       {productIds.map((productId) => {
@@ -36,12 +38,14 @@ export function ConsumableTiles({
             aria-label={`Buy ${name}, ${summary}, ${price}`}
             aria-busy={isBuying}
             onPress={() => checkout.buyProduct(productId)}
-            style={styles.tile}
+            style={[styles.tile, hasLargeText && styles.fullRow]}
           >
-            <Text weight="semibold">{name}</Text>
-            <Text variant="caption" color="textSecondary">
-              {summary}
-            </Text>
+            <Column fills={hasLargeText}>
+              <Text weight="semibold">{name}</Text>
+              <Text variant="caption" color="textSecondary">
+                {summary}
+              </Text>
+            </Column>
             <Row justify="space-between" gap="xs" style={styles.price}>
               <Text weight="bold" color="primary" isTabular>
                 {price}
@@ -57,5 +61,6 @@ export function ConsumableTiles({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md },
+  fullRow: { flexDirection: 'row', alignItems: 'center', width: '100%', gap: spacing.sm },
   price: { marginTop: spacing.xs },
 });

@@ -81,7 +81,7 @@ export function CurrentPlanCard({ user }: { user: User }): ReactElement {
         accessible
         aria-label={`${monthlyLeft} of ${monthlyLimit} uploads left`}
         align="baseline"
-        gap="xs"
+        gap="sm"
         wraps
       >
         <Text variant="display" isTabular>

@@ -40,7 +40,7 @@ export function GateReasonCard({ reason, user }: { reason: GateReason; user: Use
   return (
     <HeroCard>
       <Row gap="md" align="flex-start">
-        {!hasLargeText && <IconTile icon={icon} tone="neutral" size={44} />}
+        {!hasLargeText && <IconTile icon={icon} size={44} />}
         <Column fills gap="xs">
           <Text role="heading" variant="heading">
             {title}

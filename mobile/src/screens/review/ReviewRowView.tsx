@@ -1,7 +1,7 @@
 import type { ReviewRow, TimeFormat } from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Stack';
@@ -40,7 +40,7 @@ export function ReviewRowView({
   const spokenDetails = [...details, previousTime && `was ${previousTime}`, chip?.label];
   return (
     <>
-      <Row gap={isStacked ? 'xs' : 'md'} wraps={isStacked}>
+      <Row gap={isStacked ? 'xs' : 'md'} justify="space-between" wraps={isStacked}>
         <Touchable
           aria-label={
             time === null ? `Add time, ${row.title}` : `${time}, change time of ${row.title}`
@@ -49,6 +49,11 @@ export function ReviewRowView({
         >
           <TimeBox time={time} />
         </Touchable>
+        {chip && isStacked && (
+          <View aria-hidden>
+            <Chip {...chip} />
+          </View>
+        )}
         <Touchable
           aria-label={[`Edit ${row.title}`, ...spokenDetails].filter(Boolean).join(', ')}
           onPress={() => actions.editRow(row)}
@@ -73,7 +78,7 @@ export function ReviewRowView({
               </Text>
             )}
           </Column>
-          {chip && <Chip {...chip} />}
+          {chip && !isStacked && <Chip {...chip} />}
         </Touchable>
       </Row>
       {warnings.length > 0 && <RowWarnings reviewRow={reviewRow} onChange={actions.saveRow} />}

@@ -11,7 +11,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Field, useFieldStyles } from '../../ui/Field';
 import { FieldButton } from '../../ui/FieldButton';
 import { IconButton } from '../../ui/IconButton';
@@ -20,6 +20,9 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 import type { TimeFieldName } from './RowTimePicker';
+
+/** At a font scale of 1. In a narrower window, two 12-hour times do not fit side by side. */
+const MINIMUM_ROW_WIDTH = 280;
 
 interface RowTimeFieldsProps {
   control: Control<RowForm>;
@@ -30,6 +33,8 @@ interface RowTimeFieldsProps {
 export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MINIMUM_ROW_WIDTH;
   const date = useController({ control, name: 'date' }).field;
   const start = useController({ control, name: 'startTime' }).field;
   const end = useController({ control, name: 'endTime' }).field;
@@ -38,8 +43,8 @@ export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProp
 
   return (
     <>
-      <Row align="flex-end">
-        <View style={styles.fill}>
+      <Row align="flex-end" wraps={isStacked}>
+        <View style={isStacked ? styles.fullRow : styles.fill}>
           <FieldButton
             label="Starts"
             value={start.value && formatClockTime(start.value, format)}
@@ -57,13 +62,15 @@ export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProp
                 onPress={() => onPickTime('endTime')}
               />
             </View>
-            <IconButton
-              icon={X}
-              label={end.value === null ? 'Clear start time' : 'Clear end time'}
-              variant="plain"
-              color="textSecondary"
-              onPress={() => (end.value === null ? start : end).onChange(null)}
-            />
+            <View style={styles.clear}>
+              <IconButton
+                icon={X}
+                label={end.value === null ? 'Clear start time' : 'Clear end time'}
+                variant="plain"
+                color="textSecondary"
+                onPress={() => (end.value === null ? start : end).onChange(null)}
+              />
+            </View>
           </>
         )}
       </Row>
@@ -101,4 +108,10 @@ export function RowTimeFields({ control, format, onPickTime }: RowTimeFieldsProp
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, stepper: { paddingHorizontal: 2 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  fullRow: { width: '100%' },
+  // Centres the button on the field's box, which is taller.
+  clear: { marginBottom: 3 },
+  stepper: { paddingHorizontal: 2 },
+});

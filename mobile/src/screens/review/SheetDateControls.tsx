@@ -23,7 +23,7 @@ function describeQuestion(question: DateQuestion, jobDates: string): string {
   }
   const sheetDate = formatDate(question.sheetDate, 'shortWithYear');
   return question.kind === 'conflict'
-    ? `This sheet is dated ${sheetDate}, but the job is ${jobDates}. Choose the right date.`
+    ? `This sheet is dated ${sheetDate}, but the job is ${jobDates}.`
     : `This sheet is dated ${sheetDate}, which has passed. Choose the job’s date.`;
 }
 

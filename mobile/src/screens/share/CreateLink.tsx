@@ -41,7 +41,7 @@ export function CreateLink({ jobId }: { jobId: string }): ReactElement {
           />
           <ListRow
             icon={Eye}
-            title="Anyone with the link can read it"
+            title="Open to anyone with the link"
             subtitle="It also opens in a browser, with times, titles and locations."
           />
           <ListRow
