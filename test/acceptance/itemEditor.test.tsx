@@ -193,3 +193,17 @@ it('does not call a time that was shifted into a repeated hour the first one', a
   await app.screen.findByRole('button', { name: 'Starts, 02:00' });
   expect(app.screen.queryByText(/Using the first/)).toBeNull();
 });
+
+it('rings on the next day for a start that is changed across midnight', async () => {
+  const { app } = await openToday({ items: [{ title: 'Pack down', start: '23:45' }] });
+  await app.press(/^Pack down, /);
+
+  await pickTime(app, /^Starts, /, '00:15');
+  await app.press('Save');
+
+  await waitFor(() =>
+    expect(app.services.push.getScheduledAlarms()).toMatchObject([
+      { fireAt: getSampleInstant('00:05', 1) },
+    ]),
+  );
+});

@@ -84,6 +84,32 @@ describe('Review', () => {
     ]);
   });
 
+  it('puts a time added after midnight on the next day', async () => {
+    const { app } = await openReview({
+      rows: [
+        { title: 'Send-off', startTime: '22:00' },
+        { title: 'Pack down', startTime: null },
+      ],
+    });
+
+    await app.press('Add time, Pack down');
+    await app.type('Time (HH:mm)', '00:30');
+    await app.press('Done');
+
+    expect(await app.screen.findByText('Sunday 14 March')).toBeOnTheScreen();
+  });
+
+  it('moves a row that is edited across midnight to the next day', async () => {
+    const { app } = await openReview({ rows: [{ title: 'Pack down', startTime: '23:45' }] });
+    await app.press(/^Edit Pack down/);
+
+    await app.press(/^Starts/);
+    await app.type('Time (HH:mm)', '00:15');
+    await app.press('Done');
+
+    expect(await app.screen.findByText(/^Sun(day)? 14 Mar/)).toBeOnTheScreen();
+  });
+
   it('restores a deleted row with Undo', async () => {
     const { app } = await openReview({ rows: [CEREMONY, { title: 'Dinner', startTime: '18:00' }] });
     await app.press(/^Edit Dinner/);

@@ -72,6 +72,7 @@ export function ItemFields(props: ItemFieldsProps): ReactElement {
         job={job}
         format={format}
         timing={timing}
+        storedTimes={getTypedTimes(scheduledItem, job.timeZone)}
         suggestedStartTime={getSuggestedStartTime(jobData, scheduledItem)}
         originalStartLabel={
           originalStart === null ? null : formatTimeFromDate(originalStart, date, format)

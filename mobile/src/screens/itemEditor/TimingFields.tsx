@@ -4,10 +4,12 @@ import {
   describeDaylightSaving,
   formatDate,
   formatClockTime,
+  getPickedStartDate,
   listItemDates,
   type ItemTiming,
   type Job,
   type TimeFormat,
+  type TypedTimes,
 } from '@cuelight/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
@@ -28,6 +30,8 @@ interface TimingFieldsProps {
   job: Job;
   format: TimeFormat;
   timing: ItemTiming;
+  /** The item's stored times, from which a picked start can cross midnight. */
+  storedTimes: TypedTimes;
   /** The `HH:mm` at which the picker opens for an item without a start. */
   suggestedStartTime: string;
   /** The start before any shift, if the item is shifted and its time is unchanged. */
@@ -37,8 +41,8 @@ interface TimingFieldsProps {
 }
 
 export function TimingFields(props: TimingFieldsProps): ReactElement {
-  const { job, format, timing, suggestedStartTime, originalStartLabel, errorMessage, onChange } =
-    props;
+  const { job, format, timing, storedTimes, suggestedStartTime } = props;
+  const { originalStartLabel, errorMessage, onChange } = props;
   const { date, startTime, endTime } = timing;
   const [openPicker, setOpenPicker] = useState<'start' | 'end' | 'day' | null>(null);
   const fieldStyle = { flexGrow: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
@@ -46,6 +50,12 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
   const daylightSavingMessages =
     originalStartLabel === null ? describeDaylightSaving(timing, format) : [];
   const closePicker = (): void => setOpenPicker(null);
+
+  function pickStartTime(time: string): void {
+    const initialStart = { ...storedTimes, previousTime: suggestedStartTime };
+    const pickedDate = getPickedStartDate(timing, time, initialStart, job.startDate);
+    onChange({ ...changeStartTime(timing, time), date: pickedDate });
+  }
 
   return (
     <Column gap="xs">
@@ -108,7 +118,7 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
           title="Starts"
           mode="time"
           initialValue={startTime ?? suggestedStartTime}
-          onPick={(time) => onChange(changeStartTime(timing, time))}
+          onPick={pickStartTime}
           onClose={closePicker}
         />
       )}

@@ -6,6 +6,7 @@ import {
   getLocalDate,
   MINUTE_MS,
   setRowStartTime,
+  type DraftRow,
   type Review,
   type UploadInReview,
 } from '@cuelight/domain';
@@ -52,11 +53,13 @@ function useReview({ id, runSheet }: UploadInReview, { job, items }: JobData): R
   );
 }
 
-/** The picker opens on the row's own time, else on that of the nearest row above it. */
-function getInitialTime({ rows }: Review, rowId: string): string {
-  const index = rows.findIndex(({ row }) => row.id === rowId);
-  const timedRow = rows.slice(0, index + 1).findLast(({ row }) => row.startTime !== null);
-  return timedRow?.row.startTime ?? DEFAULT_START_TIME;
+/** The start of the nearest timed row above this one on its day. A new row counts as the last. */
+function findPreviousTime({ rows }: Review, { id, dayOffset }: DraftRow): string | undefined {
+  const index = rows.findIndex(({ row }) => row.id === id);
+  const previous = rows
+    .slice(0, index === -1 ? undefined : index)
+    .findLast(({ row }) => row.dayOffset === dayOffset && row.startTime !== null);
+  return previous?.row.startTime ?? undefined;
 }
 
 interface ReviewFormProps {
@@ -88,6 +91,7 @@ export function ReviewForm({
     () => listReviewEntries(review, unassignedLines, filter),
     [filter, review, unassignedLines],
   );
+  const previousTime = openEditor ? findPreviousTime(review, openEditor.row) : undefined;
   const subtitle = [
     uploadsLeft !== null && `${formatCount(uploadsLeft, 'upload')} left`,
     upload.fileName ?? 'Pasted text',
@@ -162,14 +166,15 @@ export function ReviewForm({
         <DateTimeSheet
           title={openEditor.row.title}
           mode="time"
-          initialValue={getInitialTime(review, openEditor.row.id)}
-          onPick={(time) => actions.saveRow(setRowStartTime(openEditor.row, time))}
+          initialValue={openEditor.row.startTime ?? previousTime ?? DEFAULT_START_TIME}
+          onPick={(time) => actions.saveRow(setRowStartTime(openEditor.row, time, previousTime))}
           onClose={closeEditor}
         />
       )}
       {openEditor && openEditor.kind !== 'time' && (
         <RowEditorSheet
           row={openEditor.row}
+          previousTime={previousTime}
           isNew={openEditor.kind === 'newRow'}
           job={jobData.job}
           actions={actions}

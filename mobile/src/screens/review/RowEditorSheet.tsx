@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  getPickedStartDate,
   LIMITS,
   rowFormSchema,
   type DraftRow,
@@ -26,6 +27,8 @@ const UNTITLED_ROW_TITLE = 'Untitled';
 
 interface RowEditorSheetProps {
   row: DraftRow;
+  /** The start of the timed row before `row` on its day. */
+  previousTime: string | undefined;
   isNew: boolean;
   job: Job;
   actions: RowActions;
@@ -34,6 +37,7 @@ interface RowEditorSheetProps {
 
 export function RowEditorSheet({
   row,
+  previousTime,
   isNew,
   job,
   actions,
@@ -41,11 +45,12 @@ export function RowEditorSheet({
 }: RowEditorSheetProps): ReactElement {
   const format = useTimeFormat(job.timeZone);
   const [pickerName, setPickerName] = useState<TimeFieldName | null>(null);
+  const initialDate = addDays(job.startDate, row.dayOffset);
   const form = useForm<RowForm>({
     resolver: zodResolver(rowFormSchema),
     defaultValues: {
       title: row.title,
-      date: addDays(job.startDate, row.dayOffset),
+      date: initialDate,
       startTime: row.startTime,
       endTime: row.endTime,
       location: row.location ?? '',
@@ -69,6 +74,11 @@ export function RowEditorSheet({
     else onClose();
   }
 
+  function getStartDate(pickedTime: string): string {
+    const initialStart = { date: initialDate, startTime: row.startTime, previousTime };
+    return getPickedStartDate(getValues(), pickedTime, initialStart, job.startDate);
+  }
+
   function deleteRow(): void {
     actions.deleteRow(row);
     onClose();
@@ -76,7 +86,14 @@ export function RowEditorSheet({
 
   // The picker replaces the sheet, because a screen reader can be confined to one modal view only.
   if (pickerName)
-    return <RowTimePicker form={form} name={pickerName} onClose={() => setPickerName(null)} />;
+    return (
+      <RowTimePicker
+        form={form}
+        name={pickerName}
+        getStartDate={getStartDate}
+        onClose={() => setPickerName(null)}
+      />
+    );
   return (
     <Sheet
       title={isNew ? 'Add a row' : 'Edit row'}

@@ -8,16 +8,25 @@ export type TimeFieldName = 'startTime' | 'endTime';
 interface RowTimePickerProps {
   form: UseFormReturn<RowForm>;
   name: TimeFieldName;
+  /** Returns the row's date for a picked start, which can be across midnight. */
+  getStartDate(startTime: string): string;
   onClose(): void;
 }
 
-export function RowTimePicker({ form, name, onClose }: RowTimePickerProps): ReactElement {
+export function RowTimePicker({
+  form,
+  name,
+  getStartDate,
+  onClose,
+}: RowTimePickerProps): ReactElement {
   const values = form.getValues();
 
   function setTime(time: string): void {
     const options = { shouldDirty: true };
-    if (name === 'startTime')
+    if (name === 'startTime') {
+      form.setValue('date', getStartDate(time), options);
       form.setValue('endTime', changeStartTime(values, time).endTime, options);
+    }
     form.setValue(name, time, options);
   }
 
