@@ -101,6 +101,9 @@ it.each([
   '2pm\n',
   'a\n',
   '@ a ',
+  'a/',
+  '2pm  3pm  a\n',
+  'Time  2pm  3pm  4pm\nItem  a  b  c\n',
 ])('finishes on a long repetition of %j', async (unit) => {
   const text = `1pm Vows\n2pm Drinks ${unit.repeat(190_000 / unit.length)}x\n3pm Dinner`;
   await expectSheetOrRefusal(() => parseFiles(createTextFile(text)));

@@ -33,9 +33,9 @@ const LOWERCASE_WORD = /^ \p{Ll}/u;
 const CAPITALIZED_WORD = /^ \p{Lu}/u;
 const STARTS_WITH_CAPITAL = /^\p{Lu}/u;
 const QUALIFIER_BEFORE =
-  /(?:(?:\b(?:at|from|by|between|ab|um|von|van|dalle|das|de|à)|@) ?)?(?<approximate>(?:[~≈±]|\b(?:approx(?:imately)?\.?|around|about|circa|ca?\.|est\.?|roughly|vers|^after|^no later than)) ?)?$/i;
+  /(?:(?:\b(?:at|from|by|between|a las|ab|um|von|van|dalle|das|de|à)|@) ?)?(?<approximate>(?:[~≈±]|\b(?:approx(?:imately)?\.?|around|about|circa|ca?\.|est\.?|roughly|vers|^after|^no later than)) ?)?$/i;
 const QUALIFIER_AFTER = new RegExp(
-  String.raw`^(?:(?<approximate>[- ]?ish\b|\?| ?\((?:approx\.?|approximately|ish|est\.?|tbc)\)| approx\b\.?)| (?:sharp|prompt|onwards?)\b| ?[-–—] ?(?:\?+|tb[acd](?=:|\t| [-–—|] ))| ?(?:[-–—]|to|till?|until) ?(?:late|close|end|finish|onwards?)(?=\s*$|\t|\s*[-–—:|]|(?<=late) (?!night|lunch|check|bar|snack|arrival|show|supper))|\+(?!\d))*`,
+  String.raw`^(?:(?<approximate>[- ]?ish\b|\?| ?\((?:approx\.?|approximately|ish|est\.?|tbc)\)| approx(?:imately)?\b\.?)| (?:sharp|prompt|onwards?)\b| ?[-–—] ?(?:\?+|tb[acd](?=:|\t| [-–—|] ))| ?(?:[-–—]|to|till?|until) ?(?:late|close|end|finish|onwards?)(?=\s*$|\t|\s*[-–—:|]|(?<=late) (?!night|lunch|check|bar|snack|arrival|show|supper))|\+(?!\d))*`,
   'i',
 );
 /** Of a time given in several zones, the first is the event's. */
@@ -43,7 +43,7 @@ const ZONE_AFTER = new RegExp(
   String.raw`^ \(?${TIME_ZONE}\)?(?: ?[/(|] ?[\d:.apmAPM –-]{3,22} ${TIME_ZONE}\)?)*`,
 );
 const UNIT_AFTER =
-  /^[ -]?(?:min(?:ute)?s?|hours?|hrs?|sec(?:ond)?s?|guests|pax|people|courses?|piece|km|miles?|x|€)(?![\p{L}])/iu;
+  /^[ -]?(?:min(?:ute)?s?|hours?|hrs?|secs?|seconds|guests(?! (?:arriv|seat|depart|leav))|pax|people|courses?|piece|km|miles?|x|€)(?![\p{L}])/iu;
 /** The words before a time that a revision has replaced. */
 const SUPERSEDED_BEFORE =
   /\b(?:was|previously|originally|instead of|not|(?:moved|changed) from):? $/i;

@@ -7,7 +7,7 @@ function matchAnyWord(words: string): RegExp {
 
 /** A line about the document or a message, whose date or time is not the event's. */
 export const METADATA =
-  /^(?:from|to|cc|sent|subject):|^on .{6,80} wrote:|\b(?:updated|revised|printed|generated|issued|exported|created|edited|modified|posted|reviewed|last (?:saved|reply)|signed electronically|as of|version \d|rev\.? ?\d|page \d+ of \d|rsvp|(?:office|opening|business) hours|due(?=:? (?:by |on )?(?:\d\d?(?:[./]\d\d?[./]|\w* [a-z]{3})|[a-z]{3,9} \d)))\b/i;
+  /^(?:from|to|cc|sent|subject):|^on .{6,80} wrote:|^(?:today|yesterday),? (?:at )?[\d:]+(?: [ap]m)?$|\b(?:updated|revised|printed|generated|issued|exported|created|edited|modified|posted|reviewed|last (?:saved|reply)|signed electronically|as of|version \d|rev\.? ?\d|page \d+ of \d|rsvp|(?:office|opening|business) hours|due(?=:? (?:by |on )?(?:\d\d?(?:[./]\d\d?[./]|\w* [a-z]{3})|[a-z]{3,9} \d)))\b/i;
 
 export const CONTACT_DETAILS =
   /\S@\S+\.\w|https?:|www\.|\(?\b\d{3,5}\)?[ .-]\d{3,4}[ .-]\d{3,4}\b|\+\d[\d ]{8}/;

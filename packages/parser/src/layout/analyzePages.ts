@@ -1,4 +1,5 @@
 import { splitWhere } from '../statistics';
+import { analyzeScatteredCards } from './cards';
 import { analyzeTableWithoutHeader } from './headerlessTables';
 import { findHeaderSpans, joinHeaderLevels, joinHeaderLines } from './headers';
 import { groupLines } from './lines';
@@ -10,6 +11,7 @@ import { separateRunInHeadings } from './runInHeadings';
 import { findSidebarSplit, type SidebarSplit } from './sidebars';
 import { joinStackedRanges } from './stackedRanges';
 import { analyzeContinuedTable, analyzeTableUnderHeader, isTimedLine } from './tables';
+import { removeTimeAxis } from './timeAxis';
 import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
 
@@ -41,6 +43,8 @@ function analyzeLines(lines: Line[], earlierHeader: TextRun[] | null): Block[] {
   if (transposed) return transposed;
   const aligned = alignMirroredLines(lines);
   if (aligned) return [{ kind: 'list', lines: aligned }];
+  const cards = analyzeScatteredCards(lines);
+  if (cards) return cards;
   const split = findPanelSplit(lines);
   if (split) {
     return [
@@ -72,7 +76,7 @@ function analyzeBesideSidebar(split: SidebarSplit, earlierHeader: TextRun[] | nu
 
 function createPageLines(runs: TextRun[]): Line[] {
   const lines = joinHeaderLevels(joinHeaderLines(groupLines(runs)));
-  return separateRunInHeadings(joinStackedRanges(lines));
+  return separateRunInHeadings(joinStackedRanges(removeTimeAxis(lines)));
 }
 
 /** Finds the tables, lists and side-by-side panels in the positioned text of a PDF or photos. */

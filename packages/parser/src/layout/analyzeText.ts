@@ -22,9 +22,13 @@ const WORDS_WITH_SINGLE_SPACES = /\S+(?: \S+)*/g;
 const QUOTE_MARKERS = /^(?:> ?)+/;
 const CHAT_TIMESTAMP =
   /^(?:\[(?=[^\]]*\d[/.-]\d+[/.-]\d|[^\]]*\d\/\d)(?=[^\]]*\d:\d\d)[^\]]{8,30}\]|\d\d?\/\d\d?\/\d{2,4}, \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}: |^\[(?:yesterday|today),? [^\]]{4,12}\]/i;
+/** A row can look like this too, so it is a timestamp only where other lines start with a time. */
+const SHORT_CHAT_TIMESTAMP = /^\[\d\d?:\d\d(?: ?[ap]m)?\] [\p{L} ]{1,30}: /iu;
+const STARTS_WITH_DIGIT = /^\d/;
 const EMOJI_SHORTCODE = /(?<![\p{L}\d]):[a-z+][a-z\d_+-]+:/gu;
 /** Copying from a web page can lose the space in "2:30pmCeremony". */
-const TIME_BEFORE_TITLE = /(\d ?(?:[ap]m|[AP]M)|\d:\d\d)(?![AP]m\b)(?=\p{Lu}\p{Ll})/u;
+const TIME_BEFORE_TITLE =
+  /(\d ?(?:[ap]m|[AP]M)|\d:\d\d|^\d{4}(?:-\d{4})?)(?![AP]m\b)(?=\p{Lu}\p{Ll})/u;
 const BOLD_TITLE_BEFORE_SENTENCE = /\p{L}{3}\*\*(?= \p{Lu}\p{Ll}*(?: \S+){3})/u;
 const RULE = /^[\s\-=_*+|:~─-╿]*$/;
 const VERTICAL_BAR = /[│┃║]/g;
@@ -72,9 +76,13 @@ function analyzeTextLines(lines: Line[]): Block[] {
   ];
 }
 
-/** Replaces the timestamp and the sender of a chat message with a blank line. */
-function separateMessage(text: string): string[] {
-  return CHAT_TIMESTAMP.test(text) ? ['', text.replace(CHAT_TIMESTAMP, '')] : [text];
+/** Replaces the timestamp and the sender of each chat message with a blank line. */
+function separateMessages(texts: string[]): string[] {
+  const hasRowsInMessages =
+    texts.filter((text) => SHORT_CHAT_TIMESTAMP.test(text)).length > 1 &&
+    texts.filter((text) => STARTS_WITH_DIGIT.test(text)).length > 2;
+  const timestamp = hasRowsInMessages ? SHORT_CHAT_TIMESTAMP : CHAT_TIMESTAMP;
+  return texts.flatMap((text) => (timestamp.test(text) ? ['', text.replace(timestamp, '')] : text));
 }
 
 function cleanLine(text: string): string {
@@ -103,7 +111,7 @@ function splitBoxedRow(text: string): string[] {
 
 /** Finds the tables and lists in pasted or typed text, CSV included. */
 export function analyzeText(text: string): Block[] {
-  const texts = normalizeCharacters(text).split(LINE_BREAK).flatMap(separateMessage).map(cleanLine);
+  const texts = separateMessages(normalizeCharacters(text).split(LINE_BREAK)).map(cleanLine);
   const grid = findDelimitedTable(texts) ?? findFlattenedTable(texts);
   if (grid) return [createGridBlock(grid)];
 

@@ -2,7 +2,8 @@ import { parse } from 'csv-parse/sync';
 import { isHeaderRow } from '../language/fieldNames';
 import { collapseWhitespace, hasDigit, normalizeCharacters } from '../language/phrases';
 import { findLeadingTime } from '../language/times';
-import { getPairs, getShare } from '../statistics';
+import { getMedian, getPairs, getShare } from '../statistics';
+import { isOnlyTime } from './timeColumns';
 import { isTimeHeader, transposeTable } from './transposeTable';
 import type { Block } from './types';
 
@@ -60,14 +61,20 @@ function hasTimesAcross(lines: string[], delimiter: string): boolean {
   );
 }
 
-/** Without a header, a delimiter must set the time apart on most lines. */
+/** Without a header, a delimiter must put the time in the same cell of most lines. */
 function hasTimeCells(lines: string[], delimiter: string): boolean {
   const timedLines = lines.filter((line) => hasDigit(line)).slice(0, SAMPLE_LINE_COUNT);
-  const share = getShare(timedLines, (line) => {
+  const timeIndexes = timedLines.map((line) => {
     const cells = splitCells(line, delimiter);
-    return cells.length > 1 && cells.some((cell) => findLeadingTime(cell)?.text === cell);
+    return cells.length > 1 ? cells.findIndex(isOnlyTime) : -1;
   });
-  return timedLines.length > 2 && share > 0.7;
+  // Tabs that only line text up leave the time in a different cell on each line.
+  const usualIndex = getMedian(timeIndexes);
+  return (
+    timedLines.length > 2 &&
+    usualIndex >= 0 &&
+    getShare(timeIndexes, (index) => index === usualIndex) > 0.7
+  );
 }
 
 /** Returns the cells of `lines` when they are comma-, semicolon-, bar- or tab-separated values. */

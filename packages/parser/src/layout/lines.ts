@@ -54,6 +54,21 @@ export function groupLines(runs: TextRun[]): Line[] {
   return groups.map(createLine);
 }
 
+/** Replaces spans of `lines` with other runs, and drops the lines that this leaves empty. */
+export function replaceSpans(lines: Line[], replacementsBySpan: Map<TextRun, TextRun[]>): Line[] {
+  return lines.flatMap((line) => {
+    const spans = line.spans.filter((span) => replacementsBySpan.has(span));
+    if (spans.length === 0) return line;
+    const runs = [
+      ...line.runs.filter((run) =>
+        spans.every((span) => run.right <= span.left || run.left >= span.right),
+      ),
+      ...spans.flatMap((span) => replacementsBySpan.get(span) ?? []),
+    ];
+    return runs.length > 0 ? createLine(runs) : [];
+  });
+}
+
 export function getCenter(run: TextRun): number {
   return (run.left + run.right) / 2;
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@cuelight/domain';
 import { parseDuration } from '../language/durations';
 import { classifyFieldName } from '../language/fieldNames';
 import { hasWord } from '../language/phrases';
@@ -23,8 +24,10 @@ const WIDEST_GAP_TO_TITLE = 2.6;
 const WIDEST_GAP_TO_CARD_TITLE = 5;
 const WIDEST_OUTDENT = 2;
 const MOST_GUTTER_CANDIDATES = 12;
+/** The search is quadratic, and a sheet with more starts and ends than this is over the limit. */
+const MOST_TIMES = 2 * LIMITS.itemsPerJob;
 
-function hasTitle(span: TextRun): boolean {
+export function hasTitle(span: TextRun): boolean {
   const rest = span.text.slice(findLeadingTime(span.text)?.endIndex ?? 0);
   return hasWord(rest) && parseDuration(rest) === null;
 }
@@ -44,7 +47,7 @@ export function isSchedule(lines: Line[], fewestTimes: number): boolean {
       ),
   );
   return (
-    timedIndexes.length >= Math.max(fewestTimes, lines.length / 6) &&
+    timedIndexes.length >= Math.max(fewestTimes, lines.length / 9) &&
     titledShare >= 0.8 &&
     getShare(clocks, (clock) => clock.hour === 0) < 0.5
   );
@@ -55,6 +58,17 @@ function hasSingleTableHeader(lines: Line[]): boolean {
     const fields = findHeaderSpans(line)?.map((span) => classifyFieldName(span.text)) ?? [];
     return fields.filter((field) => field === 'start').length === 1;
   });
+}
+
+/** True when the times right of the gutter are where the rows left of it end and the next start. */
+function areEndTimes({ left, right }: PanelSplit): boolean {
+  const [starts = [], ends = []] = [left, right].map((lines) =>
+    lines.flatMap(({ spans }) => spans.find(isTimeSpan) ?? []),
+  );
+  const adjoiningShare = getShare(getPairs(starts), ([start, next]) =>
+    ends.some((end) => end.text === next.text && Math.abs(getLineGap(start, end)) < 0.5),
+  );
+  return starts.length >= FEWEST_TIME_LAST_ROWS && adjoiningShare >= 0.5;
 }
 
 /** Splits at `x` the run of lines that does not cross it and has the most `isRelevant` lines. */
@@ -131,6 +145,7 @@ export function findPanelSplit(lines: Line[]): PanelSplit | null {
   const spans = lines.flatMap((line) => line.spans);
   const times = spans.filter(isTimeSpan);
   if (times.length === 0) return findTimeLastSplit(lines);
+  if (times.length > MOST_TIMES) return null;
   const [firstColumn, ...otherColumns] = groupTimeColumns(times, fewestTimes).slice(
     0,
     MOST_GUTTER_CANDIDATES,
@@ -148,6 +163,7 @@ export function findPanelSplit(lines: Line[]): PanelSplit | null {
       line.spans.some((span) => span.left >= x && isTimeSpan(span)),
     );
     if (!split || hasSingleTableHeader(lines.slice(0, lines.length - split.below.length))) continue;
+    if (areEndTimes(split)) continue;
     if (isSchedule(split.left, fewestTimes) && isSchedule(split.right, fewestTimes)) return split;
   }
   return null;

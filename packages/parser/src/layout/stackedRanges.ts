@@ -1,6 +1,6 @@
 import { findLeadingTime } from '../language/times';
 import { getPairs } from '../statistics';
-import { createLine, getLineGap } from './lines';
+import { getLineGap, replaceSpans } from './lines';
 import { groupTimeColumns, isOnlyTime } from './timeColumns';
 import type { Line, TextRun } from './types';
 
@@ -26,12 +26,6 @@ function findRanges(column: TextRun[]): [TextRun, TextRun][] {
   return ranges.length >= Math.max(FEWEST_RANGES, times.length * 0.4) ? ranges : [];
 }
 
-function replaceSpan(line: Line, span: TextRun, replacements: TextRun[]): Line[] {
-  const others = line.runs.filter((run) => run.right <= span.left || run.left >= span.right);
-  const runs = [...others, ...replacements];
-  return runs.length > 0 ? [createLine(runs)] : [];
-}
-
 /** Calendar apps print the end time under the start. Moves each end to the span of its start. */
 export function joinStackedRanges(lines: Line[]): Line[] {
   const times = lines.flatMap((line) => line.spans.filter(({ text }) => isOnlyTime(text)));
@@ -41,8 +35,5 @@ export function joinStackedRanges(lines: Line[]): Line[] {
     replacementsBySpan.set(start, [{ ...start, text: `${start.text}–${end.text}`, confidence }]);
     replacementsBySpan.set(end, []);
   }
-  return lines.flatMap((line) => {
-    const span = line.spans.find((candidate) => replacementsBySpan.has(candidate));
-    return span ? replaceSpan(line, span, replacementsBySpan.get(span) ?? []) : line;
-  });
+  return replaceSpans(lines, replacementsBySpan);
 }

@@ -95,3 +95,8 @@ it('reads a time that wraps under its weekday', async () => {
   ];
   expect(await parsePages(page)).toEqual(['22:00 Karaoke @ Gym', '+1 00:00 Ramen @ Cafe']);
 });
+
+it('does not take a column of end times and notes for a second schedule', async () => {
+  const rows = ROWS.map(([time, title], index) => [time, title, `${index + 11}:00`, 'Hard hats']);
+  expect((await parsePages(layOutTable([50, 120, 300, 380], rows)))[0]).toBe('10:00-11:00 Rig');
+});

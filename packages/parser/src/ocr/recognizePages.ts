@@ -6,6 +6,7 @@ import { markIllegibleTimes } from './markIllegibleTimes';
 import { rotateHalfTurn } from './orientation';
 import { preparePage } from './preparePage';
 import { getMeanConfidence, improveReading, readSegmentOnce } from './recognizeSegment';
+import { removeCheckboxes } from './removeCheckboxes';
 import { findSegments, type Segment } from './segments';
 import { straightenColumns } from './straightenColumns';
 
@@ -87,7 +88,7 @@ async function recognizePage(photo: GrayImage): Promise<TextRun[]> {
       return { segment, words: isText(segment, best) ? best : [] };
     }),
   );
-  const words = markIllegibleTimes(allReadings);
+  const words = removeCheckboxes(markIllegibleTimes(allReadings));
   const isScreenshot = photo.height > photo.width * TALLEST_PAGE_ASPECT;
   return straightenColumns(isScreenshot ? removeStatusBar(words) : words);
 }

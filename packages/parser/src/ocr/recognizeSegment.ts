@@ -17,6 +17,8 @@ interface Rendering {
 }
 
 const STARTS_WITH_MERIDIEM = /^\S*[ap]m\b/i;
+/** The line of a form that a value is written on. */
+const UNDERLINE = /^_+|_+$/g;
 const PART_OF_TIME = /\d|[ap]m/i;
 const FIRST_RENDERING: Rendering = { scaleX: 1, scaleY: 1, gamma: 1 };
 const OTHER_RENDERINGS: Rendering[] = [
@@ -86,7 +88,8 @@ async function readWords(
     ({ bbox }) => segment.left - EDGE + (bbox.x0 - PADDING) / rendering.scaleX,
   );
   return words
-    .map(({ text, bbox, confidence }, index): TextRun => {
+    .map(({ text: rawText, bbox, confidence }, index): TextRun => {
+      const text = rawText.replace(UNDERLINE, '');
       const left = lefts[index] ?? 0;
       const right = left + (bbox.x1 - bbox.x0) / rendering.scaleX;
       const nextLeft = lefts[index + 1];

@@ -20,6 +20,7 @@ const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
 const NUMBER = /^\d{1,3}\.?$/;
 const MAY_NAME_LOCATION =
   /^(?:at|set|setting|position|spot|point|ring|pitch|court|studio|building|destination|meet(?:ing point| at))$/i;
+const RANGE_CONNECTOR = /^(?:[-–—]|to) ?/;
 const LONGEST_PLACE_WORDS = 5;
 
 function isTime(value: string): boolean {
@@ -87,7 +88,7 @@ function isEndColumn({ values }: Column): boolean {
   return (
     getShare(values, (value) => {
       const [time] = findTimes(value);
-      return time?.text === value && !isBareNumber(time);
+      return time?.text === value.replace(RANGE_CONNECTOR, '') && !isBareNumber(time);
     }) > 0.7
   );
 }
@@ -107,6 +108,10 @@ function assignTracks(columns: Column[], rowCount: number): boolean {
   return true;
 }
 
+function isRepetitive({ values }: Column): boolean {
+  return new Set(values).size <= values.length * 0.4;
+}
+
 function assignTitle(columns: Column[], rowCount: number): void {
   const textColumns = columns.filter(isText);
   const fullColumns = textColumns.filter(({ values }) => values.length >= rowCount * 0.5);
@@ -122,7 +127,10 @@ function assignTitle(columns: Column[], rowCount: number): void {
     ({ role, name }) =>
       role === 'description' && !(MAY_NAME_LOCATION.test(name) && unnamed.some(isVaried)),
   );
-  let title = [...named, ...described].find(isVaried) ?? named[0] ?? described[0];
+  const fallback = [...named, ...described].find(
+    (column) => !isRepetitive(column) || !unnamed.some(isVaried),
+  );
+  let title = [...named, ...described].find(isVaried) ?? fallback;
   if (!title && assignTracks(columns, rowCount)) return;
   title ??=
     unnamed.find(

@@ -21,6 +21,7 @@ const REMARK_SEPARATOR =
   /\s[-–—]{1,2}\s|\s\/\/\s|;\s|(?<=[\p{L})]{2})(?<!\b(?:mrs?|ms|dr|st|prof|rev|sc|int|ext|vs|no|feat|ft|incl|approx))[.!]\s|\s(?=(?:notes?|nb):)/iu;
 const FIELD_BOUNDARY =
   /\s[·•|]\s|(?:\s[–—-]\s|\t|,\s)(?=\s*(?:\p{L}+:|@))|\s(?=(?:Who|Lead|Contact|Duration|Notes?|Pax|Guests|Setup)(?:: |\t))/u;
+const LOCATION_DELIMITERS = /^\s*[@<]|>\s*$/g;
 const REMARK_AFTER_LOCATION = /, (?=\p{Ll}+ )/u;
 /** Unlike "Capt.", a word in lower case or a long one is no abbreviation before a name. */
 const SENTENCE_END = /(?: \p{Ll}+|\p{L}{6})[.!]\s$/u;
@@ -59,9 +60,13 @@ export function addDetail(draft: Draft, text: string): void {
   for (const part of hasFields ? parts : [text]) addField(draft, part);
 }
 
+export function trimLocation(text: string): string {
+  return trimDecoration(text.replace(LOCATION_DELIMITERS, ''));
+}
+
 function setLocation(draft: Draft, text: string): void {
   const [location = '', ...remarks] = text.split(REMARK_AFTER_LOCATION);
-  draft.location = trimDecoration(location);
+  draft.location = trimLocation(location);
   draft.notes.push(...remarks);
 }
 

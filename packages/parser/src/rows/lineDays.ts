@@ -7,6 +7,7 @@ export interface DayInText {
   text: string;
 }
 
+const PREPOSITION_AT_END = /\bon $/;
 const BEFORE_WORD = /^ \p{L}/u;
 /** The 15.07 of "15.07  5pm Talk", which a time in another notation shows to be a date. */
 const DOTTED_DATE_BEFORE_TIME =
@@ -41,4 +42,13 @@ export function extractDayField(text: string): DayInText {
   return isOwnField
     ? { day, text: `${before.replace(/\($/, '')}\t${after.replace(/^\)/, '')}` }
     : { day: null, text };
+}
+
+/** Returns the day of a text that is only a date, such as " on Saturday 1st May". */
+export function findOnlyDay(text: string): DayMention | null {
+  const day = findDay(text);
+  if (!day || day.dates.length === 0 || mayBeFraction(text, day)) return null;
+  const rest =
+    text.slice(0, day.startIndex).replace(PREPOSITION_AT_END, '') + text.slice(day.endIndex);
+  return hasLetterOrDigit(rest) ? null : day;
 }

@@ -1,25 +1,31 @@
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { countWords, hasLetterOrDigit, hasWord, trimDecoration } from '../language/phrases';
+import {
+  countWords,
+  hasLetterOrDigit,
+  hasWord,
+  IN_BRACKETS,
+  trimDecoration,
+} from '../language/phrases';
 import { PLACE, SUPPLIER } from '../language/vocabulary';
 import { isOnlyTime } from '../layout/timeColumns';
 import { getShare } from '../statistics';
 import { isPlaceList } from './columnRoles';
-import { addDetail, refineTitle, setEndTime } from './drafts';
+import { addDetail, refineTitle, setEndTime, trimLocation } from './drafts';
 import type { Draft } from './types';
 
 const LEADING_SEPARATOR = /^[-–—,]\s*/;
 const FIELD_SEPARATOR = /\t|\s?\|\s?|\s[·•]\s|\.{4,}/;
 /** These separate fields only in a sheet that has one on most rows. */
 const OCCASIONAL_SEPARATORS = [
-  /(?<!^\W*(?:session|part|act|set|round|panel|talk|workshop) \d\d?)\s[-–—]{1,2}\s/i,
+  /(?<!^\W{0,4}(?:session|part|act|set|round|panel|talk|workshop) \d\d?)\s[-–—]{1,2}\s/i,
   /\s\/{1,2}\s/,
   /\s[>→]\s/,
   /;\s/,
   /(?<!\([^)]{0,20}|^\p{L}{1,12} \d\d?):\s/u,
   /,\s(?=\p{Lu})/u,
   // A title in capitals before a sentence.
-  /(?<=^[^\p{Ll}]*\p{Lu}{4})\s(?=\p{Lu}\p{Ll}* \p{Ll}+ \S+ \S)/u,
+  /(?<=^[^\p{Ll}]{0,60}\p{Lu}{4})\s(?=\p{Lu}\p{Ll}* \p{Ll}+ \S+ \S)/u,
 ];
 const TITLE_LABEL =
   /^\W*(?:event|activity|function|item|what|title|task|session|segment)(?: ?:-? ?|(?: \d+)?\t)/i;
@@ -42,17 +48,29 @@ function findUsualSeparator(titles: string[]): RegExp | undefined {
   );
 }
 
+/** Sets the end from a field near the start that is only a time, and returns the other `fields`. */
+function takeEndTime(draft: Draft, fields: string[]): string[] {
+  const end = fields
+    .slice(0, 2)
+    .find((field) => isOnlyTime(field) && parseDuration(field) === null);
+  const isEnd =
+    end !== undefined && fields.length > 1 && !draft.time?.end && setEndTime(draft, end);
+  return isEnd ? fields.filter((field) => field !== end) : fields;
+}
+
 function splitTitle(draft: Draft, separator: RegExp | undefined): void {
-  const fields = splitFields(draft.title, FIELD_SEPARATOR)
+  const texts = splitFields(draft.title, FIELD_SEPARATOR)
     .flatMap((field) =>
       separator && !parseLabelledValue(field) ? splitFields(field, separator) : field,
     )
     .map((field) => field.trim());
-  const end =
-    fields.length > 1 && !draft.time?.end ? fields.slice(0, 2).find(isOnlyTime) : undefined;
-  if (end && setEndTime(draft, end)) fields.splice(fields.indexOf(end), 1);
+  const fields = takeEndTime(draft, texts);
   const candidates = fields.filter((field) => parseDuration(field) === null);
-  const title = candidates.find(hasWord) ?? candidates[0] ?? '';
+  const title =
+    candidates.find((field) => hasWord(field) && !IN_BRACKETS.test(field)) ??
+    candidates.find(hasWord) ??
+    candidates[0] ??
+    '';
   const laterNotes = draft.notes.splice(0);
   draft.title = title;
   for (const field of fields) {
@@ -75,7 +93,7 @@ export function moveLocations(drafts: Draft[]): void {
   if (index === undefined) return;
   for (const draft of drafts) {
     if (countWords(draft.notes[index] ?? '') > 8) continue;
-    draft.location ??= trimDecoration(draft.notes.splice(index, 1).join('')) || null;
+    draft.location ??= trimLocation(draft.notes.splice(index, 1).join('')) || null;
   }
 }
 

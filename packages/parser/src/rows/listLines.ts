@@ -46,6 +46,8 @@ const FROM_FIRST_DIGIT = /\d.*/;
 const LABEL_COLON = /:\s*$/;
 const LOWERCASE_WORD_AFTER = /^ \p{Ll}/u;
 const TIME_BEFORE_TITLE = /^[\d:.\s–—|-]+(?:[ap]m[\d:.\s–—|-]+)*(?<!\. )\p{Lu}\p{Ll}/u;
+/** The rest of a heading such as "3pm hour". */
+const HOUR_HEADING = /^ hour\W*$/i;
 const STARTS_WITH_LETTER = /^\p{L}/u;
 const LONGEST_STEP_MINUTES = 3 * 60;
 const FEWEST_HEADER_BOXES = 3;
@@ -79,7 +81,7 @@ function createTimedText(lineText: string, split: TimeSplit): TimedText | null {
   const position = getPosition(before, after);
   const isRejected =
     position === 'leading'
-      ? !hasWord(after)
+      ? !hasWord(after) || HOUR_HEADING.test(after)
       : METADATA.test(lineText) ||
         CONTACT_DETAILS.test(before) ||
         (isBareNumber(time) && position === 'alone');

@@ -79,3 +79,17 @@ it('does not read a title that ends like a street as an address', async () => {
   const sheet = parseLines('0730 Games', '1145 Leave for the court', '1400 Check in');
   expect(await formatItems(sheet)).toContain('11:45 Leave for the court');
 });
+
+it('does not make items of the timestamps of a chat', async () => {
+  const sheet = parseLines('[18:40] Kim: Timings', ...TIME_FIRST, '[18:44] Sam: thanks');
+  expect(await formatItems(sheet)).toEqual(EXPECTED);
+});
+
+it('reads a title that starts like a unit', async () => {
+  const sheet = parseLines('18.00 first sitting', '20.45 second sitting', '21.30 guests leave');
+  expect(await formatItems(sheet)).toEqual([
+    '18:00 first sitting',
+    '20:45 second sitting',
+    '21:30 guests leave',
+  ]);
+});

@@ -41,8 +41,8 @@ function mergePanels(panels: Entry[][]): Entry[] {
   return [...entries.filter((entry) => !isDraft(entry)), ...across];
 }
 
-/** Reads the rows of a document in order. */
-export function readBlocks(blocks: Block[]): Entry[] {
+/** Reads `blocks` by the conventions that they share. */
+function readWithConventions(blocks: Block[]): Entry[] {
   const linesByList = new Map<Block, ListLine[]>();
   const tableTimes: TimeMention[] = [];
   for (const block of flattenBlocks(blocks)) {
@@ -51,13 +51,18 @@ export function readBlocks(blocks: Block[]): Entry[] {
   }
   const conventions = detectConventions([...linesByList.values()].flat(), tableTimes);
 
-  function readBlock(block: Block): Entry[] {
+  return blocks.flatMap((block): Entry[] => {
     if (block.kind === 'table') return readTable(block.rows);
     if (block.kind === 'list') return readList(linesByList.get(block) ?? [], conventions);
     if (block.kind === 'sidebar') return block.lines.map(({ text }) => ({ kind: 'text', text }));
-    return mergePanels(block.panels.map((panel) => panel.flatMap(readBlock)));
-  }
-  const entries = blocks.flatMap(readBlock);
+    // One panel may be long enough to be a table while the next is a list.
+    return mergePanels(block.panels.map(readWithConventions));
+  });
+}
+
+/** Reads the rows of a document in order. */
+export function readBlocks(blocks: Block[]): Entry[] {
+  const entries = readWithConventions(blocks);
   applyLocationHeadings(entries);
   return entries;
 }

@@ -115,3 +115,32 @@ it('reads columns that slashes separate under a header', async () => {
   const sheet = parseLines('Hora / Actividad / Lugar', '17:30 / Ceremonia / San Telmo');
   expect(await formatItems(sheet)).toEqual(['17:30 Ceremonia @ San Telmo']);
 });
+
+it('takes the new time and not the previous one', async () => {
+  const sheet = parseLines('Previous,New time,Session', '7.15am,7.30am,Badges');
+  expect(await formatItems(sheet)).toEqual(['07:30 Badges']);
+});
+
+it('repeats the location above for a ditto mark', async () => {
+  const sheet = parseLines('Time|Item|Location', '2pm|Vows|Elms', '3pm|Drinks|ditto');
+  expect(await formatItems(sheet)).toContain('15:00 Drinks @ Elms');
+});
+
+it('reads rows that are lined up with different numbers of tabs', async () => {
+  const sheet = parseLines(
+    'Load in\t\t3pm',
+    'Sound check\t4:15pm',
+    'Set 1\t\t\t8-9pm',
+    'Load out\t\t11pm',
+  );
+  expect(await formatItems(sheet)).toContain('20:00-21:00 Set 1');
+});
+
+it('prefers a varied column to a named one that repeats', async () => {
+  const rows = ['Paige', 'Devon', 'Kim', 'Ada', 'Lee'].map(
+    (name, index) => `${name} hair,Nico,${index + 7}am`,
+  );
+  expect((await formatItems(parseLines('Appointment,Artist,Start', ...rows)))[0]).toBe(
+    '07:00 Paige hair',
+  );
+});

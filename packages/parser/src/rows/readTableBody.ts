@@ -12,6 +12,7 @@ import { findLeadingTime } from '../language/times';
 import { CONTACT_DETAILS, METADATA } from '../language/vocabulary';
 import { createTextLines } from '../layout/analyzeText';
 import type { TableRow } from '../layout/types';
+import { getPairs } from '../statistics';
 import { moveCenteredDays } from './centeredDays';
 import { detectConventions } from './conventions';
 import { addDetail, createLooseEntry } from './drafts';
@@ -19,6 +20,7 @@ import { moveLocations } from './listFields';
 import { classifyLines } from './listLines';
 import { readList } from './readList';
 import {
+  DITTO,
   findRowDay,
   findRowTime,
   formatRow,
@@ -82,7 +84,7 @@ function addNoteRow(draft: Draft, row: TableRow, table: Table): void {
     const role = row.cells.length > 1 ? table.columns[index]?.role : null;
     if (role === 'title' && (draft.title === '' || startsInLowerCase(cell))) {
       draft.title = `${draft.title} ${cell}`.trim();
-    } else if (role === 'location' && cell !== '') {
+    } else if (role === 'location' && cell !== '' && (!draft.location || startsInLowerCase(cell))) {
       draft.location = `${draft.location ?? ''} ${cell}`.trim();
     } else {
       for (const paragraph of cell.split('\n')) addDetail(draft, paragraph);
@@ -116,6 +118,9 @@ export function readTableBody(rows: TableRow[], table: Table): Entry[] {
     } else {
       entries.push(createLooseEntry(formatRow(row)));
     }
+  }
+  for (const [above, draft] of getPairs(entries.filter(isDraft))) {
+    if (DITTO.test(draft.location ?? '')) draft.location = above.location;
   }
   if (!table.columns.some(({ role }) => role === 'location' || role === 'notes')) {
     moveLocations(entries.filter(isDraft));

@@ -11,7 +11,7 @@ import { PLACE } from '../language/vocabulary';
 import type { TableRow } from '../layout/types';
 import { getShare } from '../statistics';
 import type { Column } from './columnRoles';
-import { addDetail, createDraft, refineTitle, setEndTime } from './drafts';
+import { addDetail, createDraft, refineTitle, setEndTime, trimLocation } from './drafts';
 import type { DayEntry, Draft } from './types';
 
 export interface Table {
@@ -20,7 +20,7 @@ export interface Table {
 }
 
 const DAY_NUMBER = /^\d\d?$/;
-const DITTO = /^(?:["”〃]|''|ditto|same|as above)$/i;
+export const DITTO = /^(?:["”〃]|''|ditto|same|as above)$/i;
 
 export function getCell(row: TableRow, table: Table, role: Column['role']): string {
   const column = table.columns.find((candidate) => candidate.role === role);
@@ -77,7 +77,7 @@ function readCell(draft: Draft, cell: string, column: Column, table: Table): voi
   const minutes = column.role === 'duration' ? parseDurationCell(text, table.durationUnit) : null;
   if (minutes !== null) draft.durationMinutes = minutes;
   else if (column.role === 'location' && draft.location === null)
-    draft.location = trimDecoration(text) || null;
+    draft.location = trimLocation(text) || null;
   else if (column.role === 'end' && setEndTime(draft, text.slice(findDay(text)?.endIndex))) return;
   else if (column.role === 'notes' || column.role === 'description')
     draft.notes.push(...cell.split('\n'));

@@ -97,7 +97,7 @@ function selectTrailingLines(timedLines: ListLine[], conventions: Conventions): 
     if (hasHeaderParagraph && index < firstRowIndex) return false;
     const isIndented = isLeftAligned && line.left - usualLeft >= line.size * 0.9;
     const isPreamble =
-      index === 0 && !isProse && countWords(line.text) > LONGEST_PREAMBLE_ITEM_WORDS;
+      index === 0 && !isProse && countWords(line.timed?.rest ?? '') > LONGEST_PREAMBLE_ITEM_WORDS;
     const isHeaderFact =
       (isAlmanacLine(line) || isPreamble) && !fitsBetween(line, lines[index - 1], lines[index + 1]);
     return !isIndented && !isRemark(line) && !isHeaderFact;

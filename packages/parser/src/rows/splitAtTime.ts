@@ -4,7 +4,7 @@ import { parseLabelledValue } from '../language/fieldNames';
 import { getBullet, hasDigit, hasLetterOrDigit, hasWord } from '../language/phrases';
 import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
 import { STREET_ADDRESS } from '../language/vocabulary';
-import { extractLeadingDay } from './lineDays';
+import { extractLeadingDay, findOnlyDay } from './lineDays';
 
 /** A line without its list marker, on either side of the time that it would have as an item. */
 export interface TimeSplit {
@@ -19,9 +19,9 @@ export interface TimeSplit {
 
 export const WORD_AFTER = /^ \p{L}/u;
 const ROW_NUMBER =
-  /^(?:#?\d{1,3}[.):]?|(?:cue|item|q|lx|sq) ?#?\d{1,3}\w?[.):]?)\s+(?:[-–—|]\s+)?$/i;
-/** OCR reads an empty checkbox as round letters, and the 10 of a numbered list as IO. */
-const MISREAD_MARKER = /^(?:[([]?[OoC0©J]{1,3}[)\]]?|[ILlO\d]{2}\.)\s$/;
+  /^(?:#?\d{1,3}(?:\.\d\d?)?[.):]?|(?:cue|item|q|lx|sq) ?#?\d{1,3}\w?[.):]?)\s+(?:[-–—|]\s+)?$/i;
+/** OCR reads the 10 of a numbered list as IO. */
+const MISREAD_MARKER = /^[ILlO\d]{2}\.\s$/;
 const NUMBER_WITH_LETTER = /^\d+[ap]$/i;
 const NUMBERED_NOUN_BEFORE =
   /\b(?:room|suite|table|level|track|gate|channel|no|v|version|scene|sc|shot|hall|studio|rev)\.? $/i;
@@ -94,12 +94,13 @@ export function splitAtTime(lineText: string, { readsDay } = { readsDay: true })
     .replace(TIME_LABEL_BEFORE, '');
   const isMarker = ROW_NUMBER.test(prefix) || MISREAD_MARKER.test(prefix) || !hasWord(prefix);
   const after = text.slice(time.endIndex).replace(BRACKET_AFTER, '');
+  const laterDay = isMarker && !dated.day ? findOnlyDay(after) : null;
   const closingTitle = isMarker && !hasWord(after) ? CLOSING_TITLE.exec(time.text)?.[0] : '';
   return {
     before: isMarker ? '' : prefix,
     time,
-    after: closingTitle || after,
-    day: dated.day,
+    after: laterDay ? '' : closingTitle || after,
+    day: dated.day ?? laterDay,
     boilerplate: '',
   };
 }

@@ -13,7 +13,7 @@ import { getPairs, splitWhere } from '../statistics';
 const CONJUNCTION = /^(?:,|,? ?(?:&|and)) ?$/;
 const TIME_PREPOSITION = /^(?:at|around) /i;
 const CLAUSE_BOUNDARY =
-  /(?<=[^\d]|\d(?=, ))[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|sc|no|vs|feat|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
+  /(?<=[^\d]|\d(?=, ))(?<!(?:^|[.!] |then )at \S{1,8}(?: [ap]m)?)[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|sc|no|vs|feat|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
 const CONJUNCTION_BEFORE_DIGIT = /(?:[,&]|and) ?\d/;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
 const BARE_HOUR_FIRST = /^(?:1[0-2]|[1-9]) \p{L}/u;

@@ -28,9 +28,10 @@ function listGapsBetweenTimes(lines: ListLine[]): number[][] {
   );
 }
 
-/** The usual gap between items, which is the widest between one time and the next. */
-function measureItemGap(lines: ListLine[]): number {
-  return getMedian(listGapsBetweenTimes(lines).map((gaps) => Math.max(...gaps)));
+/** The widest gap inside an item. That between items is the widest from one time to the next. */
+function measureInnerGap(lines: ListLine[]): number {
+  const itemGap = getMedian(listGapsBetweenTimes(lines).map((gaps) => Math.max(...gaps)));
+  return Math.min(PARAGRAPH_GAP, itemGap * INNER_GAP_RATIO);
 }
 
 /** True for a time between a possible title and a labelled detail, which does not precede its title. */
@@ -54,8 +55,10 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
     return above && !above.startsItem ? outerGap / getLineGap(above, line) : 0;
   });
   if (getShare(gapRatios, (ratio) => ratio > 1.15) > 0.6) return true;
+  if (getShare(indexes, (index) => lines[index - 1]?.text.endsWith(':') ?? false) > 0.8)
+    return true;
   if (getShare(gapRatios, (ratio) => ratio < 0.87) > 0.4) return false;
-  const innerGap = measureItemGap(lines) * INNER_GAP_RATIO;
+  const innerGap = measureInnerGap(lines);
   if (getShare(listGapsBetweenTimes(lines), (gaps) => (gaps.at(-1) ?? 0) < innerGap) > 0.7)
     return true;
   const underTitleShare = getShare(indexes, (index) =>
@@ -84,7 +87,7 @@ function isPartOfItem(
 /** Moves each time above the title that it follows, so that a time always starts its item. */
 export function moveTimesAboveTitles(lines: ListLine[]): ListLine[] {
   const moved: ListLine[] = [];
-  const innerGap = measureItemGap(lines) * INNER_GAP_RATIO;
+  const innerGap = measureInnerGap(lines);
   const usualLineCount = getMedian(
     listGapsBetweenTimes(lines).map(
       (gaps) => gaps.length - 1 - gaps.findLastIndex((gap) => gap >= innerGap),

@@ -13,7 +13,7 @@ interface Path {
 
 // Costs are in hours of waiting between rows: a reading that packs the day tighter is likelier.
 const OUT_OF_ORDER_COST = 4;
-const TRACK_RESTART_COST = 2;
+const TRACK_RESTART_COST = 3.5;
 const MIXED_NOTATION_COST = 5;
 const PADDED_AFTERNOON_COST = 0.5;
 const IMPLAUSIBLE_COST = 40;
