@@ -25,6 +25,7 @@ const RANGE_CONNECTOR = new RegExp(
   String.raw`^(?:ish)?\s*(?:[-–—~〜→>=]{1,2}|to|until|till?|'til|thru|through|bis|tot|alle|às|à|a|[|,;]?\s*(?:ends?|finish)(?: time)?:?)\s*(?:~|approx\.? )?$`,
   'i',
 );
+const TIME_PREPOSITION = /^(?:at|from|around) /i;
 const BETWEEN_BEFORE = /\bbetween $/i;
 const ONLY_WHITESPACE = /^\s+$/;
 const TIGHT_DASH = /^[-–—]$/;
@@ -182,6 +183,10 @@ export function isCertainTime({ start, end }: TimeMention): boolean {
   return [start, end].some(
     (clock) => clock?.notation === 'explicit' || clock?.notation === 'colon',
   );
+}
+
+export function hasPreposition({ text }: TimeMention): boolean {
+  return TIME_PREPOSITION.test(text);
 }
 
 export function isBareNumber(time: TimeMention): boolean {

@@ -2,7 +2,13 @@ import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import { getBullet, hasDigit, hasLetterOrDigit, hasWord } from '../language/phrases';
-import { findTimes, isBareNumber, isCertainTime, type TimeMention } from '../language/times';
+import {
+  findTimes,
+  hasPreposition,
+  isBareNumber,
+  isCertainTime,
+  type TimeMention,
+} from '../language/times';
 import { STREET_ADDRESS } from '../language/vocabulary';
 import { extractLeadingDay, findOnlyDay } from './lineDays';
 
@@ -25,7 +31,6 @@ const MISREAD_MARKER = /^[ILlO\d]{2}\.\s$/;
 const NUMBER_WITH_LETTER = /^\d+[ap]$/i;
 const NUMBERED_NOUN_BEFORE =
   /\b(?:room|suite|table|level|track|gate|channel|no|v|version|scene|sc|shot|hall|studio|rev)\.? $/i;
-const TIME_PREPOSITION = /^(?:at|from|around) /i;
 const DETAIL_LABEL =
   /^\W*(?:notes?|nb|comments?|details?|description|location|where|venue|address|duration|length|ends?|end time|finish|until)\b ?:/i;
 const TIME_LABEL_BEFORE = /\b(?:start time|time|when|starts?)(?:: ?|(?<=\ttime)\t)$/i;
@@ -47,7 +52,7 @@ function isIdentifier(text: string, time: TimeMention): boolean {
   const mayBeIdentifier = !isCertainTime(time) || NUMBER_WITH_LETTER.test(time.text);
   return (
     mayBeIdentifier &&
-    !TIME_PREPOSITION.test(time.text) &&
+    !hasPreposition(time) &&
     NUMBERED_NOUN_BEFORE.test(text.slice(0, time.startIndex))
   );
 }
@@ -66,7 +71,7 @@ function chooseTime(text: string): TimeMention | undefined {
   }
   const others = times.filter(
     (time) =>
-      (!isBareNumber(time) || time.text.endsWith('ish') || TIME_PREPOSITION.test(time.text)) &&
+      (!isBareNumber(time) || time.text.endsWith('ish') || hasPreposition(time)) &&
       !isIdentifier(text, time) &&
       !(parseDuration(time.text) !== null && text.includes(`(${time.text}`)),
   );

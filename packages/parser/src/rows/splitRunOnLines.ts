@@ -2,27 +2,22 @@ import { hasWord } from '../language/phrases';
 import {
   findLeadingTime,
   findTimes,
+  hasPreposition,
   isBareNumber,
-  isCertainTime,
   type TimeMention,
 } from '../language/times';
-import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import type { Line } from '../layout/types';
-import { getPairs, splitWhere } from '../statistics';
+import { splitWhere } from '../statistics';
+import { joinWrappedSeries, splitBeforeTimes } from './unpunctuatedSeries';
 
 const CONJUNCTION = /^(?:,|,? ?(?:&|and)) ?$/;
-const TIME_PREPOSITION = /^(?:at|around) /i;
 const CLAUSE_BOUNDARY =
   /(?<=[^\d]|\d(?=, ))(?<!(?:^|[.!] |then )at \S{1,8}(?: [ap]m)?)[,;]\s+(?:and )?(?:then )?|(?<![ap]\.m|^\d{1,3}|\b(?:mrs?|dr|st|sc|no|vs|feat|approx))[.!]\s+|\s(?:[|/•·→>]|->|\/\/|(?:and )?then|followed by)\s/i;
 const CONJUNCTION_BEFORE_DIGIT = /(?:[,&]|and) ?\d/;
 const CLAUSE_OPENER = /^(?:and |then )+/i;
 const BARE_HOUR_FIRST = /^(?:1[0-2]|[1-9]) \p{L}/u;
 const INTRODUCTION = /(?<=\D):\s(.*)/;
-const CAPITALIZED_TITLE = /^:? (?:[-–—] )?\p{Lu}/u;
-const SEPARATOR_AT_END = /[,;|/•·→>] ?$/;
-const ENDS_WITH_TIME = /\d(?: ?[ap]m)?$/i;
 const FEWEST_CLAUSES = 3;
-const SHORTEST_UNPUNCTUATED_SERIES = 40;
 
 function isYear({ start, startIndex }: TimeMention): boolean {
   return (
@@ -32,8 +27,7 @@ function isYear({ start, startIndex }: TimeMention): boolean {
 
 function hasTimedTitle(text: string): boolean {
   const time = findTimes(text).find(
-    (candidate) =>
-      !(isBareNumber(candidate) || isYear(candidate)) || TIME_PREPOSITION.test(candidate.text),
+    (candidate) => !(isBareNumber(candidate) || isYear(candidate)) || hasPreposition(candidate),
   );
   return time !== undefined && hasWord(text.replace(time.text, ''));
 }
@@ -63,44 +57,6 @@ function splitClauses(text: string): string[] {
   if (hasTimedTitle(first) && !hasTimedTitle(introduction))
     clauses.splice(firstIndex, 1, introduction, first);
   return clauses;
-}
-
-/** Returns the index of each time that a title follows with no punctuation between rows. */
-function listRowStarts(text: string): number[] {
-  if (text.length < SHORTEST_UNPUNCTUATED_SERIES || text.includes('\t')) return [];
-  return findTimes(text)
-    .filter((time) => isCertainTime(time) && !TIME_PREPOSITION.test(time.text))
-    .filter(
-      (time) =>
-        !SEPARATOR_AT_END.test(text.slice(Math.max(0, time.startIndex - 2), time.startIndex)),
-    )
-    .filter((time) => CAPITALIZED_TITLE.test(text.slice(time.endIndex, time.endIndex + 5)))
-    .map((time) => time.startIndex);
-}
-
-/** Joins the lines of a paragraph of rows that was wrapped at arbitrary points. */
-function joinWrappedSeries(lines: Line[]): Line[] {
-  const startCounts = new Map(lines.map((line) => [line, listRowStarts(line.text).length]));
-  const groups = splitWhere(lines, (previous, next) => {
-    const [count, nextCount] = [startCounts.get(previous) ?? 0, startCounts.get(next) ?? 0];
-    const continues =
-      count > 1 ? nextCount > 0 || ENDS_WITH_TIME.test(previous.text) : count > 0 && nextCount > 1;
-    return !continues || getLineGap(previous, next) >= PARAGRAPH_GAP;
-  });
-  return groups.flatMap((group) => {
-    const [first] = group;
-    const isSeries = group.filter((line) => (startCounts.get(line) ?? 0) > 1).length > 1;
-    return first && isSeries ? { ...first, text: group.map(({ text }) => text).join(' ') } : group;
-  });
-}
-
-/** Splits "2pm Vows 3pm Drinks 6pm Dinner 8pm Band", whose line breaks a copy has lost. */
-function splitBeforeTimes(text: string): string[] {
-  const starts = listRowStarts(text);
-  if (starts.length <= FEWEST_CLAUSES) return [text];
-  return getPairs([0, ...starts, text.length])
-    .map(([start, end]) => text.slice(start, end).trim())
-    .filter(Boolean);
 }
 
 /**

@@ -185,3 +185,11 @@ it('warns about a row with two times and no dash, of which one may be struck out
   const { items } = await parseLines('09:00 Doors', '09:25 09:40 Welcome', '10:35 Demo');
   expect(items[1]?.warnings.map(({ code }) => code)).toContain('lowConfidence');
 });
+
+it.each([
+  ['a note that has the form of a row', ['2pm Vows', '    Confetti - 9:30am']],
+  ['a title with a second time', ['2pm Doors; 2:30 Welcome']],
+])('warns about %s, which gets no alarm', async (_, lines) => {
+  const { items } = await parseLines(...lines, '3pm Drinks', '6pm Dinner');
+  expect(items[0]?.warnings).toMatchObject([{ code: 'lowConfidence' }]);
+});

@@ -1,11 +1,19 @@
 import { LIMITS, type ParsedItem, type RowWarning } from '@cuelight/domain';
 import { formatMinutes, listReadings, MINUTES_PER_DAY } from '../language/clocks';
-import { collapseWhitespace, getBullet } from '../language/phrases';
-import { findLeadingTime, isCertainTime } from '../language/times';
+import { parseLabelledValue } from '../language/fieldNames';
+import {
+  collapseWhitespace,
+  getBullet,
+  hasDigit,
+  hasLetterOrDigit,
+  hasWord,
+} from '../language/phrases';
+import { findLeadingTime, findTimes, isCertainTime } from '../language/times';
 import { REVISION } from '../language/vocabulary';
 import type { ScheduledRow } from './scheduleDay';
 
 const LONE_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+const ENDS_WITH_SEPARATOR = /(?:[-–—:|] |\t)$/;
 const UNTITLED = 'Untitled';
 const LOWEST_TRUSTED_TIME_CONFIDENCE = 0.8;
 const LOWEST_TRUSTED_TITLE_CONFIDENCE = 0.55;
@@ -56,9 +64,14 @@ function warnAboutTime({ draft, start, end }: ScheduledRow, is24Hour: boolean): 
   return warnings;
 }
 
-function isTimedBullet(line: string): boolean {
-  const time = getBullet(line) ? findLeadingTime(line) : null;
-  return time !== null && isCertainTime(time);
+/** True for a note that has its time where a row would: first, or last after a separator. */
+function mayBeRow(line: string): boolean {
+  const time = findTimes(line).find(isCertainTime);
+  if (!time || !hasWord(line.replace(time.text, '')) || parseLabelledValue(line)) return false;
+  const isFirst = !hasLetterOrDigit(line.slice(getBullet(line).length, time.startIndex));
+  const isLast =
+    time.endIndex === line.length && ENDS_WITH_SEPARATOR.test(line.slice(0, time.startIndex));
+  return isFirst || isLast;
 }
 
 function warnAboutText({ draft }: ScheduledRow, notes: string): RowWarning[] {
@@ -70,9 +83,14 @@ function warnAboutText({ draft }: ScheduledRow, notes: string): RowWarning[] {
   ) {
     return [{ code: 'lowConfidence', message: 'The title was hard to read. Check it.' }];
   }
-  if (draft.sourceLines.slice(1).some(isTimedBullet)) {
+  if (draft.sourceLines.slice(1).some(mayBeRow)) {
     return [
       { code: 'lowConfidence', message: 'Times in the notes get no alarm. Add them as rows?' },
+    ];
+  }
+  if (findTimes(draft.title).some((time) => isCertainTime(time) && hasDigit(time.text))) {
+    return [
+      { code: 'lowConfidence', message: 'The title has another time. Is it a row of its own?' },
     ];
   }
   return notes.length > LIMITS.notesCharacters
