@@ -107,6 +107,43 @@ describe('scopes', () => {
   });
 });
 
+describe('an item shortly before 05:00', () => {
+  const earlyStart = buildTestSchedule([
+    { title: 'Dinner', start: '19:00' },
+    { title: 'Hair', start: '04:30', dayOffset: 1 },
+    { title: 'Vows', start: '09:00', dayOffset: 1 },
+  ]);
+
+  it('stays when the previous evening runs late, if it starts the next day', () => {
+    expect(listStarts(applyShift(earlyStart, { kind: 'from', itemId: 'Dinner' }, 60))).toEqual([
+      '20:00 Dinner',
+      'Sun 04:30 Hair',
+      'Sun 09:00 Vows',
+    ]);
+  });
+
+  it('moves with the day that it starts', () => {
+    expect(listStarts(applyShift(earlyStart, { kind: 'day', date: '2027-03-14' }, 15))).toEqual([
+      '19:00 Dinner',
+      'Sun 04:45 Hair',
+      'Sun 09:15 Vows',
+    ]);
+  });
+
+  it('moves with the night that it ends', () => {
+    const lateFinish = buildTestSchedule([
+      { title: 'Party', start: '23:00' },
+      { title: 'Close', start: '04:00', dayOffset: 1 },
+      { title: 'Brunch', start: '11:00', dayOffset: 1 },
+    ]);
+    expect(listStarts(applyShift(lateFinish, { kind: 'from', itemId: 'Party' }, 30))).toEqual([
+      '23:30 Party',
+      'Sun 04:30 Close',
+      'Sun 11:00 Brunch',
+    ]);
+  });
+});
+
 describe('Starts now', () => {
   it('starts the item in the current minute', () => {
     const schedule = applyShift(AFTERNOON, WHOLE_JOB, 15);

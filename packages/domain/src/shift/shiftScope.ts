@@ -1,6 +1,6 @@
-import { addDays, getLocalTime, MINUTE_MS } from '../time';
+import { addDays, getInstant, getLocalTime, MINUTE_MS } from '../time';
 import type { ScheduleSettings } from '../timeline/scheduledItems';
-import { EVENT_DAY_START_MINUTE } from '../timeline/typedTimes';
+import { EVENT_DAY_START_MINUTE, MINIMUM_NIGHT_BREAK_MS } from '../timeline/typedTimes';
 import type { TimedItem } from '../timeline/types';
 import { clampShiftMinutes, setItemShifts, type JobShift } from './jobShift';
 
@@ -15,12 +15,34 @@ interface EventDay {
   items: TimedItem[];
 }
 
+/** From this time until 05:00, an item can be a late finish or an early start. */
+const EARLIEST_DAY_START_MINUTE = 3 * 60;
+
+/** True for an item such as hair at 04:30: nearer to its own morning than to the previous item. */
+function isEarlyStart(timedItems: readonly TimedItem[], index: number, timeZone: string): boolean {
+  const previous = timedItems[index - 1];
+  const timedItem = timedItems[index];
+  if (!previous || !timedItem) return false;
+  const { date, minuteOfDay } = getLocalTime(timedItem.start, timeZone);
+  if (minuteOfDay < EARLIEST_DAY_START_MINUTE) return false;
+  const morningStart = getInstant({ date, minuteOfDay: EVENT_DAY_START_MINUTE }, timeZone);
+  const morningItem = timedItems.find(({ start }) => start >= morningStart);
+  const breakMs = timedItem.start - (previous.end ?? previous.start);
+  return (
+    breakMs >= MINIMUM_NIGHT_BREAK_MS &&
+    (morningItem?.start ?? Infinity) - timedItem.start < breakMs
+  );
+}
+
 export function getEventDays(timedItems: readonly TimedItem[], timeZone: string): EventDay[] {
   const days: EventDay[] = [];
-  for (const timedItem of timedItems) {
+  for (const [index, timedItem] of timedItems.entries()) {
     const day = days.at(-1);
     const { date, minuteOfDay } = getLocalTime(timedItem.start, timeZone);
-    const isContinuation = minuteOfDay < EVENT_DAY_START_MINUTE && day?.date === addDays(date, -1);
+    const isContinuation =
+      minuteOfDay < EVENT_DAY_START_MINUTE &&
+      day?.date === addDays(date, -1) &&
+      !isEarlyStart(timedItems, index, timeZone);
     if (day && (day.date === date || isContinuation)) day.items.push(timedItem);
     else days.push({ date, items: [timedItem] });
   }

@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   formatMinuteOfDay,
   getLocalTime,
+  HOUR_MS,
   parseClockTime,
   resolveLocalTime,
   type ResolvedLocalTime,
@@ -12,6 +13,9 @@ import type { ScheduledItem } from './types';
 
 /** A time before 05:00 continues the previous date's event day. */
 export const EVENT_DAY_START_MINUTE = 5 * 60;
+
+/** A shorter break does not separate two event days. */
+export const MINIMUM_NIGHT_BREAK_MS = 4 * HOUR_MS;
 
 /** Where a time picker opens when no nearby item suggests a time. */
 export const DEFAULT_START_TIME = '12:00';

@@ -1,10 +1,10 @@
 import type { AlarmOverride, Job, RunSheetItem } from '../schemas';
 import { getLocalDate, HOUR_MS } from '../time';
-import type { TimedItem } from '../timeline';
+import { MINIMUM_NIGHT_BREAK_MS } from '../timeline/typedTimes';
+import type { TimedItem } from '../timeline/types';
 import { isSameLocation, toCoordinates } from './coordinates';
 import type { PlannedLeg, TravelDestination } from './types';
 
-const MINIMUM_NIGHT_BREAK_MS = 4 * HOUR_MS;
 /** A night's break includes 03:30, so that a pack down at 01:00 belongs to the evening before. */
 const DAY_ROLLOVER_MS = 3.5 * HOUR_MS;
 
