@@ -176,6 +176,48 @@ describe('being at the destination', () => {
   });
 });
 
+describe('a user who is late for the previous item', () => {
+  const lateForCeremony = { clockTime: '15:05', plannedEstimates: FROM_VENUE };
+
+  it('keeps the leg back to where they still are', () => {
+    const position = buildPosition(BOATHOUSE, '15:05');
+    expect(findLeg('Reception', { ...lateForCeremony, position })?.drive?.minutes).toBe(35);
+  });
+
+  it('keeps the whole drive time as they set off', () => {
+    const leg = findLeg('Reception', {
+      ...lateForCeremony,
+      position: buildPosition(NEAR_BOATHOUSE, '15:05'),
+      liveEstimates: { Reception: buildEstimate(NEAR_BOATHOUSE, BOATHOUSE, 2, '15:05') },
+    });
+    expect(leg?.drive?.minutes).toBe(35);
+  });
+
+  it('has arrived once there was time to drive from it', () => {
+    const position = buildPosition(BOATHOUSE, '15:35');
+    const leg = findLeg('Reception', { ...lateForCeremony, clockTime: '15:35', position });
+    expect(leg).toBeUndefined();
+  });
+});
+
+describe('a second day at the same venue', () => {
+  const items = [
+    { title: 'Exit', start: '22:00' },
+    { title: 'Brunch', start: '10:00', dayOffset: 1, driveMinutes: 40 },
+  ];
+
+  it('keeps its leave time while the user finishes the first day there', () => {
+    const position = buildPosition(VENUE, '23:00');
+    const leg = findLeg('Brunch', { items, clockTime: '23:00', position });
+    expect(leg?.drive?.leaveAt).toBe(getJobInstant('09:10', 1));
+  });
+
+  it('needs no drive for a user who is there in the morning', () => {
+    const position = buildPosition(VENUE, '08:00', 1);
+    expect(findLeg('Brunch', { items, clockTime: '23:00', position })).toBeUndefined();
+  });
+});
+
 describe('a user who turns off the day’s first alarm', () => {
   const lateStart = { items: [{ title: 'Prep', start: '11:00' }, CEREMONY], offItemIds: ['Prep'] };
 

@@ -1,5 +1,6 @@
 import type { Coordinates, Job } from '../schemas';
 import { getLocalDate, HOUR_MS, MINUTE_MS } from '../time';
+import { MINIMUM_NIGHT_BREAK_MS } from '../timeline/typedTimes';
 import { getDistanceMeters, isSameLocation } from './coordinates';
 import type { Drive, PlannedLeg, RouteEstimate, TravelLeg, TravelState } from './types';
 
@@ -39,8 +40,23 @@ export function findPlannedEstimate(leg: PlannedLeg, travel: TravelState): Route
     : null;
 }
 
-/** Being at the destination is not an arrival while the previous item is still to come. */
-function hasArrived(leg: PlannedLeg, { position }: TravelState): boolean {
+/**
+ * Returns the instant before which the phone's position does not show that the user has left the
+ * previous item. A user who runs late for it is still at, or near, where this leg ends.
+ */
+function getEarliestReturn(leg: PlannedLeg, plannedMinutes: number): number {
+  return leg.previousStartsAt === null ? 0 : leg.previousStartsAt + plannedMinutes * MINUTE_MS;
+}
+
+function getEarliestArrival(leg: PlannedLeg, plannedMinutes: number): number {
+  // Being where yesterday's last item was says nothing about where the user sleeps.
+  const continuesAtSameLocation =
+    leg.previousStartsAt !== null && isSameLocation(leg.plannedOrigin, leg.destination.coordinates);
+  const windowMs = continuesAtSameLocation ? MINIMUM_NIGHT_BREAK_MS : ARRIVAL_WINDOW_MS;
+  return Math.max(getEarliestReturn(leg, plannedMinutes), leg.startsAt - windowMs);
+}
+
+function hasArrived(leg: PlannedLeg, plannedMinutes: number, { position }: TravelState): boolean {
   // A town's centre is not the address, and a typed drive within the venue has no end to detect.
   const isDetectable =
     !leg.destination.isApproximate &&
@@ -48,7 +64,7 @@ function hasArrived(leg: PlannedLeg, { position }: TravelState): boolean {
   return (
     isDetectable &&
     position !== null &&
-    position.recordedAt >= Math.max(leg.previousStartsAt ?? 0, leg.startsAt - ARRIVAL_WINDOW_MS) &&
+    position.recordedAt >= getEarliestArrival(leg, plannedMinutes) &&
     isSameLocation(position.coordinates, leg.destination.coordinates)
   );
 }
@@ -64,7 +80,7 @@ function isPlannedEstimateBetter(
     !isNearOrigin(live.origin, position.coordinates) &&
     isNearOrigin(planned.origin, position.coordinates);
   // The user still has to attend the previous item, and the phone may be offline from then on.
-  const precedesPreviousItem = live.computedAt < (leg.previousStartsAt ?? 0);
+  const precedesPreviousItem = live.computedAt < getEarliestReturn(leg, planned.minutes);
   return hasMovedToPlannedOrigin || (precedesPreviousItem && planned.minutes > live.minutes);
 }
 
@@ -95,7 +111,7 @@ function resolveLeg(leg: PlannedLeg, isNext: boolean, context: LegContext): Trav
   const isLive = live !== null && !(planned && isPlannedEstimateBetter(leg, live, planned, travel));
   const estimate = isLive ? live : planned;
 
-  if (isNext && hasArrived(leg, travel)) return null;
+  if (isNext && hasArrived(leg, typedMinutes ?? planned?.minutes ?? 0, travel)) return null;
 
   const minutes = typedMinutes ?? estimate?.minutes ?? null;
   const plannedOrigin = leg.previousStartsAt === null ? 'venue' : 'previousItem';
