@@ -30,12 +30,14 @@ function deriveRingingAlarms(source: AlarmSource, settings: AlarmSettings): Deri
   for (const { itemId, itemTitle, startsAt, destination, drive } of legs) {
     if (drive === null || overridesByItemId.get(itemId)?.isOff) continue;
     const destinationText = destination.name ? ` to ${destination.name}` : '';
+    const estimatedDestination = drive.computedAt === null ? null : destination.coordinates;
     alarms.push({
       id: `leave:${job.id}:${itemId}`,
       kind: 'leave',
       jobId: job.id,
       itemId,
       itemStartsAt: startsAt,
+      ...(estimatedDestination && { estimatedDestination }),
       fireAt: drive.leaveAt,
       title: `Leave now for ${itemTitle}`,
       body: `${formatDuration(drive.minutes)} drive${destinationText} · Starts ${labelTime(startsAt)}`,

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   ALARM_SETTINGS,
+  BOATHOUSE,
   buildAlarmSource,
   getJobInstant,
+  VENUE,
   type ItemFixture,
 } from '../../../../test/fixtures/alarmFixtures';
 import { formatMinuteOfDay, MINUTE_MS } from '../time';
@@ -31,8 +33,19 @@ function buildCeremony(shiftMinutes = 0): AlarmSource {
   });
 }
 
-function buildDrive(driveMinutes: number | null, shiftMinutes = 0): AlarmSource {
+function buildTypedDrive(driveMinutes: number | null, shiftMinutes = 0): AlarmSource {
   return buildAlarmSource([{ title: 'Reception', start: '18:00', driveMinutes }], { shiftMinutes });
+}
+
+/** A drive whose `minutes` are a route estimate. */
+function buildDrive(minutes: number | null, shiftMinutes = 0, coordinates = VENUE): AlarmSource {
+  const source = buildTypedDrive(minutes, shiftMinutes);
+  const legs = source.legs.map((leg) => ({
+    ...leg,
+    destination: { ...leg.destination, coordinates },
+    drive: leg.drive && { ...leg.drive, computedAt: getJobInstant('08:00') },
+  }));
+  return { ...source, legs };
 }
 
 function buildItems(count: number): ItemFixture[] {
@@ -139,6 +152,21 @@ describe('an alarm whose time has passed while its item is ahead', () => {
     expect(listFireTimes(plan(later, buildCeremony(180)))).toEqual([later + CATCH_UP_DELAY_MS]);
   });
 
+  it('rings at once when several small shifts add up to a postponement', () => {
+    const plan = createPlanner();
+    plan(now, buildCeremony());
+    plan(getJobInstant('14:05'), buildCeremony(20));
+    const later = getJobInstant('14:25');
+    expect(listFireTimes(plan(later, buildCeremony(40)))).toEqual([later + CATCH_UP_DELAY_MS]);
+  });
+
+  it('stays silent when it has rung and a shift to an earlier time is undone', () => {
+    const plan = createPlanner();
+    plan(now, buildCeremony());
+    plan(getJobInstant('13:35'), buildCeremony(-45));
+    expect(listFireTimes(plan(getJobInstant('13:35'), buildCeremony()))).toEqual([]);
+  });
+
   it('rings only once for such a postponement', () => {
     const plan = createPlanner();
     plan(now, buildCeremony());
@@ -192,6 +220,23 @@ describe('a leave alarm', () => {
     const plan = createPlanner();
     plan(getJobInstant('08:00'), buildDrive(480));
     expect(listFireTimes(plan(getJobInstant('15:00'), buildDrive(20)), 'leave')).toEqual([
+      getJobInstant('17:30'),
+    ]);
+  });
+
+  it('rings again when a typed drive time is corrected', () => {
+    const plan = createPlanner();
+    plan(getJobInstant('16:00'), buildTypedDrive(50));
+    expect(listFireTimes(plan(getJobInstant('17:05'), buildTypedDrive(20)), 'leave')).toEqual([
+      getJobInstant('17:30'),
+    ]);
+  });
+
+  it('rings again when its destination is corrected', () => {
+    const plan = createPlanner();
+    plan(getJobInstant('16:00'), buildDrive(50));
+    const source = buildDrive(20, 0, BOATHOUSE);
+    expect(listFireTimes(plan(getJobInstant('17:05'), source), 'leave')).toEqual([
       getJobInstant('17:30'),
     ]);
   });

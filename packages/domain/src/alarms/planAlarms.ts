@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { instantSchema } from '../schemas';
+import { coordinatesSchema, instantSchema } from '../schemas';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { isSameLocation } from '../travel/coordinates';
 import type { DerivedAlarm } from './types';
 
 /** Long enough to schedule the alarm, and to undo the shift that caused it. */
@@ -17,7 +18,13 @@ const MAXIMUM_SILENT_POSTPONEMENT_MS = 30 * MINUTE_MS;
 
 const REPLENISH_HINT = 'Open Cuelight to set your later alarms.';
 
-const alarmRecordSchema = z.object({ fireAt: instantSchema, itemStartsAt: instantSchema });
+const alarmRecordSchema = z.object({
+  fireAt: instantSchema,
+  itemStartsAt: instantSchema,
+  /** The start that the alarm stated when it rang. Absent, it is `itemStartsAt`. */
+  announcedStartsAt: instantSchema.optional(),
+  estimatedDestination: coordinatesSchema.optional(),
+});
 type AlarmRecord = z.infer<typeof alarmRecordSchema>;
 
 /** What the system was last given. A record whose `fireAt` has passed is an alarm that has rung. */
@@ -49,6 +56,18 @@ function compareFireTimes(first: DerivedAlarm, second: DerivedAlarm): number {
   return first.fireAt - second.fireAt;
 }
 
+function getAnnouncedStart(record: AlarmRecord): number {
+  return record.announcedStartsAt ?? record.itemStartsAt;
+}
+
+/** True if only the estimate has changed. A typed time or another destination is a correction. */
+function isSameEstimatedDrive(alarm: RingingAlarm, record: AlarmRecord): boolean {
+  return (
+    record.itemStartsAt === alarm.itemStartsAt &&
+    isSameLocation(alarm.estimatedDestination ?? null, record.estimatedDestination ?? null)
+  );
+}
+
 /** Returns when `alarm` rings, or `null` if it must not. */
 function getFireTime(
   alarm: RingingAlarm,
@@ -59,10 +78,7 @@ function getFireTime(
   const hasRung = record !== undefined && record.fireAt <= now;
   if (alarm.fireAt > now) {
     const isRepeatedDeparture =
-      alarm.kind === 'leave' &&
-      hasRung &&
-      record.itemStartsAt === alarm.itemStartsAt &&
-      alarm.fireAt - now <= NEW_DEPARTURE_LEAD_MS;
+      hasRung && isSameEstimatedDrive(alarm, record) && alarm.fireAt - now <= NEW_DEPARTURE_LEAD_MS;
     return isRepeatedDeparture ? null : alarm.fireAt;
   }
   // A shift, an edit or a longer drive moved the alarm into the past while its item is still ahead.
@@ -70,13 +86,17 @@ function getFireTime(
   if (!isMissable) return null;
   const catchUpAt = now + CATCH_UP_DELAY_MS;
   if (!hasRung) return Math.min(record?.fireAt ?? Infinity, catchUpAt);
-  const postponementMs = alarm.itemStartsAt - record.itemStartsAt;
+  const postponementMs = alarm.itemStartsAt - getAnnouncedStart(record);
   return postponementMs > MAXIMUM_SILENT_POSTPONEMENT_MS ? catchUpAt : null;
 }
 
 /** A record is kept for a day after its item starts, because a shift can move that item ahead again. */
 function isRecent({ itemStartsAt }: AlarmRecord, now: number): boolean {
   return now - itemStartsAt < DAY_MS;
+}
+
+function buildRecord({ fireAt, itemStartsAt, estimatedDestination }: RingingAlarm): AlarmRecord {
+  return { fireAt, itemStartsAt, ...(estimatedDestination && { estimatedDestination }) };
 }
 
 function buildHistory(
@@ -87,15 +107,16 @@ function buildHistory(
 ): AlarmHistory {
   const records: AlarmHistory['records'] = {};
   for (const alarm of ringingAlarms) {
-    if (alarm.fireAt <= now && isRecent(alarm, now)) {
-      records[alarm.id] = { fireAt: alarm.fireAt, itemStartsAt: alarm.itemStartsAt };
-    }
+    if (alarm.fireAt > now || !isRecent(alarm, now)) continue;
+    const record = previous.records[alarm.id];
+    const hasRung = record !== undefined && record.fireAt <= now;
+    const announcedStartsAt = hasRung ? getAnnouncedStart(record) : alarm.itemStartsAt;
+    records[alarm.id] = { ...buildRecord(alarm), announcedStartsAt };
   }
   for (const [id, record] of Object.entries(previous.records)) {
     if (record.fireAt <= now && isRecent(record, now)) records[id] ??= record;
   }
-  for (const { id, fireAt, itemStartsAt } of scheduledAlarms)
-    records[id] = { fireAt, itemStartsAt };
+  for (const alarm of scheduledAlarms) records[alarm.id] = buildRecord(alarm);
   return { jobIds: [...new Set(ringingAlarms.map(({ jobId }) => jobId))], records };
 }
 

@@ -3,6 +3,7 @@ import type {
   AlarmStyle,
   ChecklistEntry,
   ClientDetails,
+  Coordinates,
   Job,
   UserPreferences,
 } from '../schemas';
@@ -27,6 +28,8 @@ export interface DerivedAlarm extends Alarm {
   jobId: string;
   /** The start of the item that the alarm announces; `null` for a reminder. */
   itemStartsAt: number | null;
+  /** Only for a leave alarm whose time comes from a route estimate. */
+  estimatedDestination?: Coordinates;
 }
 
 /** What one user's alarms and countdown for one job are derived from. */
