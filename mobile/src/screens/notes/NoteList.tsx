@@ -1,4 +1,9 @@
-import { findNoteContext, formatNoteContext, getNoteTime, type FieldNote } from '@cuelight/domain';
+import {
+  findListedNoteContext,
+  formatNoteContext,
+  getNoteTime,
+  type FieldNote,
+} from '@cuelight/domain';
 import { spacing } from '@cuelight/theme';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -58,7 +63,7 @@ function NoteCards({ job, timedItems, notes }: NoteListProps): ReactElement {
   );
 
   function renderNote({ item: note }: { item: FieldNote }): ReactElement {
-    const context = findNoteContext(timedItems, getNoteTime(note));
+    const context = findListedNoteContext(timedItems, note);
     return (
       <NoteCard
         note={note}

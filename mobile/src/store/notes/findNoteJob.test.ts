@@ -1,5 +1,5 @@
-import { expect, it } from 'vitest';
-import { buildJobData } from '../../../../test/fixtures/alarmFixtures';
+import { describe, expect, it } from 'vitest';
+import { buildJobData, getJobInstant } from '../../../../test/fixtures/alarmFixtures';
 import type { JobData } from '../../sync/AccountState';
 import { findNoteJob } from './findNoteJob';
 
@@ -16,4 +16,26 @@ it.each([
   ['the last job when all are over', '2027-03-25T12:00Z', '2027-03-20'],
 ])('finds %s', (_description, now, jobId) => {
   expect(findNoteJob(JOBS, Date.parse(now))?.job.id).toBe(jobId);
+});
+
+describe('with jobs close together', () => {
+  const jobs = {
+    morning: buildJobData([{ title: 'Headshots', start: '09:00', end: '11:00' }], {
+      id: 'morning',
+    }),
+    evening: buildJobData([{ title: 'Party', start: '18:00', end: '23:30' }], { id: 'evening' }),
+    sunday: buildJobData([{ title: 'Brunch', start: '10:00' }], {
+      id: 'sunday',
+      startDate: '2027-03-14',
+    }),
+  };
+
+  it.each([
+    ['the first job of a day while it runs late', getJobInstant('11:20'), 'morning'],
+    ['the second job of a day shortly before it starts', getJobInstant('17:00'), 'evening'],
+    ['a job that runs late into the date of the next', getJobInstant('00:15', 1), 'evening'],
+    ['the next day’s job in the morning', getJobInstant('07:00', 1), 'sunday'],
+  ])('finds %s', (_description, now, jobId) => {
+    expect(findNoteJob(jobs, now)?.job.id).toBe(jobId);
+  });
 });

@@ -6,12 +6,32 @@ import { getJobSchedule } from '../timeline/getJobSchedule';
 /** How long an event can run on after its run sheet ends. */
 const OVERRUN_MS = 4 * HOUR_MS;
 
+/** The time from `now` to the job's nearest item: 0 during one, and `Infinity` without any. */
+function getItemDistanceMs(jobData: JobData, now: number): number {
+  return getJobSchedule(jobData).timedItems.reduce(
+    (least, { start, currentUntil }) =>
+      Math.min(least, Math.max(0, start - now, now - currentUntil)),
+    Infinity,
+  );
+}
+
+/** A job with an item that is nearer to `now` than any of `currentJob`, such as one running late. */
+function findNearerJob(jobs: readonly JobData[], currentJob: JobData, now: number): JobData | null {
+  const maximumDistanceMs = Math.min(OVERRUN_MS, getItemDistanceMs(currentJob, now));
+  const [nearest] = jobs
+    .map((jobData) => ({ jobData, distanceMs: getItemDistanceMs(jobData, now) }))
+    .filter(({ distanceMs }) => distanceMs < maximumDistanceMs)
+    .sort((first, second) => first.distanceMs - second.distanceMs);
+  return nearest?.jobData ?? null;
+}
+
 /** The job in progress, else one that has just ended, else the next one, else the last one. */
 export function findNoteJob(jobs: Record<string, JobData>, now: number): JobData | null {
+  const datedJobs = Object.values(jobs).filter(({ job }) => !job.hasPlaceholderDate);
   const current = findCurrentJob(jobs, now);
-  if (current?.isInProgress) return current.jobData;
-  const [last] = Object.values(jobs)
-    .filter(({ job }) => !job.hasPlaceholderDate)
+  if (current?.isInProgress)
+    return findNearerJob(datedJobs, current.jobData, now) ?? current.jobData;
+  const [last] = datedJobs
     .map((jobData) => ({ jobData, end: getJobSchedule(jobData).span.end }))
     .filter(({ end }) => end <= now)
     .sort((first, second) => second.end - first.end);

@@ -82,6 +82,11 @@ describe('listNoteMoves', () => {
     expect(listTotals([buildNote('14:05', 45)], { shiftMinutes: 45 }, {})).toEqual([0]);
   });
 
+  it('returns a note on a reset after its item was moved over another', () => {
+    const shift = { itemShiftMinutes: { Ceremony: 75 } };
+    expect(listTotals([buildNote('14:50', 75)], shift, {})).toEqual([0]);
+  });
+
   it('limits the total to 24 hours', () => {
     const note = { ...buildNote('14:05', 60), capturedAt: parseTime('13:05') };
     expect(listTotals([note], {}, { shiftMinutes: 1440 })).toEqual([1440]);

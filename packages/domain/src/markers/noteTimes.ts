@@ -34,6 +34,20 @@ export function findNoteContext(
   return timedItems[0] ? { relation: 'before', timedItem: timedItems[0] } : null;
 }
 
+/** Like `findNoteContext`, but a moved note stays in the item that moved as far as it did. */
+export function findListedNoteContext(
+  timedItems: readonly TimedItem[],
+  note: Pick<FieldNote, 'capturedAt' | 'shiftMinutes'>,
+): NoteContext | null {
+  const instant = getNoteTime(note);
+  if (note.shiftMinutes !== 0) {
+    const movedItems = timedItems.filter(({ shiftMinutes }) => shiftMinutes === note.shiftMinutes);
+    const context = findNoteContext(movedItems, instant);
+    if (context?.relation === 'during') return context;
+  }
+  return findNoteContext(timedItems, instant);
+}
+
 /** "Ceremony", "Before Ceremony" or "After Ceremony". */
 export function formatNoteContext({ relation, timedItem: { item } }: NoteContext): string {
   if (relation === 'during') return item.title;
@@ -48,7 +62,7 @@ export function listNoteMoves(
 ): NoteMove[] {
   const startsById = new Map(shiftedItems.map(({ item, start }) => [item.id, start]));
   return notes.flatMap((note) => {
-    const previous = findNoteContext(previousItems, getNoteTime(note))?.timedItem;
+    const previous = findListedNoteContext(previousItems, note)?.timedItem;
     if (!previous) return [];
     const movedMs = (startsById.get(previous.item.id) ?? previous.start) - previous.start;
     const shiftMinutes = clampShiftMinutes(note.shiftMinutes + Math.round(movedMs / MINUTE_MS));
