@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  clearSheetShift,
   COLLECTION_PATHS,
   getLastEventDate,
   LIMITS,
   mergeSheet,
-  NO_SHIFT,
   runSheetItemSchema,
   shiftAddedItems,
   type ApplyUploadRequest,
@@ -58,7 +58,9 @@ export async function applyUpload(request: ApplyUploadRequest, uid: string): Pro
       transaction.set(collection.doc(item.id), item, { merge: true });
     }
     for (const { id } of removedItems) transaction.update(collection.doc(id), { deleted: true });
-    const shift = request.shouldResetShift ? NO_SHIFT : shiftAddedItems(job, storedItems, items);
+    const shift = request.shouldResetShift
+      ? clearSheetShift(job, request.rows, items)
+      : shiftAddedItems(job, storedItems, items);
     transaction.update(getJobReference(job.id), { ...getJobFields(request, job), ...shift });
     closeUpload(transaction, uid, upload, 'applied');
   });

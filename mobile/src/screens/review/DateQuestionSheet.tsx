@@ -64,7 +64,7 @@ export function DateQuestionSheet(props: DateQuestionSheetProps): ReactElement {
               title={`The job’s: ${formatDateRange(startDate, endDate)}`}
               subtitle="The new times go on this date"
               onPress={() => {
-                setFirstDayOffset(session, upload, 0);
+                setFirstDayOffset(session, upload, startDate, 0);
                 onClose();
               }}
             />
@@ -88,7 +88,7 @@ export function DateQuestionSheet(props: DateQuestionSheetProps): ReactElement {
             label: formatDate(addDays(startDate, offset), 'long'),
           }))}
           value={firstDayOffset}
-          onChange={(offset) => setFirstDayOffset(session, upload, offset)}
+          onChange={(offset) => setFirstDayOffset(session, upload, startDate, offset)}
           onClose={onClose}
         />
       );

@@ -92,7 +92,7 @@ export function ReviewFooter({
           <ListGroup>
             <ListRow
               title="Use the sheet’s times"
-              subtitle="Clears the shift"
+              subtitle="Clears the shift on the days it covers"
               onPress={() => answerShiftQuestion(true)}
             />
             <ListRow

@@ -167,7 +167,11 @@ export function ReviewForm({
           title={openEditor.row.title}
           mode="time"
           initialValue={openEditor.row.startTime ?? previousTime ?? DEFAULT_START_TIME}
-          onPick={(time) => actions.saveRow(setRowStartTime(openEditor.row, time, previousTime))}
+          onPick={(time) =>
+            actions.saveRow(
+              setRowStartTime(openEditor.row, time, previousTime, review.firstDayOffset),
+            )
+          }
           onClose={closeEditor}
         />
       )}
@@ -175,6 +179,7 @@ export function ReviewForm({
         <RowEditorSheet
           row={openEditor.row}
           previousTime={previousTime}
+          firstDayOffset={review.firstDayOffset}
           isNew={openEditor.kind === 'newRow'}
           job={jobData.job}
           actions={actions}

@@ -29,6 +29,8 @@ interface RowEditorSheetProps {
   row: DraftRow;
   /** The start of the timed row before `row` on its day. */
   previousTime: string | undefined;
+  /** Days from the job's start date to the sheet's first day. */
+  firstDayOffset: number;
   isNew: boolean;
   job: Job;
   actions: RowActions;
@@ -38,6 +40,7 @@ interface RowEditorSheetProps {
 export function RowEditorSheet({
   row,
   previousTime,
+  firstDayOffset,
   isNew,
   job,
   actions,
@@ -76,7 +79,8 @@ export function RowEditorSheet({
 
   function getStartDate(pickedTime: string): string {
     const initialStart = { date: initialDate, startTime: row.startTime, previousTime };
-    return getPickedStartDate(getValues(), pickedTime, initialStart, job.startDate);
+    const sheetStartDate = addDays(job.startDate, firstDayOffset);
+    return getPickedStartDate(getValues(), pickedTime, initialStart, sheetStartDate);
   }
 
   function deleteRow(): void {

@@ -77,9 +77,10 @@ export function updateDraft(
 export function setFirstDayOffset(
   session: ImportSession,
   upload: UploadInReview,
+  jobStartDate: string,
   firstDayOffset: number,
 ): void {
-  updateDraft(session, upload, (draft) => ({ ...draft, firstDayOffset }));
+  updateDraft(session, upload, (draft) => ({ ...draft, jobStartDate, firstDayOffset }));
 }
 
 /** Makes the job and the sheet both begin on `startDate`. The job keeps its length. */
@@ -92,7 +93,7 @@ export function moveReviewedJob(
   const { job } = jobData;
   const endDate = addDays(startDate, countDaysBetween(job.startDate, job.endDate));
   void updateJob(session, jobData, { startDate, endDate });
-  setFirstDayOffset(session, upload, 0);
+  setFirstDayOffset(session, upload, startDate, 0);
 }
 
 async function waitUntilReviewEnds(session: SessionContext, uploadId: string): Promise<void> {

@@ -2,7 +2,8 @@ import type { JobSchedule } from '../jobs';
 import type { RunSheetItem } from '../schemas';
 import { matchRows } from './matchRows';
 import { reviseItem } from './reviseItem';
-import { getItemEventDay, getRowEventDay, type SheetRow } from './sheetRows';
+import { getItemDayTime, getRowDayTime, getSheetDayItems, isOvernight } from './sheetDays';
+import type { SheetRow } from './sheetRows';
 
 export type RowChange = 'added' | 'moved' | 'edited' | 'unchanged';
 
@@ -36,17 +37,34 @@ function getChange(item: RunSheetItem, revisedItem: RunSheetItem): RowChange {
   return isEdited ? 'edited' : 'unchanged';
 }
 
+/** A start before 05:00 can be on either day's sheet, so it also matches the items of its night. */
+function matchOvernightRows(
+  rows: readonly SheetRow[],
+  items: readonly RunSheetItem[],
+  schedule: JobSchedule,
+): Map<SheetRow, RunSheetItem | null | undefined> {
+  const overnightRows = rows.filter((row) => isOvernight(getRowDayTime(row)));
+  const dayOffsets = new Set(overnightRows.map(({ dayOffset }) => dayOffset));
+  const overnightItems = items.filter((item) => {
+    const time = getItemDayTime(item, schedule);
+    return isOvernight(time) && dayOffsets.has(time.dayOffset);
+  });
+  const matches = matchRows(overnightRows, overnightItems, schedule);
+  return new Map(overnightRows.map((row, index) => [row, matches[index]]));
+}
+
 /** Compares a sheet with a job's items. An item that the user added is never unlisted. */
 export function compareSheet<Row extends SheetRow>(
   rows: readonly Row[],
   items: readonly RunSheetItem[],
   schedule: JobSchedule,
 ): SheetComparison<Row> {
-  const sheetDays = new Set(rows.map(getRowEventDay));
-  const sheetDayItems = new Set(
-    items.filter((item) => sheetDays.has(getItemEventDay(item, schedule))),
-  );
-  const matches = matchRows(rows, [...sheetDayItems], schedule);
+  const sheetDayItems = getSheetDayItems(rows, items, schedule);
+  const otherItems = items.filter((item) => !sheetDayItems.has(item));
+  const dayMatches = matchRows(rows, [...sheetDayItems], schedule);
+  const unmatchedRows = rows.filter((_, index) => !dayMatches[index]);
+  const overnightMatches = matchOvernightRows(unmatchedRows, otherItems, schedule);
+  const matches = rows.map((row, index) => dayMatches[index] ?? overnightMatches.get(row));
   const matchedItems = new Set(matches);
 
   return {

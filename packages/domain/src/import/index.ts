@@ -1,8 +1,10 @@
+export * from './clearSheetShift';
 export * from './compareSheet';
 export * from './mergeSheet';
 export * from './review';
 export * from './reviewDraft';
 export * from './rowForm';
 export * from './sheetDates';
+export { getLastEventDate } from './sheetDays';
 export * from './sheetRows';
 export * from './shiftAddedItems';

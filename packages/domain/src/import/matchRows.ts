@@ -1,7 +1,7 @@
 import type { JobSchedule } from '../jobs';
 import type { RunSheetItem } from '../schemas';
-import { addDays, getInstant, HOUR_MS } from '../time';
-import type { ItemTimes } from '../timeline';
+import { addDays, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time';
+import { EVENT_DAY_START_MINUTE, type ItemTimes } from '../timeline';
 import { getRowTimes, type SheetRow } from './sheetRows';
 import { analyzeTitle, getTitleSimilarity, type TitleWords } from './titleSimilarity';
 
@@ -21,6 +21,7 @@ interface Entry {
   isTimed: boolean;
   /** The start, or noon for an entry without a time. */
   instant: number;
+  eventDate: string;
 }
 
 type Pair = [row: Entry, item: Entry];
@@ -35,15 +36,17 @@ function buildEntry(
   { startDate, timeZone }: JobSchedule,
 ): Entry {
   const titleWords = analyzeTitle(title);
+  const instant =
+    originalStart ??
+    getInstant({ date: addDays(startDate, dayOffset), minuteOfDay: NOON_MINUTE }, timeZone);
   return {
     side,
     index,
     title: titleWords,
     titleKey: titleWords.words.join('') || title,
     isTimed: originalStart !== null,
-    instant:
-      originalStart ??
-      getInstant({ date: addDays(startDate, dayOffset), minuteOfDay: NOON_MINUTE }, timeZone),
+    instant,
+    eventDate: getLocalDate(instant - EVENT_DAY_START_MINUTE * MINUTE_MS, timeZone),
   };
 }
 
@@ -80,11 +83,17 @@ function pairBestFirst(entries: Entry[], scorePair: ScorePair): Pair[] {
   return pairs;
 }
 
+/** Without a time an entry has no order, so it takes what the timed entries leave. */
+function scoreEqualTitles(row: Entry, item: Entry): number {
+  return row.isTimed === item.isTimed ? 1 : 0.5;
+}
+
 /** Equal counts pair in order, so repeated titles follow a day that moved as a whole. */
 function pairEqualTitles(entries: Entry[]): Pair[] {
   const rows = entries.filter(({ side }) => side === 'row');
   const items = entries.filter(({ side }) => side === 'item');
-  if (rows.length !== items.length) return pairBestFirst(entries, () => 1);
+  const isOrdered = rows.length === items.length && entries.every(({ isTimed }) => isTimed);
+  if (!isOrdered) return pairBestFirst(entries, scoreEqualTitles);
   return rows.flatMap((row, index): Pair[] => (items[index] ? [[row, items[index]]] : []));
 }
 
@@ -96,14 +105,28 @@ function scoreRename(row: Entry, item: Entry): number {
   return similarity >= minimum ? similarity : 0;
 }
 
-function groupByTitle(entries: Entry[]): Entry[][] {
+function groupEntries(entries: Entry[], getKey: (entry: Entry) => string): Entry[][] {
   const groups = new Map<string, Entry[]>();
   for (const entry of entries) {
-    const group = groups.get(entry.titleKey);
+    const key = getKey(entry);
+    const group = groups.get(key);
     if (group) group.push(entry);
-    else groups.set(entry.titleKey, [entry]);
+    else groups.set(key, [entry]);
   }
   return [...groups.values()];
+}
+
+function pairWithinDays(entries: Entry[]): Pair[] {
+  const groups = groupEntries(entries, ({ eventDate, titleKey }) => `${eventDate} ${titleKey}`);
+  return groups.flatMap(pairEqualTitles);
+}
+
+function pairAcrossDays(entries: Entry[]): Pair[] {
+  return groupEntries(entries, ({ titleKey }) => titleKey).flatMap(pairEqualTitles);
+}
+
+function pairRenames(entries: Entry[]): Pair[] {
+  return pairBestFirst(entries, scoreRename);
 }
 
 /** Returns, for each row, the item that it revises, or `null`. No item is returned twice. */
@@ -115,18 +138,18 @@ export function matchRows(
   const matches: (RunSheetItem | null)[] = rows.map(() => null);
   if (items.length === 0) return matches;
 
-  const entries = [
+  let entries = [
     ...rows.map((row, index) =>
       buildEntry('row', index, { title: row.title, ...getRowTimes(row, schedule) }, schedule),
     ),
     ...items.map((item, index) => buildEntry('item', index, item, schedule)),
   ].sort((first, second) => first.instant - second.instant || first.index - second.index);
 
-  const equalTitlePairs = groupByTitle(entries).flatMap(pairEqualTitles);
-  const pairedEntries = new Set(equalTitlePairs.flat());
-  const unpairedEntries = entries.filter((entry) => !pairedEntries.has(entry));
-  for (const [row, item] of [...equalTitlePairs, ...pairBestFirst(unpairedEntries, scoreRename)]) {
-    matches[row.index] = items[item.index] ?? null;
+  for (const pairEntries of [pairWithinDays, pairAcrossDays, pairRenames]) {
+    const pairs = pairEntries(entries);
+    for (const [row, item] of pairs) matches[row.index] = items[item.index] ?? null;
+    const pairedEntries = new Set(pairs.flat());
+    entries = entries.filter((entry) => !pairedEntries.has(entry));
   }
   return matches;
 }

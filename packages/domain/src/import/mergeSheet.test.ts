@@ -172,6 +172,94 @@ describe('a revised sheet', () => {
   });
 });
 
+describe('a sheet with a start before 05:00', () => {
+  const SATURDAY_ROWS = [
+    buildRow('Ceremony', '14:00'),
+    buildRow('Exit', '22:00'),
+    buildRow('Pack down', '01:00', { dayOffset: 1 }),
+  ];
+  const SUNDAY_ROWS = [
+    buildRow('Crew call', '04:30', { dayOffset: 1 }),
+    buildRow('Sunrise', '06:00', { dayOffset: 1 }),
+    buildRow('Pack down', '11:00', { dayOffset: 1 }),
+  ];
+
+  function listIds(items: RunSheetItem[]): string[] {
+    return items.map(({ id }) => id).sort();
+  }
+
+  it('leaves the items of the day before', () => {
+    const saturdayItems = applySheet(SATURDAY_ROWS, []);
+
+    expect(applySheet(SUNDAY_ROWS, saturdayItems).slice(0, 3)).toEqual(saturdayItems);
+  });
+
+  it('keeps that start when the day before is revised', () => {
+    const items = applySheet(SUNDAY_ROWS, applySheet(SATURDAY_ROWS, []));
+
+    expect(listIds(applySheet(SATURDAY_ROWS, items))).toEqual(listIds(items));
+  });
+
+  it('moves that start when a revision puts it after 05:00', () => {
+    const ceremony = buildRow('Ceremony', '11:00');
+    const items = applySheet([buildRow('Hair', '04:30'), ceremony], []);
+
+    expect(listIds(applySheet([buildRow('Hair', '05:30'), ceremony], items))).toEqual(
+      listIds(items),
+    );
+  });
+
+  it('moves a start that directly follows the evening of another sheet', () => {
+    const doors = buildRow('Doors', '09:00', { dayOffset: 1 });
+    const items = applySheet(
+      [buildRow('Load in', '00:30', { dayOffset: 1 }), doors],
+      applySheet(SATURDAY_ROWS, []),
+    );
+
+    const revisedItems = applySheet([buildRow('Load in', '00:45', { dayOffset: 1 }), doors], items);
+
+    expect(listIds(revisedItems)).toEqual(listIds(items));
+  });
+});
+
+describe('a sheet with a repeated title', () => {
+  it('keeps the time that the user gave to its untimed row', () => {
+    const items = [
+      buildStoredItem('Photos', '15:00', { id: 'afternoon' }),
+      buildStoredItem('Photos', '19:00', { id: 'evening', sortKey: 1000 }),
+    ];
+
+    expect(applySheet([buildRow('Photos', '15:00'), buildRow('Photos', null)], items)).toEqual(
+      items,
+    );
+  });
+
+  it('gives a new time to the untimed item', () => {
+    const items = applySheet(
+      [buildRow('Photos', '15:00'), buildRow('Photos', '19:00')],
+      [buildStoredItem('Photos', '15:00'), buildStoredItem('Photos', null, { id: 'untimed' })],
+    );
+
+    expect(items.map(({ id }) => id)).toEqual(['stored', 'untimed']);
+  });
+
+  it('keeps an item on its day when another day loses the title', () => {
+    const items = applySheet(
+      [
+        buildRow('Welcome', '09:00'),
+        buildRow('Lunch', '12:00', { dayOffset: 1 }),
+        buildRow('Lunch', '12:00', { dayOffset: 2 }),
+      ],
+      [
+        buildStoredItem('Lunch', '12:00'),
+        buildStoredItem('Lunch', '12:00', { id: 'second-day', dayOffset: 1 }),
+      ],
+    );
+
+    expect(items.find(({ id }) => id === 'second-day')?.dayOffset).toBe(1);
+  });
+});
+
 describe('any sequence of sheets', () => {
   const clockTimes = fc
     .integer({ min: 0, max: 47 })

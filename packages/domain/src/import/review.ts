@@ -43,6 +43,11 @@ function getBlockingMessage(rows: readonly DraftRow[], itemCount: number): strin
   return null;
 }
 
+/** The user's decision lapses when the job's start date changes, because it would name another day. */
+function getDecidedOffset({ firstDayOffset, jobStartDate }: ReviewDraft, job: Job): number | null {
+  return jobStartDate === undefined || jobStartDate === job.startDate ? firstDayOffset : null;
+}
+
 /** Derives what confirming `draft` would do to the job. */
 export function deriveReview(
   runSheet: ParsedRunSheet,
@@ -52,7 +57,8 @@ export function deriveReview(
   { today, uses24HourClock }: { today: string; uses24HourClock: boolean },
 ): Review {
   const sheetDates = getSheetDates(runSheet, job, today);
-  const firstDayOffset = draft.firstDayOffset ?? sheetDates.firstDayOffset;
+  const decidedOffset = getDecidedOffset(draft, job);
+  const firstDayOffset = decidedOffset ?? sheetDates.firstDayOffset;
   const jobRows = draft.rows.map((row) => ({ ...row, dayOffset: row.dayOffset + firstDayOffset }));
   const comparison = compareSheet(jobRows, items, job);
 
@@ -73,7 +79,7 @@ export function deriveReview(
 
   return {
     firstDayOffset,
-    dateQuestion: draft.firstDayOffset === null ? sheetDates.dateQuestion : null,
+    dateQuestion: decidedOffset === null ? sheetDates.dateQuestion : null,
     rows,
     unlistedItems,
     blockingMessage: getBlockingMessage(jobRows, itemCount),

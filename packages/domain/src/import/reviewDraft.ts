@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parsedItemSchema, type ParsedRunSheet, type RowWarning } from '../schemas';
+import { dateSchema, parsedItemSchema, type ParsedRunSheet, type RowWarning } from '../schemas';
 import { changeStartTime, countMidnightCrossings } from '../timeline';
 
 /** A row whose `dayOffset` counts from the sheet's first day. */
@@ -15,6 +15,8 @@ export const reviewDraftSchema = z.object({
   rows: z.array(draftRowSchema),
   /** Days from the job's start date to the sheet's first day, once the user has decided it. */
   firstDayOffset: z.number().int().nullable(),
+  /** The job's start date when the user decided `firstDayOffset`. A stored draft can lack it. */
+  jobStartDate: dateSchema.optional(),
   /** The user's choice for an unlisted item, by id. */
   isRemovedByItemId: z.record(z.string(), z.boolean()),
 });
@@ -52,12 +54,17 @@ const DAY_WARNING_CODES: RowWarning['code'][] = ['outOfOrder', 'ambiguousDay'];
 
 /**
  * A row with an end keeps its duration, so a corrected am or pm corrects both times. The row changes
- * day when `startTime` is across midnight, but never to before the job's first.
+ * day when `startTime` is across midnight, but never to before the sheet's first, `firstDayOffset`.
  */
-export function setRowStartTime(row: DraftRow, startTime: string, previousTime?: string): DraftRow {
+export function setRowStartTime(
+  row: DraftRow,
+  startTime: string,
+  previousTime?: string,
+  firstDayOffset = 0,
+): DraftRow {
   const crossingCount = countMidnightCrossings({ ...row, previousTime }, startTime);
   const dayOffset =
-    row.dayOffset + crossingCount < 0 ? row.dayOffset : row.dayOffset + crossingCount;
+    row.dayOffset + crossingCount < firstDayOffset ? row.dayOffset : row.dayOffset + crossingCount;
   const warnings = row.warnings.filter(({ code }) => !TIME_WARNING_CODES.includes(code));
   return { ...changeStartTime(row, startTime), dayOffset, warnings, isChecked: false };
 }

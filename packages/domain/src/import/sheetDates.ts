@@ -1,6 +1,6 @@
 import type { Job, ParsedRunSheet } from '../schemas';
 import { countDaysBetween } from '../time';
-import { getLastEventDate } from './sheetRows';
+import { getLastEventDate } from './sheetDays';
 
 /** What the user must decide before the rows get alarms, because a guess could be the wrong day. */
 export type DateQuestion =
