@@ -207,3 +207,38 @@ it('rings on the next day for a start that is changed across midnight', async ()
     ]),
   );
 });
+
+it('rings on the next day for a time that is added after an item ending at midnight', async () => {
+  const party = {
+    title: 'Party',
+    start: '17:30',
+    originalEnd: getSampleInstant('00:00', 1),
+  };
+  const { app } = await openToday({ items: [party, { title: 'Pack down' }] });
+  await app.press(/^Pack down, /);
+
+  await pickTime(app, /^Starts, /, '00:15');
+  await app.press('Save');
+
+  await waitFor(() =>
+    expect(app.services.push.getScheduledAlarms().at(-1)?.fireAt).toBe(
+      getSampleInstant('00:05', 1),
+    ),
+  );
+});
+
+it('adds an item to the day in progress of a job with several days', async () => {
+  const seed = { endDate: '2027-03-14', items: [CEREMONY] };
+  const { app } = await openToday(seed, getSampleInstant('09:00', 1));
+  await app.press('Add item');
+  await app.type('Title', 'Brunch');
+
+  await pickTime(app, /^Starts, /, '11:00');
+  await app.press('Save');
+
+  await waitFor(() =>
+    expect(app.services.push.getScheduledAlarms()).toMatchObject([
+      { fireAt: getSampleInstant('10:50', 1) },
+    ]),
+  );
+});

@@ -1,4 +1,4 @@
-import { LIMITS } from '@cuelight/domain';
+import { getDefaultItemDate, LIMITS } from '@cuelight/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ListX from 'lucide-react-native/icons/list-x';
 import { useState, type ReactElement } from 'react';
@@ -36,9 +36,15 @@ function UnavailableItem({ title, message }: { title: string; message: string })
   );
 }
 
-function NewItem({ jobData, date }: { jobData: JobData; date: string }): ReactElement {
+function NewItem({ jobData, date }: { jobData: JobData; date?: string }): ReactElement {
   const session = useSession();
-  const [scheduledItem] = useState(() => buildBlankItem(session, jobData, date));
+  const [scheduledItem] = useState(() =>
+    buildBlankItem(
+      session,
+      jobData,
+      date ?? getDefaultItemDate(jobData.job, session.services.clock.now()),
+    ),
+  );
   if (jobData.items.length >= LIMITS.itemsPerJob) {
     return (
       <UnavailableItem
@@ -75,7 +81,7 @@ export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactEle
     <JobLoader jobId={jobId} title="Item">
       {(jobData) =>
         itemId === undefined ? (
-          <NewItem jobData={jobData} date={date ?? jobData.job.startDate} />
+          <NewItem jobData={jobData} date={date} />
         ) : (
           <ExistingItem jobData={jobData} itemId={itemId} />
         )

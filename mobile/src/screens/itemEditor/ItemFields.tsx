@@ -1,11 +1,11 @@
 import {
-  DEFAULT_START_TIME,
   formatTimeFromDate,
   getTypedTimes,
   getVenueLocation,
   resolveTypedTimes,
   type ItemDraft,
   type ScheduledItem,
+  type TypedTimes,
 } from '@cuelight/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
@@ -29,16 +29,15 @@ interface ItemFieldsProps {
   checklistEditor: ReactNode;
 }
 
-/** The end, else the start, of the timed item before this one on its day. */
-function getSuggestedStartTime(jobData: JobData, { item, date }: ScheduledItem): string {
+/** The times of the timed item before this one on its day. */
+function findPreviousTimes(jobData: JobData, { item, date }: ScheduledItem): TypedTimes | null {
   const { scheduledItems } = getJobSchedule(jobData);
   const index = scheduledItems.findIndex((other) => other.item.id === item.id);
   const previous = scheduledItems
     .slice(0, index === -1 ? undefined : index)
     .filter((other) => other.start !== null && other.date === date)
     .at(-1);
-  const times = previous && getTypedTimes(previous, jobData.job.timeZone);
-  return times?.endTime ?? times?.startTime ?? DEFAULT_START_TIME;
+  return previous ? getTypedTimes(previous, jobData.job.timeZone) : null;
 }
 
 export function ItemFields(props: ItemFieldsProps): ReactElement {
@@ -73,7 +72,7 @@ export function ItemFields(props: ItemFieldsProps): ReactElement {
         format={format}
         timing={timing}
         storedTimes={getTypedTimes(scheduledItem, job.timeZone)}
-        suggestedStartTime={getSuggestedStartTime(jobData, scheduledItem)}
+        previousTimes={findPreviousTimes(jobData, scheduledItem)}
         originalStartLabel={
           originalStart === null ? null : formatTimeFromDate(originalStart, date, format)
         }

@@ -1,6 +1,7 @@
 import {
   addClockMinutes,
   changeStartTime,
+  DEFAULT_START_TIME,
   describeDaylightSaving,
   formatDate,
   formatClockTime,
@@ -32,16 +33,22 @@ interface TimingFieldsProps {
   timing: ItemTiming;
   /** The item's stored times, from which a picked start can cross midnight. */
   storedTimes: TypedTimes;
-  /** The `HH:mm` at which the picker opens for an item without a start. */
-  suggestedStartTime: string;
+  /** Those of the item before it on its day, which an item without a start follows. */
+  previousTimes: TypedTimes | null;
   /** The start before any shift, if the item is shifted and its time is unchanged. */
   originalStartLabel: string | null;
   errorMessage: string | null;
   onChange(timing: ItemTiming): void;
 }
 
+function findOvernightEndTime(times: TypedTimes | null): string | undefined {
+  return times?.startTime && times.endTime && times.endTime < times.startTime
+    ? times.endTime
+    : undefined;
+}
+
 export function TimingFields(props: TimingFieldsProps): ReactElement {
-  const { job, format, timing, storedTimes, suggestedStartTime } = props;
+  const { job, format, timing, storedTimes, previousTimes } = props;
   const { originalStartLabel, errorMessage, onChange } = props;
   const { date, startTime, endTime } = timing;
   const [openPicker, setOpenPicker] = useState<'start' | 'end' | 'day' | null>(null);
@@ -49,10 +56,16 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
   // A shifted time was not typed, so it can be in the second pass of a repeated hour.
   const daylightSavingMessages =
     originalStartLabel === null ? describeDaylightSaving(timing, format) : [];
+  const suggestedStartTime =
+    previousTimes?.endTime ?? previousTimes?.startTime ?? DEFAULT_START_TIME;
   const closePicker = (): void => setOpenPicker(null);
 
   function pickStartTime(time: string): void {
-    const initialStart = { ...storedTimes, previousTime: suggestedStartTime };
+    const initialStart = {
+      ...storedTimes,
+      previousTime: suggestedStartTime,
+      previousOvernightEndTime: findOvernightEndTime(previousTimes),
+    };
     const pickedDate = getPickedStartDate(timing, time, initialStart, job.startDate);
     onChange({ ...changeStartTime(timing, time), date: pickedDate });
   }
@@ -73,7 +86,7 @@ export function TimingFields(props: TimingFieldsProps): ReactElement {
             label="Ends"
             value={endTime && formatClockTime(endTime, format)}
             placeholder="Add time"
-            hint={startTime && endTime && endTime < startTime ? 'Next day' : undefined}
+            hint={findOvernightEndTime(timing) ? 'Next day' : undefined}
             onPress={() => setOpenPicker(startTime === null ? 'start' : 'end')}
           />
         </View>

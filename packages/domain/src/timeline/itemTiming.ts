@@ -1,6 +1,12 @@
 import type { Job, RunSheetItem } from '../schemas';
 import { cancelItemShifts, type JobShift } from '../shift/jobShift';
-import { addDays, countDaysBetween, formatMinuteOfDay, parseClockTime } from '../time';
+import {
+  addDays,
+  countDaysBetween,
+  formatMinuteOfDay,
+  getLocalDate,
+  parseClockTime,
+} from '../time';
 import { LIMITS } from '../limits';
 import type { ScheduleSettings } from './scheduledItems';
 import { buildItemTimes, getTypedTimes, type ItemTimes, type TypedTimes } from './typedTimes';
@@ -72,6 +78,16 @@ export function changeStartTime<Times extends Omit<TypedTimes, 'date'>>(
   }
   const changeMinutes = parseClockTime(startTime) - parseClockTime(times.startTime);
   return { ...times, startTime, endTime: addClockMinutes(times.endTime, changeMinutes) };
+}
+
+/** The date that a new item opens on: the job's date that is nearest to `now`. */
+export function getDefaultItemDate(
+  { startDate, endDate, timeZone }: Pick<Job, 'startDate' | 'endDate' | 'timeZone'>,
+  now: number,
+): string {
+  const today = getLocalDate(now, timeZone);
+  if (today < startDate) return startDate;
+  return today > endDate ? endDate : today;
 }
 
 /** The job's dates, the day before and the day after, and `currentDate` if it is none of them. */

@@ -21,6 +21,18 @@ it('puts an untimed item after midnight when it follows an evening item', () => 
   expect(getPickedStartDate(untimed, '00:30', untimed, SATURDAY)).toBe(SUNDAY);
 });
 
+it.each([
+  ['00:00', '00:15', SUNDAY],
+  ['04:30', '04:30', SUNDAY],
+  ['00:00', '21:00', SATURDAY],
+])(
+  'after an item that ends at %s the next day, dates %s as %s',
+  (endTime, pickedTime, expectedDate) => {
+    const untimed = { date: SATURDAY, startTime: null, previousOvernightEndTime: endTime };
+    expect(getPickedStartDate(untimed, pickedTime, untimed, SATURDAY)).toBe(expectedDate);
+  },
+);
+
 it('keeps the date of an untimed evening item that follows a night item', () => {
   const untimed = { date: SUNDAY, startTime: null, previousTime: '00:30' };
   expect(getPickedStartDate(untimed, '19:00', untimed, SATURDAY)).toBe(SUNDAY);

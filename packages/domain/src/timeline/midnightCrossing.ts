@@ -5,10 +5,12 @@ const EVENING_START_MINUTE = 18 * 60;
 /** Earlier than the event day's 05:00, because hair and make-up can begin at 04:00. */
 const NIGHT_END_MINUTE = 4 * 60;
 
-/** What a start is changed from. `previousTime` is that of the item before it on its date. */
+/** What a start is changed from. The other times are those of the item before it on its date. */
 interface InitialStart {
   startTime: string | null;
   previousTime?: string;
+  /** Only if that item ends on the next date. */
+  previousOvernightEndTime?: string;
 }
 
 function crossesMidnight(fromTime: string, toTime: string): boolean {
@@ -17,11 +19,18 @@ function crossesMidnight(fromTime: string, toTime: string): boolean {
   );
 }
 
+function followsOvernightEnd(endTime: string, pickedTime: string): boolean {
+  return pickedTime === endTime || parseClockTime(pickedTime) < NIGHT_END_MINUTE;
+}
+
 /** Returns 1 from the evening to the night, and −1 for a timed item from the night to the evening. */
 export function countMidnightCrossings(
-  { startTime, previousTime }: InitialStart,
+  { startTime, previousTime, previousOvernightEndTime }: InitialStart,
   pickedTime: string,
 ): number {
+  if (startTime === null && previousOvernightEndTime !== undefined) {
+    return followsOvernightEnd(previousOvernightEndTime, pickedTime) ? 1 : 0;
+  }
   if (startTime === null) return previousTime && crossesMidnight(previousTime, pickedTime) ? 1 : 0;
   if (crossesMidnight(startTime, pickedTime)) return 1;
   return crossesMidnight(pickedTime, startTime) ? -1 : 0;
