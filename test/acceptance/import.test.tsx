@@ -94,6 +94,41 @@ describe('Import', () => {
     expect(await app.screen.findByText('12 items')).toBeOnTheScreen();
   });
 
+  it('keeps a job’s unsent upload when another job gets one', async () => {
+    const user = await seedUser({ planTier: 'solo' });
+    await seedJob(user, { title: 'Gala' });
+    await seedJob(user, { title: 'Launch' });
+    const app = await launchApp({ user, now: NOW });
+    await app.screen.findByText('Launch');
+
+    for (const title of [/^Gala/, /^Launch/]) {
+      await app.setOnline(true);
+      await app.press(title);
+      await app.press('Run sheet');
+      await app.screen.findByText('20 uploads left');
+      await app.setOnline(false);
+      await uploadFixture(app, 'twelve-items.txt');
+      await app.screen.findByText('twelve-items.txt isn’t read yet');
+      await app.restart();
+    }
+
+    expect(await app.screen.findByText('Gala · twelve-items.txt')).toBeOnTheScreen();
+    expect(app.screen.getByText('Launch · twelve-items.txt')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards text that was pasted beside an unsent file', async () => {
+    const { app } = await openImport();
+    await app.screen.findByText('20 uploads left');
+    await app.setOnline(false);
+    await uploadFixture(app, 'twelve-items.txt');
+    await app.press(/^Paste text/);
+    await app.type('Run sheet text', '2:00pm Ceremony');
+
+    await app.press('Close');
+
+    expect(await app.screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('refuses a file over 20 MB without sending it', async () => {
     const { app } = await openImport();
     await app.screen.findByText('20 uploads left');

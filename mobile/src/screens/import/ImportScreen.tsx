@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/useSession';
 import { useUploadsLeft } from '../../hooks/useUploads';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PickedFile } from '../../services/FileService';
+import { isSameSource } from '../../store/imports/uploadSource';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenFooter, ScreenScroll } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -37,10 +38,12 @@ function ImportForm({ job, navigation }: ImportFormProps): ReactElement {
   const [pages, setPages] = useState<PickedFile[]>([]);
 
   const hasText = text.trim() !== '';
+  const source = isPasting || pages.length === 0 ? { text } : { files: pages };
   // A source that is being sent, or that awaits a retry, is stored on the phone.
-  useDiscardGuard(
-    (hasText || pages.length > 0) && !upload.sendingSource && !upload.unfinishedAttempt,
-  );
+  const isStored =
+    upload.sendingSource !== null ||
+    (upload.unfinishedAttempt !== null && isSameSource(source, upload.unfinishedAttempt.source));
+  useDiscardGuard((hasText || pages.length > 0) && !isStored);
 
   async function addPages(pickedPages: Promise<PickedFile[]>): Promise<void> {
     setPages([...pages, ...(await pickedPages)]);
@@ -121,7 +124,7 @@ function ImportForm({ job, navigation }: ImportFormProps): ReactElement {
           <Button
             label="Read run sheet"
             isDisabled={isPasting && !hasText}
-            onPress={() => upload.send(isPasting ? { text } : { files: pages })}
+            onPress={() => upload.send(source)}
           />
         </ScreenFooter>
       )}

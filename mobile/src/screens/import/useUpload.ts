@@ -5,7 +5,7 @@ import { useAccount, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import type { UploadAttempt } from '../../store/imports/createImportStore';
 import { forgetAttempt, sendUpload } from '../../store/imports/importActions';
-import type { UploadSource } from '../../store/imports/uploadSource';
+import { isSameSource, type UploadSource } from '../../store/imports/uploadSource';
 import { getUserMessage, RequestError } from '../../sync/createFunctionCaller';
 
 export interface UploadFlow {
@@ -25,7 +25,10 @@ export function useUpload(
   navigation: ScreenProps<'Import'>['navigation'],
 ): UploadFlow {
   const session = useSession();
-  const storedAttempt = useStore(session.imports, (state) => state.attempt);
+  const unfinishedAttempt = useStore(
+    session.imports,
+    ({ attempts }) => attempts.find((attempt) => attempt.jobId === (jobId ?? null)) ?? null,
+  );
   const [sentAttempt, setSentAttempt] = useState<UploadAttempt | null>(null);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [isAnswered, setIsAnswered] = useState(false);
@@ -63,15 +66,13 @@ export function useUpload(
     }
   }
 
-  const unfinishedAttempt = storedAttempt?.jobId === (jobId ?? null) ? storedAttempt : null;
   return {
     sendingSource: sentAttempt && (isStored || failureMessage === null) ? sentAttempt.source : null,
     unfinishedAttempt,
     failureMessage,
     send(source) {
-      const isRepeated = JSON.stringify(source) === JSON.stringify(unfinishedAttempt?.source);
-      const uploadId =
-        unfinishedAttempt && isRepeated ? unfinishedAttempt.uploadId : session.createId();
+      const isRepeated = unfinishedAttempt && isSameSource(source, unfinishedAttempt.source);
+      const uploadId = isRepeated ? unfinishedAttempt.uploadId : session.createId();
       void sendAttempt({ uploadId, jobId: jobId ?? null, source });
     },
     retry: (attempt) => void sendAttempt(attempt),

@@ -22,7 +22,9 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
   const confirm = useConfirm();
   const request = useRequest();
   const upload = useUploadsInReview().find(({ id }) => id === uploadId);
-  const isArriving = useStore(session.imports, (state) => state.attempt?.uploadId === uploadId);
+  const isArriving = useStore(session.imports, ({ attempts }) =>
+    attempts.some((attempt) => attempt.uploadId === uploadId),
+  );
 
   function applyUpload({ jobId }: UploadInReview, review: Review, shouldResetShift: boolean): void {
     void request.run(async () => {

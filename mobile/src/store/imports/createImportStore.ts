@@ -13,12 +13,19 @@ const uploadAttemptSchema = z.object({
 export type UploadAttempt = z.infer<typeof uploadAttemptSchema>;
 
 const importStateSchema = z.object({
-  /** An upload whose result has not arrived. A retry reuses its id, so it is charged once. */
-  attempt: uploadAttemptSchema.nullable(),
+  /** Each job's upload whose result has not arrived. A retry reuses its id, so it is charged once. */
+  attempts: z.array(uploadAttemptSchema),
   sourcesByUploadId: z.record(z.string(), uploadSourceSchema),
   draftsByUploadId: z.record(z.string(), reviewDraftSchema),
 });
 type ImportState = z.infer<typeof importStateSchema>;
+
+/** Migrates a stored state that has one `attempt` for the whole account. */
+const singleAttemptStateSchema = importStateSchema
+  .omit({ attempts: true })
+  .extend({ attempt: uploadAttemptSchema.nullable() })
+  .transform(({ attempt, ...state }) => ({ ...state, attempts: attempt ? [attempt] : [] }));
+const storedStateSchema = z.union([importStateSchema, singleAttemptStateSchema]);
 
 export type ImportStore = StoreApi<ImportState>;
 
@@ -29,22 +36,21 @@ function pickEntries<Value>(
   return Object.fromEntries(Object.entries(values).filter(([key]) => keys.has(key)));
 }
 
-/** Completes the attempt once its upload arrives, and deletes the state of ended reviews. */
+/** Completes each attempt once its upload arrives, and deletes the state of ended reviews. */
 function reconcileUploads(state: ImportState, uploads: AccountState['uploads']): ImportState {
   const uploadIds = new Set(uploads.map(({ id }) => id));
   const sourcesByUploadId = pickEntries(state.sourcesByUploadId, uploadIds);
   const draftsByUploadId = pickEntries(state.draftsByUploadId, uploadIds);
-  const { attempt } = state;
-  if (!attempt || !uploadIds.has(attempt.uploadId)) {
-    return { attempt, sourcesByUploadId, draftsByUploadId };
+  for (const { uploadId, source } of state.attempts) {
+    if (uploadIds.has(uploadId)) sourcesByUploadId[uploadId] = source;
   }
-  sourcesByUploadId[attempt.uploadId] = attempt.source;
-  return { attempt: null, sourcesByUploadId, draftsByUploadId };
+  const attempts = state.attempts.filter(({ uploadId }) => !uploadIds.has(uploadId));
+  return { attempts, sourcesByUploadId, draftsByUploadId };
 }
 
 export function createImportStore(context: SessionContext): ImportStore {
-  const store = context.createLocalStore<ImportState>('imports', importStateSchema, {
-    attempt: null,
+  const store = context.createLocalStore<ImportState>('imports', storedStateSchema, {
+    attempts: [],
     sourcesByUploadId: {},
     draftsByUploadId: {},
   });

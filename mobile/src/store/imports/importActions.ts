@@ -36,14 +36,18 @@ function isRetryableFailure(error: unknown): boolean {
 }
 
 export function forgetAttempt({ imports }: ImportSession, uploadId: string): void {
-  if (imports.getState().attempt?.uploadId === uploadId) imports.setState({ attempt: null });
+  imports.setState(({ attempts }) => ({
+    attempts: attempts.filter((attempt) => attempt.uploadId !== uploadId),
+  }));
 }
 
 /** The result arrives in `account.uploads`. Rejects with a `RequestError`. */
 export async function sendUpload(session: ImportSession, attempt: UploadAttempt): Promise<void> {
   const { uploadId, jobId, source } = attempt;
   const { timeZone } = session.device.store.getState();
-  session.imports.setState({ attempt });
+  session.imports.setState(({ attempts }) => ({
+    attempts: [...attempts.filter((other) => other.jobId !== jobId), attempt],
+  }));
   try {
     await session.callFunction(parseUploadCallable, {
       uploadId,

@@ -23,6 +23,10 @@ export function getSourceKind(source: UploadSource): UploadKind {
   return 'files' in source && source.files[0] ? getFileKind(source.files[0]) : 'text';
 }
 
+export function isSameSource(first: UploadSource, second: UploadSource): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 export function describeSource(source: UploadSource): string {
   if ('text' in source) return 'Pasted text';
   const [firstFile, ...otherFiles] = source.files;
