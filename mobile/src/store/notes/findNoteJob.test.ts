@@ -38,4 +38,9 @@ describe('with jobs close together', () => {
   ])('finds %s', (_description, now, jobId) => {
     expect(findNoteJob(jobs, now)?.job.id).toBe(jobId);
   });
+
+  it('finds a job without a run sheet an hour after the other has ended', () => {
+    const dayJobs = { morning: jobs.morning, untimed: buildJobData([], { id: 'untimed' }) };
+    expect(findNoteJob(dayJobs, getJobInstant('12:00'))?.job.id).toBe('untimed');
+  });
 });

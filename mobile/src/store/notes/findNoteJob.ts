@@ -6,6 +6,9 @@ import { getJobSchedule } from '../timeline/getJobSchedule';
 /** How long an event can run on after its run sheet ends. */
 const OVERRUN_MS = 4 * HOUR_MS;
 
+/** A job without times can start at any moment, so another job takes its notes only this long. */
+const UNTIMED_JOB_OVERRUN_MS = HOUR_MS;
+
 /** The time from `now` to the job's nearest item: 0 during one, and `Infinity` without any. */
 function getItemDistanceMs(jobData: JobData, now: number): number {
   return getJobSchedule(jobData).timedItems.reduce(
@@ -17,7 +20,10 @@ function getItemDistanceMs(jobData: JobData, now: number): number {
 
 /** A job with an item that is nearer to `now` than any of `currentJob`, such as one running late. */
 function findNearerJob(jobs: readonly JobData[], currentJob: JobData, now: number): JobData | null {
-  const maximumDistanceMs = Math.min(OVERRUN_MS, getItemDistanceMs(currentJob, now));
+  const hasTimedItem = getJobSchedule(currentJob).timedItems.length > 0;
+  const maximumDistanceMs = hasTimedItem
+    ? Math.min(OVERRUN_MS, getItemDistanceMs(currentJob, now))
+    : UNTIMED_JOB_OVERRUN_MS;
   const [nearest] = jobs
     .map((jobData) => ({ jobData, distanceMs: getItemDistanceMs(jobData, now) }))
     .filter(({ distanceMs }) => distanceMs < maximumDistanceMs)
