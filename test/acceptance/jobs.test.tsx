@@ -204,6 +204,23 @@ describe('Edit job', () => {
     );
   });
 
+  it('warns of the items on a day that the job loses', async () => {
+    const user = await seedUser();
+    const sunday = addDays(SAMPLE_DATE, 1);
+    await seedJob(user, { endDate: sunday, items: [{ title: 'Ceremony', start: '14:00' }] });
+    const app = await launchApp({ user, now: FOUR_DAYS_BEFORE });
+    await app.press(/^Test job/);
+    await app.press('Edit job');
+
+    for (const field of [/^Start date/, /^End date/]) {
+      await app.press(field);
+      await app.type('Date (YYYY-MM-DD)', sunday);
+      await app.press('Done');
+    }
+
+    expect(await app.screen.findByText(/^These dates leave out 1 item\./)).toBeOnTheScreen();
+  });
+
   it('deletes the job after asking', async () => {
     const user = await seedUser();
     const { job } = await seedJob(user);

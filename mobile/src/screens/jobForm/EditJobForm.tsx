@@ -1,4 +1,10 @@
-import { countMovedDays, jobDetailsSchema, type JobDetails } from '@cuelight/domain';
+import {
+  countMovedDays,
+  formatCount,
+  getEventDays,
+  jobDetailsSchema,
+  type JobDetails,
+} from '@cuelight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -14,6 +20,7 @@ import {
   getJobDetails,
   updateJob,
 } from '../../store/jobs/jobActions';
+import { getJobSchedule } from '../../store/timeline/getJobSchedule';
 import type { JobData } from '../../sync/AccountState';
 import { useConfirm } from '../../ui/ConfirmProvider';
 import { IconButton } from '../../ui/IconButton';
@@ -33,6 +40,16 @@ function describeDeletion({ job }: JobData): string {
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** Counts the timed items on the days that a job loses when it is shortened to these dates. */
+function countItemsOnLostDays(jobData: JobData, startDate: string, endDate: string): number {
+  const { job } = jobData;
+  if (endDate < startDate || countMovedDays(job, { startDate, endDate }) !== 0) return 0;
+  return getEventDays(getJobSchedule(jobData).timedItems, job.timeZone)
+    .filter(({ date }) => date >= job.startDate && date <= job.endDate)
+    .filter(({ date }) => date < startDate || date > endDate)
+    .flatMap(({ items }) => items).length;
 }
 
 export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
@@ -57,6 +74,7 @@ export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
   const isRescheduled =
     countMovedDays(initialDetails, { startDate, endDate }) !== 0 ||
     timeZone !== initialDetails.timeZone;
+  const outsideItemCount = countItemsOnLostDays(jobData, startDate, endDate);
 
   async function saveJob(details: JobDetails): Promise<void> {
     // The first date that the user chooses is written even if it equals the placeholder.
@@ -108,6 +126,13 @@ export function EditJobForm({ jobData }: { jobData: JobData }): ReactElement {
             tone="primary"
             icon={CalendarClock}
             message="The run sheet and its alarms move with the job. Every item keeps its clock time."
+          />
+        )}
+        {outsideItemCount > 0 && (
+          <Notice
+            tone="warning"
+            icon={CalendarClock}
+            message={`These dates leave out ${formatCount(outsideItemCount, 'item')}. Shortening a job moves no item or alarm.`}
           />
         )}
         <ErrorNotice message={request.errorMessage} />

@@ -54,7 +54,7 @@ const DAY_WARNING_CODES: RowWarning['code'][] = ['outOfOrder', 'ambiguousDay'];
 
 /**
  * A row with an end keeps its duration, so a corrected am or pm corrects both times. The row changes
- * day when `startTime` is across midnight, but never to before the sheet's first, `firstDayOffset`.
+ * day when `startTime` is across midnight, but never to before `firstDayOffset`, the sheet's first day.
  */
 export function setRowStartTime(
   row: DraftRow,
