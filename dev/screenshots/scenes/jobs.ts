@@ -101,6 +101,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'shortened',
+    async run({ page, open, press, capture }) {
+      const user = await seedUser();
+      await seedJob(user, {
+        endDate: addDays(SAMPLE_DATE, 1),
+        items: [{ title: 'Brunch', start: '11:00', dayOffset: 1 }],
+      });
+      await open({ user, now: getSampleInstant('09:41', -4) });
+      await press(/^Test job/);
+      await press('Edit job');
+      await press(/^End date/);
+      await page.getByLabel('Date (YYYY-MM-DD)').fill(SAMPLE_DATE);
+      await press('Done');
+      await page.getByText(/^These dates leave out/).waitFor();
+      await capture();
+    },
+  },
+  {
     name: 'detail',
     async run({ page, open, press, capture }) {
       const { owner } = await seedWedding();
