@@ -101,7 +101,10 @@ const CAST_COLUMN = /^(?:character|role)$/i;
 /** True when `cells` name the columns of a schedule, or of a call sheet's cast list. */
 export function isHeaderRow(cells: string[]): boolean {
   const names = cells.filter((cell) => cell !== '');
-  if (names.length < 2 || names.some((name) => CLOCK_DIGITS.test(name) && name.length < 20)) {
+  if (
+    names.length < 2 ||
+    names.some((name) => CLOCK_DIGITS.test(name) && name.length < 20 && !PLACE.test(name))
+  ) {
     return false;
   }
   const fields = names.map(classifyFieldName);

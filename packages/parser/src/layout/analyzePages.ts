@@ -4,6 +4,7 @@ import { analyzeTableWithoutHeader } from './headerlessTables';
 import { findHeaderSpans, joinHeaderLevels, joinHeaderLines } from './headers';
 import { groupLines } from './lines';
 import { alignMirroredLines } from './mirroredLines';
+import { joinMeridiems } from './joinMeridiems';
 import { joinShortPages } from './joinShortPages';
 import { findPageFurniture } from './pageFurniture';
 import { findPanelSplit } from './panels';
@@ -14,6 +15,9 @@ import { analyzeContinuedTable, analyzeTableUnderHeader, isTimedLine } from './t
 import { removeTimeAxis } from './timeAxis';
 import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
+
+/** The dots and icons of a timeline. */
+const ONLY_ORNAMENTS = /^[\p{So}\p{Co}•·\s]+$/u;
 
 /** Finds the tables that have a header. `analyzeRest` receives the lines outside them. */
 export function analyzeSections(
@@ -75,7 +79,8 @@ function analyzeBesideSidebar(split: SidebarSplit, earlierHeader: TextRun[] | nu
 }
 
 function createPageLines(runs: TextRun[]): Line[] {
-  const lines = joinHeaderLevels(joinHeaderLines(groupLines(runs)));
+  const textLines = groupLines(runs).filter(({ text }) => !ONLY_ORNAMENTS.test(text));
+  const lines = joinMeridiems(joinHeaderLevels(joinHeaderLines(textLines)));
   return separateRunInHeadings(joinStackedRanges(removeTimeAxis(lines)));
 }
 

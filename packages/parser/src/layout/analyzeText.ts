@@ -7,6 +7,7 @@ import { createGridBlock, findDelimitedTable } from './grids';
 import { createLine } from './lines';
 import { findPanelSplit } from './panels';
 import { joinStackedRanges } from './stackedRanges';
+import { isOnlyTime } from './timeColumns';
 import { analyzeTimesAcross } from './timesAcross';
 import type { Block, Line, TextRun } from './types';
 
@@ -30,6 +31,7 @@ const EMOJI_SHORTCODE = /(?<![\p{L}\d]):[a-z+][a-z\d_+-]+:/gu;
 const TIME_BEFORE_TITLE =
   /(\d ?(?:[ap]m|[AP]M)|\d:\d\d|^\d{4}(?:-\d{4})?)(?![AP]m\b)(?=\p{Lu}\p{Ll})/u;
 const BOLD_TITLE_BEFORE_SENTENCE = /\p{L}{3}\*\*(?= \p{Lu}\p{Ll}*(?: \S+){3})/u;
+const RANGE_CONNECTOR = /^\s*(?:[-–—]|to)\s*$/;
 const RULE = /^[\s\-=_*+|:~─-╿]*$/;
 const VERTICAL_BAR = /[│┃║]/g;
 
@@ -52,10 +54,17 @@ function isUnderline(text: string, above: string): boolean {
   return text.length > 2 && text.length === above.length && RULE.test(text);
 }
 
+function isRangeDash(text: string, above: string): boolean {
+  return RANGE_CONNECTOR.test(text) && isOnlyTime(above.trim());
+}
+
 /** Positions lines of plain text. A blank line or a rule leaves a gap. */
 export function createTextLines(texts: string[]): Line[] {
   return texts
-    .filter((text, index) => !isUnderline(text, texts[index - 1] ?? ''))
+    .filter(
+      (text, index) =>
+        !isUnderline(text, texts[index - 1] ?? '') && !isRangeDash(text, texts[index - 1] ?? ''),
+    )
     .flatMap((text, index) => (RULE.test(text) ? [] : createTextLine(text, index)));
 }
 
@@ -115,10 +124,14 @@ export function analyzeText(text: string): Block[] {
   const grid = findDelimitedTable(texts) ?? findFlattenedTable(texts);
   if (grid) return [createGridBlock(grid)];
 
-  return splitWhere(texts, (previous, next) => isBoxedRow(previous) !== isBoxedRow(next)).flatMap(
-    (section) =>
-      section.every(isBoxedRow)
-        ? createGridBlock(section.filter((row) => !RULE.test(row)).map(splitBoxedRow))
-        : analyzeTextLines(joinStackedRanges(createTextLines(section))),
+  const hasColumns = texts.some((row) => isBoxedRow(row) && splitBoxedRow(row).length > 1);
+  const sections = splitWhere(
+    texts,
+    (previous, next) => hasColumns && isBoxedRow(previous) !== isBoxedRow(next),
+  );
+  return sections.flatMap((section) =>
+    section.every(isBoxedRow)
+      ? createGridBlock(section.filter((row) => !RULE.test(row)).map(splitBoxedRow))
+      : analyzeTextLines(joinStackedRanges(createTextLines(section))),
   );
 }

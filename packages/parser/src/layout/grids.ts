@@ -64,17 +64,17 @@ function hasTimesAcross(lines: string[], delimiter: string): boolean {
 /** Without a header, a delimiter must put the time in the same cell of most lines. */
 function hasTimeCells(lines: string[], delimiter: string): boolean {
   const timedLines = lines.filter((line) => hasDigit(line)).slice(0, SAMPLE_LINE_COUNT);
-  const timeIndexes = timedLines.map((line) => {
-    const cells = splitCells(line, delimiter);
-    return cells.length > 1 ? cells.findIndex(isOnlyTime) : -1;
-  });
+  // In a spreadsheet's text, the lines with no tab are headings.
+  const rows =
+    delimiter === '\t' ? timedLines.filter((line) => line.includes(delimiter)) : timedLines;
+  const timeIndexes = rows.map((line) =>
+    line.includes(delimiter) ? splitCells(line, delimiter).findIndex(isOnlyTime) : -1,
+  );
   // Tabs that only line text up leave the time in a different cell on each line.
   const usualIndex = getMedian(timeIndexes);
-  return (
-    timedLines.length > 2 &&
-    usualIndex >= 0 &&
-    getShare(timeIndexes, (index) => index === usualIndex) > 0.7
-  );
+  const rowCount = timeIndexes.filter((index) => index >= 0 && index === usualIndex).length;
+  const lineCount = Math.min(lines.length, SAMPLE_LINE_COUNT);
+  return rowCount > Math.max(2, rows.length * 0.7, lineCount / 2);
 }
 
 /** Returns the cells of `lines` when they are comma-, semicolon-, bar- or tab-separated values. */

@@ -47,6 +47,7 @@ function isSidebar(lines: Line[], times: TextRun[]): boolean {
     ({ middle, size }) => middle > top - size && middle < bottom + size,
   );
   const paragraphs = splitWhere(besideRows, (a, b) => getLineGap(a, b) > WIDEST_PITCH_IN_PARAGRAPH);
+  const dayCount = besideRows.filter((line) => findDay(line.text)).length;
   const hasOneFont = besideRows.every(
     ({ style }) => style !== '' && style === besideRows[0]?.style,
   );
@@ -54,7 +55,7 @@ function isSidebar(lines: Line[], times: TextRun[]): boolean {
     !hasOneFont &&
     paragraphs.length >= 2 &&
     paragraphs.length < times.length * 0.8 &&
-    getShare(besideRows, (line) => findDay(line.text) !== null) < 0.3 &&
+    (dayCount < 2 || dayCount < besideRows.length * 0.3) &&
     measureLevelShare(paragraphs, times) < 0.75
   );
 }

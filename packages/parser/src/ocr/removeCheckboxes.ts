@@ -1,8 +1,8 @@
 import { groupLines } from '../layout/lines';
 import type { TextRun } from '../layout/types';
 
-/** Tesseract reads an empty circle or square as round letters. */
-const MISREAD_CHECKBOX = /^[([]?[OoQC0©J]{1,2}[)\]]?$/;
+/** Tesseract reads an empty circle or square as round letters, and a bullet as e. */
+const MISREAD_CHECKBOX = /^(?:[([]?[OoQC0©J]{1,2}[)\]]?|e)$/;
 const FEWEST_CHECKBOXES = 3;
 
 /** Removes the checkbox at the start of each line of a to-do list. */

@@ -96,7 +96,10 @@ function isEndColumn({ values }: Column): boolean {
 /** In a timetable the columns are rooms, days or teams, and each cell is an item. */
 function assignTracks(columns: Column[], rowCount: number): boolean {
   const candidates = columns.filter(
-    (column) => column.role === null && column.name !== '' && isText(column),
+    (column) =>
+      (column.role === null || (column.role === 'person' && column.values.length < rowCount / 2)) &&
+      column.name !== '' &&
+      isText(column),
   );
   const hasFullColumn = candidates.some(({ values }) => values.length >= rowCount * 0.9);
   if (

@@ -1,5 +1,5 @@
 import { getShortestInterval } from '../language/clocks';
-import type { DayMention } from '../language/days';
+import { type DayMention, findDay } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
 import {
@@ -9,7 +9,7 @@ import {
   hasLetterOrDigit,
   hasWord,
 } from '../language/phrases';
-import { isBareNumber, type TimeMention } from '../language/times';
+import { findLeadingTime, isBareNumber, type TimeMention } from '../language/times';
 import { ALMANAC, CONTACT_DETAILS, METADATA, SUPPLIER } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import type { Line } from '../layout/types';
@@ -45,7 +45,7 @@ const CALL_LABEL = /^(?:CALL(?: TIME)?|Call [Tt]ime):? $/;
 const FROM_FIRST_DIGIT = /\d.*/;
 const LABEL_COLON = /:\s*$/;
 const LOWERCASE_WORD_AFTER = /^ \p{Ll}/u;
-const TIME_BEFORE_TITLE = /^[\d:.\s–—|-]+(?:[ap]m[\d:.\s–—|-]+)*(?<!\. )\p{Lu}\p{Ll}/u;
+const CAPITALIZED_TITLE = /^[^.\p{L}]*\p{Lu}/u;
 /** The rest of a heading such as "3pm hour". */
 const HOUR_HEADING = /^ hour\W*$/i;
 const STARTS_WITH_LETTER = /^\p{L}/u;
@@ -76,13 +76,22 @@ function joinAroundTime(before: string, after: string, position: TimePosition): 
   return `${isOnePhrase ? subject.replace(LABEL_COLON, '') : subject} ${after}`.trim();
 }
 
+/** True for "Updated 4pm" and "Plan issued 3 May, 4pm", and not for "Radios issued 7am". */
+function isMetadata(text: string): boolean {
+  const index = text.search(METADATA);
+  return (
+    index !== -1 &&
+    (countWords(text.slice(0, index)) === 0 || /hours/i.test(text) || findDay(text) !== null)
+  );
+}
+
 function createTimedText(lineText: string, split: TimeSplit): TimedText | null {
   const { before, time, after, day, boilerplate } = split;
   const position = getPosition(before, after);
   const isRejected =
     position === 'leading'
       ? !hasWord(after) || HOUR_HEADING.test(after)
-      : METADATA.test(lineText) ||
+      : isMetadata(lineText) ||
         CONTACT_DETAILS.test(before) ||
         (isBareNumber(time) && position === 'alone');
   if (isRejected) return null;
@@ -97,6 +106,14 @@ function isInHeaderBoxes({ spans }: Line): boolean {
     spans.length >= FEWEST_HEADER_BOXES &&
     spans.some(({ text }) => hasDigit(text) && ALMANAC.test(text.replace(FROM_FIRST_DIGIT, '')))
   );
+}
+
+/** True when the time that `line` starts with belongs to the sentence of the line `above`. */
+function continuesSentence(above: Line | undefined, line: Line): boolean {
+  if (!above || !endsMidSentence(above.text) || getLineGap(above, line) >= PARAGRAPH_GAP)
+    return false;
+  const time = findLeadingTime(line.text);
+  return !time || !(time.end || CAPITALIZED_TITLE.test(line.text.slice(time.endIndex)));
 }
 
 /** True for "Sunday Drivers 5pm" shortly after the row `above`, unlike "Sunday brunch 10am". */
@@ -114,13 +131,8 @@ function isWeekdayInTitle(split?: TimeSplit | null, above?: TimeSplit | null): b
 export function classifyLines(sourceLines: Line[]): ListLine[] {
   const lines = splitRepeatedItems(splitRunOnLines(joinSplitRanges(sourceLines)));
   const splits = lines.map((line, index) => {
-    const previous = lines[index - 1];
-    const isWrapped =
-      previous &&
-      endsMidSentence(previous.text) &&
-      !TIME_BEFORE_TITLE.test(line.text) &&
-      getLineGap(previous, line) < PARAGRAPH_GAP;
-    return isWrapped || isInHeaderBoxes(line) ? null : splitAtTime(line.text);
+    const isRow = !continuesSentence(lines[index - 1], line) && !isInHeaderBoxes(line);
+    return isRow ? splitAtTime(line.text) : null;
   });
   const trimmedSplits = removeBoilerplate(
     lines.map(({ text }, index) =>

@@ -93,3 +93,28 @@ it('reads a title that starts like a unit', async () => {
     '21:30 guests leave',
   ]);
 });
+
+it('reads a title that has a word of a document stamp', async () => {
+  const sheet = parseLines('Roads close - 6:30am', 'Radios issued - 6:55am', 'Start - 8am');
+  expect(await formatItems(sheet)).toContain('06:55 Radios issued');
+});
+
+it('reads a duration in hours before the time', async () => {
+  const sheet = parseLines('[1h] 9:30am Crew in', '[25m] 10:30am Focus');
+  expect(await formatItems(sheet)).toEqual(['09:30-10:30 Crew in', '10:30-10:55 Focus']);
+});
+
+it('reads a range whose dash is on a line of its own', async () => {
+  const sheet = parseLines(
+    '8:15 AM',
+    '-',
+    '9:00 AM',
+    'Check-in',
+    '',
+    '10:00 AM',
+    '-',
+    '10:30 AM',
+    'Talk',
+  );
+  expect(await formatItems(sheet)).toEqual(['08:15-09:00 Check-in', '10:00-10:30 Talk']);
+});

@@ -12,6 +12,7 @@ import { isAlmanacLine, selectRegularLines } from './selectRegularLines';
 
 const FULL_STOP = /(?<![ap]\.m)\.\W?$/i;
 const CAPITALIZED_WORD = /^\W*\p{Lu}/u;
+const BARE_HOUR = /^\d+$/;
 const LONGEST_STRAY_ITEM_WORDS = 9;
 
 function isSibling(line: ListLine, item: ListLine): boolean {
@@ -33,11 +34,11 @@ function isSectionHeading({ timed }: ListLine, below: ListLine | undefined): boo
 
 /**
  * A line such as "Cut the cake at 9pm" or "6 dinner" is an item when it sits among them as one.
- * `precedingLines` run from the item `above` to the line before `line`.
+ * `linesToItem` run from the item `above` to `line`, or else from `line` to the item `below`.
  */
 function isStrayItem(
   line: ListLine,
-  precedingLines: ListLine[],
+  linesToItem: ListLine[],
   above?: ListLine,
   below?: ListLine,
 ): boolean {
@@ -55,6 +56,8 @@ function isStrayItem(
   const isLong = countWords(timed.rest) > LONGEST_STRAY_ITEM_WORDS && !hasTitleAfterTime;
   if (isLong || REMARK.test(line.text)) return false;
   if (timed.time.start?.notation === 'digits' && timed.position !== 'leading') return false;
+  const endsInBareHour = timed.position === 'trailing' && BARE_HOUR.test(timed.time.text);
+  if (endsInBareHour && !(below && above?.timed?.position === 'trailing')) return false;
   const isClauseOfItemLine = line.middle === item.middle;
   if (
     !isClauseOfItemLine &&
@@ -67,8 +70,9 @@ function isStrayItem(
   if (isSectionHeading(line, below) || (timed.position === 'inline' && line.text.endsWith(':')))
     return false;
   // "Sunday brunch 10am" is on a day of its own. "Tue-Sat 10am-6pm" gives office hours.
-  if (timed.day && above && isCertainTime(timed.time)) return findDay(timed.rest) === null;
-  const linesToItem = above ? [...precedingLines, line] : [line, item];
+  const isDayRow =
+    (above && isCertainTime(timed.time)) || (timed.position === 'leading' && timed.time.end);
+  if (timed.day && isDayRow) return findDay(timed.rest) === null;
   const isInItemParagraph = getPairs(linesToItem).every(
     (pair) => getLineGap(...pair) < PARAGRAPH_GAP,
   );
@@ -92,6 +96,7 @@ export function markItemLines(lines: ListLine[], conventions: Conventions): List
   );
   const hasPlainNotes = plainNotes.length >= Math.max(2, regularLines.length / 5);
 
+  const firstRegularIndex = lines.findIndex((line) => regular.has(line));
   let regularCount = 0;
   let lastItemIndex = -1;
   function isItem(line: ListLine, index: number): boolean {
@@ -99,8 +104,11 @@ export function markItemLines(lines: ListLine[], conventions: Conventions): List
     if (!line.timed || nested.has(line)) return false;
     const startsParagraph = getLineGap(lines[index - 1], line) >= PARAGRAPH_GAP;
     if (hasPlainNotes && line.timed.position !== 'leading' && !startsParagraph) return false;
-    const precedingLines = lines.slice(lastItemIndex, index);
-    return isStrayItem(line, precedingLines, lines[lastItemIndex], regularLines[regularCount]);
+    const linesToItem =
+      lastItemIndex === -1
+        ? lines.slice(index, firstRegularIndex + 1)
+        : lines.slice(lastItemIndex, index + 1);
+    return isStrayItem(line, linesToItem, lines[lastItemIndex], regularLines[regularCount]);
   }
   return lines.map((line, index) => {
     const startsItem = isItem(line, index);

@@ -29,6 +29,11 @@ describe('layouts', () => {
       '2pm **Ceremony** Guests are seated first.\n3pm **Drinks** The bar opens outside.\n6pm **Dinner** Top table goes first.',
     ],
     ['ends that are not known', '2pm - TBD: Ceremony\n3pm-? Drinks\n6pm Dinner'],
+    [
+      'titles above a time and a room',
+      'Ceremony\n2pm, Elms\n\nDrinks\n3pm, Oaks\n\nDinner\n6pm, Shed',
+    ],
+    ['a bare hour after a title', 'Ceremony: 2pm\nDrinks: 3\nDinner: 6pm'],
     ['a list with Roman numerals', 'I. 2pm Ceremony\nII. 3pm Drinks\nIII. 6pm Dinner'],
     [
       'titles above a time and a speaker',

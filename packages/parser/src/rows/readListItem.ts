@@ -36,6 +36,8 @@ function getTimeLabel(text: string): string {
 export function readListItem(itemLine: ListLine, details: ListLine[], margin: Margin): Draft {
   const { timed } = itemLine;
   const isTimeAlone = timed?.position === 'alone';
+  const endsWithTime =
+    itemLine.spans.length === 1 && itemLine.text.endsWith(timed?.time.text ?? '');
   const draft = createDraft({
     time: timed?.time ?? null,
     sourceLines: [itemLine, ...details].map((line) => line.text),
@@ -44,6 +46,7 @@ export function readListItem(itemLine: ListLine, details: ListLine[], margin: Ma
     middle: itemLine.middle,
   });
   const paragraphs = splitWhere([itemLine, ...details], (previous, next) => {
+    if (previous === itemLine && endsWithTime) return true;
     if (isTimeAlone && previous !== itemLine && isWrappedHeadline(previous, next)) return false;
     return (previous === itemLine && isTimeAlone) || !continuesLine(previous, next, margin);
   }).map((lines) =>

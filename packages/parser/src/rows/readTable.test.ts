@@ -144,3 +144,8 @@ it('prefers a varied column to a named one that repeats', async () => {
     '07:00 Paige hair',
   );
 });
+
+it('reads a timetable with a room whose number looks like a time', async () => {
+  const sheet = parseLines('Time\tHall A\tRoom 2.10', '09:00\tGrants\tPricing');
+  expect(await formatItems(sheet)).toEqual(['09:00 Grants @ Hall A', '09:00 Pricing @ Room 2.10']);
+});

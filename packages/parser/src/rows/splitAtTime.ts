@@ -40,11 +40,17 @@ const BRACKET_BEFORE = /[([]\s*$/;
 const BRACKET_AFTER = /^[)\]]/;
 /** A time this far into a line is part of a paragraph. */
 const LONGEST_SEARCHED_TEXT = 400;
+const LONGEST_DURATION_MINUTES = 5 * 60;
 
 function isAddress(text: string, time: TimeMention): boolean {
   if (!isBareNumber(time) && time.start?.notation !== 'digits') return false;
   const address = STREET_ADDRESS.exec(text.slice(time.startIndex, time.endIndex + 30));
   return address !== null && address.index < time.text.length;
+}
+
+/** True for the 7 of "Doors: 7", which is a time only if the rows around it show so. */
+function isLastHour(text: string, { start, endIndex }: TimeMention): boolean {
+  return endIndex === text.length && (start?.hour ?? 0) <= 12;
 }
 
 /** True for the 2.10 of "Room 2.10" and the 4A of "Scene 4A". */
@@ -57,8 +63,16 @@ function isIdentifier(text: string, time: TimeMention): boolean {
   );
 }
 
+/** "1h" is a time in French, but a duration beside another time. */
+function removeDurations(times: TimeMention[]): TimeMention[] {
+  const others = times.filter(
+    ({ text }) => (parseDuration(text) ?? Infinity) > LONGEST_DURATION_MINUTES,
+  );
+  return others.some(isCertainTime) ? others : times;
+}
+
 function chooseTime(text: string): TimeMention | undefined {
-  const times = findTimes(text).filter((time) => !isAddress(text, time));
+  const times = removeDurations(findTimes(text)).filter((time) => !isAddress(text, time));
   const [first, second] = times;
   if (first && !hasLetterOrDigit(text.slice(0, first.startIndex))) {
     const isRowNumber =
@@ -71,7 +85,10 @@ function chooseTime(text: string): TimeMention | undefined {
   }
   const others = times.filter(
     (time) =>
-      (!isBareNumber(time) || time.text.endsWith('ish') || hasPreposition(time)) &&
+      (!isBareNumber(time) ||
+        isLastHour(text, time) ||
+        time.text.endsWith('ish') ||
+        hasPreposition(time)) &&
       !isIdentifier(text, time) &&
       !(parseDuration(time.text) !== null && text.includes(`(${time.text}`)),
   );
@@ -97,8 +114,11 @@ export function splitAtTime(lineText: string, { readsDay } = { readsDay: true })
     .slice(0, time.startIndex)
     .replace(BRACKET_BEFORE, '')
     .replace(TIME_LABEL_BEFORE, '');
-  const isMarker = ROW_NUMBER.test(prefix) || MISREAD_MARKER.test(prefix) || !hasWord(prefix);
-  const after = text.slice(time.endIndex).replace(BRACKET_AFTER, '');
+  const isDuration = parseDuration(prefix) !== null;
+  const isMarker =
+    isDuration || ROW_NUMBER.test(prefix) || MISREAD_MARKER.test(prefix) || !hasWord(prefix);
+  const after =
+    text.slice(time.endIndex).replace(BRACKET_AFTER, '') + (isDuration ? `\t${prefix}` : '');
   const laterDay = isMarker && !dated.day ? findOnlyDay(after) : null;
   const closingTitle = isMarker && !hasWord(after) ? CLOSING_TITLE.exec(time.text)?.[0] : '';
   return {

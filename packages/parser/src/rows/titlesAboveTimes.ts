@@ -1,13 +1,14 @@
 import { findDayHeading } from '../language/days';
 import { parseLabelledValue } from '../language/fieldNames';
 import { startsInLowerCase } from '../language/phrases';
+import { hasPreposition } from '../language/times';
 import { CONTACT_DETAILS } from '../language/vocabulary';
 import { getLineGap, PARAGRAPH_GAP } from '../layout/lines';
 import { isWrappedHeadline } from '../layout/wrapping';
 import { getMedian, getPairs, getShare, splitWhere } from '../statistics';
 import type { ListLine } from './listLines';
 
-const BYLINE_SEPARATOR = /^[|·•]/;
+const BYLINE_SEPARATOR = /^[|·•,]/;
 const SIGN_OFF =
   /^(?:(?:many )?thanks|thank you[,!]|cheers,|(?:kind |best )?regards|sent from|see you)/i;
 const FEWEST_BYLINES = 3;
@@ -46,6 +47,10 @@ function isUnderTitle(above?: ListLine, below?: ListLine): boolean {
   );
 }
 
+function isLarger(line?: ListLine, other?: ListLine): boolean {
+  return line !== undefined && other !== undefined && line.size > other.size * 1.05;
+}
+
 /** In a sheet with each time on its own line, the spacing shows which title a time belongs to. */
 export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   const indexes = lines.flatMap((line, index) => (isLoneTime(line) ? [index] : []));
@@ -57,14 +62,18 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   if (getShare(gapRatios, (ratio) => ratio > 1.15) > 0.6) return true;
   if (getShare(indexes, (index) => lines[index - 1]?.text.endsWith(':') ?? false) > 0.8)
     return true;
-  if (getShare(gapRatios, (ratio) => ratio < 0.87) > 0.4) return false;
-  const innerGap = measureInnerGap(lines);
-  if (getShare(listGapsBetweenTimes(lines), (gaps) => (gaps.at(-1) ?? 0) < innerGap) > 0.7)
-    return true;
   const underTitleShare = getShare(indexes, (index) =>
     isUnderTitle(lines[index - 1], lines[index + 1]),
   );
   if (underTitleShare > 0.8) return true;
+  const largerAboveCount = indexes.filter((index) =>
+    isLarger(lines[index - 1], lines[index + 1]),
+  ).length;
+  if (largerAboveCount >= Math.max(FEWEST_BYLINES, indexes.length * 0.8)) return true;
+  if (getShare(gapRatios, (ratio) => ratio < 0.87) > 0.4) return false;
+  const innerGap = measureInnerGap(lines);
+  if (getShare(listGapsBetweenTimes(lines), (gaps) => (gaps.at(-1) ?? 0) < innerGap) > 0.7)
+    return true;
   const lastIndex = indexes.at(-1) ?? 0;
   const [above, last, below] = [lines[lastIndex - 1], lines[lastIndex], lines[lastIndex + 1]];
   if (getLineGap(last, below) > getLineGap(above, last) * 1.5) return true;
@@ -112,22 +121,29 @@ export function moveTimesAboveTitles(lines: ListLine[]): ListLine[] {
   return moved.map((line, index) => ({ ...line, middle: lines[index]?.middle ?? line.middle }));
 }
 
-/** True for "2pm | Sam Reed" when it is the second line of a paragraph, under a title. */
-function isByline(lines: ListLine[], index: number): boolean {
-  const [twoAbove, above, line] = [lines[index - 2], lines[index - 1], lines[index]];
-  if (!above || above.startsItem || line?.timed?.position !== 'leading') return false;
+/** True for "2pm | Sam Reed" under a line that can be its title. */
+function isByline(above: ListLine | undefined, line: ListLine): boolean {
   return (
+    above !== undefined &&
+    !above.startsItem &&
+    line.startsItem &&
+    line.timed?.position === 'leading' &&
     BYLINE_SEPARATOR.test(line.timed.rest) &&
-    !findDayHeading(above.text) &&
-    getLineGap(twoAbove, above) > getLineGap(above, line) * 1.3
+    !hasPreposition(line.timed.time) &&
+    !findDayHeading(above.text)
   );
 }
 
 /** Where most times are in a line of details under their title, joins each title to that line. */
 export function joinTitlesToBylines(lines: ListLine[]): ListLine[] {
-  const areBylines = lines.map((line, index) => line.startsItem && isByline(lines, index));
+  const areBylines = lines.map((line, index) => isByline(lines[index - 1], line));
+  const secondLines = lines.filter(
+    (line, index) =>
+      areBylines[index] &&
+      getLineGap(lines[index - 2], lines[index - 1]) > getLineGap(lines[index - 1], line) * 1.3,
+  );
   const itemCount = lines.filter((line) => line.startsItem).length;
-  if (areBylines.filter(Boolean).length < Math.max(FEWEST_BYLINES, itemCount * 0.8)) return lines;
+  if (secondLines.length < Math.max(FEWEST_BYLINES, itemCount * 0.7)) return lines;
   return lines.flatMap((line, index) => {
     const title = lines[index - 1];
     if (areBylines[index + 1]) return [];

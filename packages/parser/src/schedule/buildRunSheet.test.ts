@@ -193,3 +193,8 @@ it.each([
   const { items } = await parseLines(...lines, '3pm Drinks', '6pm Dinner');
   expect(items[0]?.warnings).toMatchObject([{ code: 'lowConfidence' }]);
 });
+
+it('reads a padded first time before dawn as the morning', async () => {
+  const { items } = await parseLines('04:30 Crew call', '05:30 First shot', '12:00 Lunch');
+  expect(items.map((item) => item.startTime)).toEqual(['04:30', '05:30', '12:00']);
+});

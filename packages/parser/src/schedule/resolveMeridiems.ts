@@ -16,15 +16,22 @@ const OUT_OF_ORDER_COST = 4;
 const TRACK_RESTART_COST = 3.5;
 const MIXED_NOTATION_COST = 5;
 const PADDED_AFTERNOON_COST = 0.5;
+const PADDED_FIRST_AFTERNOON_COST = 3;
 const IMPLAUSIBLE_COST = 40;
 const CONTRADICTED_TITLE_COST = 3;
 const LONGEST_USUAL_RANGE = 9 * 60;
 
-function getHourCost(minutes: number, isFirst: boolean): number {
+function getHourCost(minutes: number): number {
+  return minutes < 7 * 60 ? 1 : 0;
+}
+
+/** Few events start before dawn or late at night, but a sheet that starts with 04:30 means it. */
+function getFirstHourCost({ time }: Draft, minutes: number): number {
   const hour = minutes / 60;
-  if (hour < 5) return isFirst ? 8 : 1;
-  if (hour < 7) return isFirst ? 1.5 : 1;
-  return isFirst && hour >= 19 ? (hour - 18) / 2 : 0;
+  const isPadded = Boolean(time?.start?.hasLeadingZero) && (time?.start?.hour ?? 0) >= 4;
+  if (hour < 7) return hour < 5 && !isPadded ? 8 : 1.5;
+  if (hour > 12 && isPadded) return PADDED_FIRST_AFTERNOON_COST;
+  return hour >= 19 ? (hour - 18) / 2 : 0;
 }
 
 function getReadingCost(draft: Draft, minutes: number, is24Hour: boolean): number {
@@ -71,7 +78,9 @@ export function resolveMeridiems(
         return path.cost + getStepCost(path.minutes, minutes, trackStarts.has(draft));
       }
       const previous = findMaximum(earlierPaths, (path) => -getCostVia(path));
-      const cost = getHourCost(minutes, !previous) + getReadingCost(draft, minutes, is24Hour);
+      const cost =
+        (previous ? getHourCost(minutes) : getFirstHourCost(draft, minutes)) +
+        getReadingCost(draft, minutes, is24Hour);
       return { draft, minutes, previous, cost: cost + (previous ? getCostVia(previous) : 0) };
     });
   }
