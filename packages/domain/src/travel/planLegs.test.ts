@@ -52,3 +52,14 @@ it('starts a new day in the morning, not at midnight', () => {
   const brunch = { title: 'Brunch', start: '10:00', dayOffset: 1 };
   expect(listLegItemIds([CEREMONY, packDown, brunch])).toEqual(['Ceremony', 'Brunch']);
 });
+
+it('plans a leg to the second item at a location when the alarm of the first is off', () => {
+  const speeches = { title: 'Speeches', start: '19:00', ...AT_BOATHOUSE };
+  const { job, timedItems } = buildAlarmSource([CEREMONY, RECEPTION, speeches]);
+  const override = { id: 'Reception', jobId: job.id, leadMin: null, isOff: true, updatedAt: 0 };
+  expect(planLegs(job, timedItems, [override]).at(-1)).toMatchObject({
+    itemId: 'Speeches',
+    plannedOrigin: VENUE,
+    isAlarmOff: false,
+  });
+});

@@ -90,13 +90,13 @@ export function planLegs(
   const legs = listLegs(stops, venue, timeZone);
   if (offItemIds.size === 0) return legs;
 
-  // A user who starts late turns the earlier alarms off, and still needs a leave alarm.
+  // A user who skips the first item of a day or at a location still needs a leave alarm.
   const stopsWithAlarms = stops.filter(({ isAlarmOff }) => !isAlarmOff);
   const legsByItemId = new Map(legs.map((leg) => [leg.itemId, leg]));
   for (const leg of listLegs(stopsWithAlarms, venue, timeZone)) {
-    if (leg.isFirstOfDay && !legsByItemId.get(leg.itemId)?.isFirstOfDay) {
+    const existing = legsByItemId.get(leg.itemId);
+    if (!existing || (leg.isFirstOfDay && !existing.isFirstOfDay))
       legsByItemId.set(leg.itemId, leg);
-    }
   }
   return [...legsByItemId.values()].sort((first, second) => first.startsAt - second.startsAt);
 }
