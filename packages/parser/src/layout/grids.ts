@@ -73,8 +73,9 @@ function hasTimeCells(lines: string[], delimiter: string): boolean {
   // Tabs that only line text up leave the time in a different cell on each line.
   const usualIndex = getMedian(timeIndexes);
   const rowCount = timeIndexes.filter((index) => index >= 0 && index === usualIndex).length;
-  const lineCount = Math.min(lines.length, SAMPLE_LINE_COUNT);
-  return rowCount > Math.max(2, rows.length * 0.7, lineCount / 2);
+  // A list may have a comma after the time on every second line.
+  const listRowCount = delimiter === ',' ? Math.min(lines.length, SAMPLE_LINE_COUNT) / 2 : 0;
+  return rowCount > Math.max(2, rows.length * 0.7, listRowCount);
 }
 
 /** Returns the cells of `lines` when they are comma-, semicolon-, bar- or tab-separated values. */
