@@ -3,7 +3,7 @@ import { getMedian } from '../statistics';
 const HOURS = String.raw`(?<hours>\d{1,2}(?:[.,]\d{1,2})?) ?(?:hours?|hrs?|h)`;
 const MINUTE_UNIT = String.raw` ?(?:minutes?|mins?|m|['’′])`;
 const AMOUNT = String.raw`(?:${HOURS}(?:,? ?(?:and )?(?<extraMinutes>\d{1,2})(?:${MINUTE_UNIT})?)?|(?<minutes>\d{1,3})${MINUTE_UNIT})\.?`;
-const QUALIFIER = String.raw`(?:(?:duration|length|allow|for|approx\.?|about|~):? ?)*`;
+const QUALIFIER = String.raw`(?:(?:duration|length|allow|for|approx\.?|est\.?|about|~):? ?)*`;
 const WHOLE_DURATION = new RegExp(String.raw`^[-–—|·•,]?\s*[([]?${QUALIFIER}${AMOUNT}[)\]]?$`, 'i');
 const DURATION_IN_TITLE = new RegExp(
   [

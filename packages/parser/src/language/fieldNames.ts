@@ -34,7 +34,7 @@ const FIELD_PATTERNS: [Field, RegExp][] = [
   ],
   [
     'start',
-    /^(?:(?:new|revised|updated|approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|hrs|clock|slot|timeslot|eta|est|local|tod|ko|kick ?off|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|air|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
+    /^(?:(?:hit|air|new|revised|updated|approx|est|estimated|planned|scheduled|local|clock|set|call|show|cue|stage|date|day|start|start date) (?:and )?)?(?:times?|timings?|(?:dt)?starts?|begins?|from|when|hours?|hrs|clock|slot|timeslot|eta|est|local|tod|ko|kick ?off|in|on|heure|horaire|début|uhrzeit|zeit|beginn|von|hora|horario|ora|tijd)(?: (?:time|slot|at|in|air|of day|stage|end|finish|to|approx|local|24h?|[a-z]{1,3}t))?$/,
   ],
   ['index', /^(?:#|no|nr|num|number|ref|id|seq|order|(?:item|cue|q) (?:#|no|number))$/],
   [
@@ -137,7 +137,10 @@ export function isCastListHeader(names: string[]): boolean {
 export function areTrackNames(names: string[]): boolean {
   const trackShare = getShare(
     names,
-    (name) => PLACE.test(name) || TEAM.test(name) || findDay(name) !== null,
+    (name) =>
+      (PLACE.test(name) && classifyFieldName(name) !== 'start') ||
+      TEAM.test(name) ||
+      findDay(name) !== null,
   );
   return names.length > 1 && trackShare >= 0.5 && !names.some(findLeadingTime);
 }

@@ -32,6 +32,7 @@ const TIME_BEFORE_TITLE =
   /(\d ?(?:[ap]m|[AP]M)|\d:\d\d|^\d{4}(?:-\d{4})?)(?![AP]m\b)(?=\p{Lu}\p{Ll})/u;
 const BOLD_TITLE_BEFORE_SENTENCE = /\p{L}{3}\*\*(?= \p{Lu}\p{Ll}*(?: \S+){3})/u;
 const RANGE_CONNECTOR = /^\s*(?:[-–—]|to)\s*$/;
+const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:[^\s()]+)\)/g;
 const RULE = /^[\s\-=_*+|:~─-╿]*$/;
 const VERTICAL_BAR = /[│┃║]/g;
 
@@ -98,6 +99,7 @@ function cleanLine(text: string): string {
   return removeEmphasis(
     text
       .replace(QUOTE_MARKERS, '')
+      .replace(MARKDOWN_LINK, '$1  $2')
       .replace(EMOJI_SHORTCODE, '')
       .replace(BOLD_TITLE_BEFORE_SENTENCE, '$& —'),
   )

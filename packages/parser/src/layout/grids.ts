@@ -9,7 +9,7 @@ import type { Block } from './types';
 
 const DELIMITERS = ['\t', '|', ';', ','];
 /** Titles and ranges have these too, so they delimit only where a header and the rows agree. */
-const SPACED_DELIMITERS = [' / ', ' · ', ' • ', ' - ', ' – ', ' — '];
+const SPACED_DELIMITERS = [' / ', ' > ', ' · ', ' • ', ' - ', ' – ', ' — '];
 const HEADER_SEARCH_LINE_COUNT = 60;
 const SAMPLE_LINE_COUNT = 100;
 const RULE_CELL = /^[\s:=+-]*$/;

@@ -15,7 +15,7 @@ export interface Column {
   values: string[];
 }
 
-const CUE_NUMBER = /^\w{1,5} ?\d+\w?$/;
+const CUE_NUMBER = /^\w{1,5} ?\d+\w?$|^[IVX]+\.$/;
 const SHORT_DURATION = /^0?[0-2]?:\d\d(?::\d\d)?$/;
 const NUMBER = /^\d{1,3}\.?$/;
 const MAY_NAME_LOCATION =

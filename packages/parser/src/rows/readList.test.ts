@@ -34,6 +34,11 @@ describe('layouts', () => {
       'Ceremony\n2pm, Elms\n\nDrinks\n3pm, Oaks\n\nDinner\n6pm, Shed',
     ],
     ['a bare hour after a title', 'Ceremony: 2pm\nDrinks: 3\nDinner: 6pm'],
+    [
+      'links',
+      '2pm [Ceremony](https://example.com/1)\n3pm [Drinks](https://example.com/2)\n6pm Dinner',
+    ],
+    ['tags before times', '(All) 14.00 Ceremony\n(Bar) 15.00 Drinks\n(Chef) 18.00 Dinner'],
     ['a list with Roman numerals', 'I. 2pm Ceremony\nII. 3pm Drinks\nIII. 6pm Dinner'],
     [
       'titles above a time and a speaker',

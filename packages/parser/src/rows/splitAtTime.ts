@@ -1,7 +1,7 @@
 import type { DayMention } from '../language/days';
 import { parseDuration } from '../language/durations';
 import { parseLabelledValue } from '../language/fieldNames';
-import { getBullet, hasDigit, hasLetterOrDigit, hasWord } from '../language/phrases';
+import { getBullet, hasDigit, hasLetterOrDigit, hasWord, IN_BRACKETS } from '../language/phrases';
 import {
   findTimes,
   hasPreposition,
@@ -114,11 +114,10 @@ export function splitAtTime(lineText: string, { readsDay } = { readsDay: true })
     .slice(0, time.startIndex)
     .replace(BRACKET_BEFORE, '')
     .replace(TIME_LABEL_BEFORE, '');
-  const isDuration = parseDuration(prefix) !== null;
+  const isTag = parseDuration(prefix) !== null || IN_BRACKETS.test(prefix.trim());
   const isMarker =
-    isDuration || ROW_NUMBER.test(prefix) || MISREAD_MARKER.test(prefix) || !hasWord(prefix);
-  const after =
-    text.slice(time.endIndex).replace(BRACKET_AFTER, '') + (isDuration ? `\t${prefix}` : '');
+    isTag || ROW_NUMBER.test(prefix) || MISREAD_MARKER.test(prefix) || !hasWord(prefix);
+  const after = text.slice(time.endIndex).replace(BRACKET_AFTER, '') + (isTag ? `\t${prefix}` : '');
   const laterDay = isMarker && !dated.day ? findOnlyDay(after) : null;
   const closingTitle = isMarker && !hasWord(after) ? CLOSING_TITLE.exec(time.text)?.[0] : '';
   return {

@@ -198,3 +198,13 @@ it('reads a padded first time before dawn as the morning', async () => {
   const { items } = await parseLines('04:30 Crew call', '05:30 First shot', '12:00 Lunch');
   expect(items.map((item) => item.startTime)).toEqual(['04:30', '05:30', '12:00']);
 });
+
+it('takes morning or afternoon from a heading', async () => {
+  const { items } = await parseLines('Morning', '6:10 Draping', '7:40 Puja');
+  expect(items.map((item) => item.startTime)).toEqual(['06:10', '07:40']);
+});
+
+it('keeps the rows on one day when the only date follows the first of them', async () => {
+  const sheet = await parseLines('9am Rig', '', 'Saturday 13 March', '2pm Vows', '3pm Drinks');
+  expect(sheet.items.map((item) => item.dayOffset)).toEqual([0, 0, 0]);
+});

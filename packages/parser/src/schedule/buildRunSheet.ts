@@ -4,6 +4,7 @@ import { collapseWhitespace, hasLetterOrDigit } from '../language/phrases';
 import { type Draft, type Entry, isDraft } from '../rows/types';
 import { RunSheetError } from '../RunSheetError';
 import { getShare } from '../statistics';
+import { applyPartsOfDay } from './applyPartsOfDay';
 import { createItem } from './createItem';
 import { describeEvent } from './describeEvent';
 import { isRunSheet } from './isRunSheet';
@@ -55,6 +56,7 @@ export function buildRunSheet(entries: Entry[], referenceDate: string): ParsedRu
 
   warnAboutDoubtfulRanges(drafts);
   const is24Hour = uses24HourClock(drafts);
+  applyPartsOfDay(entries);
   const { sections, startDate } = resolveDays(markShortDateHeadings(entries), referenceDate);
   const items = sections
     .flatMap((section) => scheduleDay(section, is24Hour))

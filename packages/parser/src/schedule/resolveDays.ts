@@ -78,6 +78,15 @@ function resolveFirstDay(entries: Entry[], referenceDate: string): CurrentDay {
   return { offset: 0, date, weekday, dayNumber: heading?.dayNumber ?? null };
 }
 
+/** A sheet's only date can follow a row, as when it is centred above several columns. */
+function findMisplacedDate(entries: Entry[]): Entry[] {
+  const days = entries.filter((entry) => entry.kind === 'day');
+  const [heading] = days;
+  if (!heading || days.length > 1 || heading.day.dates.length === 0) return [];
+  const laterRowCount = entries.slice(entries.indexOf(heading)).filter(isDraft).length;
+  return heading.text !== '' && laterRowCount > entries.filter(isDraft).length / 2 ? days : [];
+}
+
 function countDaysTo(mention: DayMention, current: CurrentDay, referenceDate: string): number {
   const date = resolveDate(mention, current.date ?? referenceDate);
   if (date && current.date) return countDaysBetween(current.date, date);
@@ -113,7 +122,14 @@ export function resolveDays(
   referenceDate: string,
 ): { sections: DaySection[]; startDate: string | null } {
   const firstIndex = entries.findIndex(isDraft);
-  let current = resolveFirstDay(entries.slice(0, firstIndex), referenceDate);
+  const preamble = entries.slice(0, firstIndex);
+  let current = resolveFirstDay(preamble, referenceDate);
+  if (current.weekday === null && current.dayNumber === null) {
+    current = resolveFirstDay(
+      [...preamble, ...findMisplacedDate(entries.slice(firstIndex))],
+      referenceDate,
+    );
+  }
   let lastUsed = current;
   const sections: DaySection[] = [];
   let followsText = false;
