@@ -36,6 +36,7 @@ const CLOCK = new RegExp(
 const MAY_HAVE_CLOCK = /\d|noon|mid|minuit/i;
 /** French and Dutch write 14h30 and 14u30. */
 const HOUR_LETTER = /[hu]/i;
+const ONLY_MERIDIEM = /^[ap]\.?m\.?$/i;
 const MIDNIGHT = /^(midnight|minuit|mn)$/i;
 /** Broadcast and club sheets count on past midnight: 25:30 is 01:30. */
 const LAST_HOUR = 27;
@@ -113,6 +114,11 @@ export function areDescending(clocks: Clock[]): boolean {
     ([above, below]) => getShortestInterval(below, above) < getShortestInterval(above, below),
   );
   return clocks.length >= FEWEST_DESCENDING_CLOCKS && descendingShare >= 0.8;
+}
+
+/** True when `text` is an am or pm and nothing else. */
+export function isMeridiem(text: string): boolean {
+  return ONLY_MERIDIEM.test(text);
 }
 
 export function formatMinutes(minutes: number): string {

@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
-import { createPdfFile, formatItems, parseFiles, type PdfText } from '../../fixtures/builders';
+import { formatPdfItems, type PdfText } from '../../fixtures/builders';
 
 function createCard(x: number, y: number, ...texts: string[]): PdfText[] {
   return texts.map((text, index) => [x, y + index * 13, text]);
 }
 
 function parsePage(...texts: PdfText[][]): Promise<string[]> {
-  return formatItems(parseFiles(createPdfFile([texts.flat()])));
+  return formatPdfItems(texts.flat());
 }
 
 it('reads cards that overlap above and below a horizontal line', async () => {

@@ -1,7 +1,7 @@
+import { isMeridiem } from '../language/clocks';
 import { replaceSpans } from './lines';
 import type { Line, TextRun } from './types';
 
-const MERIDIEM = /^[ap]\.?m\.?$/i;
 const DIGITS = /^\d\d?(?:[:.]\d\d)?$/;
 /** In font sizes of the digits. */
 const WIDEST_DISTANCE = 1.5;
@@ -20,7 +20,7 @@ function isNear(digits: TextRun, meridiem: TextRun): boolean {
 export function joinMeridiems(lines: Line[]): Line[] {
   const replacementsBySpan = new Map<TextRun, TextRun[]>();
   for (const [index, line] of lines.entries()) {
-    for (const meridiem of line.spans.filter(({ text }) => MERIDIEM.test(text))) {
+    for (const meridiem of line.spans.filter(({ text }) => isMeridiem(text))) {
       const digits = lines
         .slice(Math.max(0, index + 1 - SEARCHED_LINE_COUNT), index + 1)
         .flatMap(({ spans }) => spans)

@@ -18,7 +18,7 @@ export interface PanelSplit {
 }
 
 const FEWEST_CARDS_IN_ROW = 2;
-const FEWEST_TIME_LAST_ROWS = 3;
+const FEWEST_ROWS = 3;
 /** In font sizes. */
 const WIDEST_GAP_TO_TITLE = 2.6;
 const WIDEST_GAP_TO_CARD_TITLE = 5;
@@ -68,7 +68,7 @@ function areEndTimes({ left, right }: PanelSplit): boolean {
   const adjoiningShare = getShare(getPairs(starts), ([start, next]) =>
     ends.some((end) => end.text === next.text && Math.abs(getLineGap(start, end)) < 0.5),
   );
-  return starts.length >= FEWEST_TIME_LAST_ROWS && adjoiningShare >= 0.5;
+  return starts.length >= FEWEST_ROWS && adjoiningShare >= 0.5;
 }
 
 /** Splits at `x` the run of lines that does not cross it and has the most `isRelevant` lines. */
@@ -130,7 +130,7 @@ function endsWithTime({ text }: TextRun): boolean {
 /** Finds two lists that are side by side, and whose rows each end in a time. */
 function findTimeLastSplit(lines: Line[]): PanelSplit | null {
   const rows = lines.flatMap((line) => line.spans.filter(endsWithTime));
-  const [, secondColumn] = groupTimeColumns(rows, FEWEST_TIME_LAST_ROWS);
+  const [, secondColumn] = groupTimeColumns(rows, FEWEST_ROWS);
   if (!secondColumn) return null;
   const x = findPanelLeft(
     secondColumn,

@@ -1,16 +1,11 @@
-import { findLeadingTime } from '../language/times';
 import { getPairs } from '../statistics';
 import { getLineGap, replaceSpans } from './lines';
-import { groupTimeColumns, isOnlyTime } from './timeColumns';
+import { groupTimeColumns, isOnlyTime, isRangeSpan } from './timeColumns';
 import type { Line, TextRun } from './types';
 
 const FEWEST_RANGES = 3;
 /** In font sizes. */
 const WIDEST_PITCH_IN_RANGE = 1.9;
-
-function hasEnd({ text }: TextRun): boolean {
-  return Boolean(findLeadingTime(text)?.end);
-}
 
 /** Pairs each time with the next when they are closer to each other than to their neighbours. */
 function findRanges(column: TextRun[]): [TextRun, TextRun][] {
@@ -21,7 +16,7 @@ function findRanges(column: TextRun[]): [TextRun, TextRun][] {
       getLineGap(end, times[index + 2]),
     );
     const isClose = getLineGap(start, end) < Math.min(WIDEST_PITCH_IN_RANGE, outerPitch * 0.85);
-    return isClose && !hasEnd(start) && !hasEnd(end);
+    return isClose && !isRangeSpan(start) && !isRangeSpan(end);
   });
   return ranges.length >= Math.max(FEWEST_RANGES, times.length * 0.4) ? ranges : [];
 }

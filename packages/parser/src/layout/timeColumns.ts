@@ -8,6 +8,10 @@ export function isTimeSpan(span: TextRun): boolean {
   return Boolean(findLeadingTime(span.text)?.start);
 }
 
+export function isRangeSpan(span: TextRun): boolean {
+  return Boolean(findLeadingTime(span.text)?.end);
+}
+
 /** True when `text` is a time or a range and nothing else. */
 export function isOnlyTime(text: string): boolean {
   return text.length <= LONGEST_TIME && findLeadingTime(text)?.text === text;

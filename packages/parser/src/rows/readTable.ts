@@ -1,4 +1,4 @@
-import { listIntervals } from '../language/clocks';
+import { isMeridiem, listIntervals } from '../language/clocks';
 import { detectDurationUnit } from '../language/durations';
 import {
   areTrackNames,
@@ -18,7 +18,6 @@ import { formatRow } from './readTableRow';
 import { readTimetable } from './readTimetable';
 import { type Entry, TRACK_BREAK } from './types';
 
-const MERIDIEM = /^[ap]\.?m\.?$/i;
 const ENDS_WITH_DIGIT = /\d$/;
 
 /** Moves an am or pm that has a cell of its own to the time in the cell before it. */
@@ -26,7 +25,7 @@ function joinMeridiemCells(row: TableRow): TableRow {
   const cells = [...row.cells];
   for (const [index, cell] of row.cells.entries()) {
     const previous = cells[index - 1] ?? '';
-    if (MERIDIEM.test(cell) && ENDS_WITH_DIGIT.test(previous)) {
+    if (isMeridiem(cell) && ENDS_WITH_DIGIT.test(previous)) {
       cells.splice(index - 1, 2, `${previous} ${cell}`, '');
     }
   }

@@ -11,7 +11,7 @@ import type { ListLine } from './listLines';
 const BYLINE_SEPARATOR = /^[|·•,]/;
 const SIGN_OFF =
   /^(?:(?:many )?thanks|thank you[,!]|cheers,|(?:kind |best )?regards|sent from|see you)/i;
-const FEWEST_BYLINES = 3;
+const FEWEST_ROWS = 3;
 /** The gap between the lines of one item is less than this share of the gap between items. */
 const INNER_GAP_RATIO = 0.75;
 
@@ -69,7 +69,7 @@ export function areTitlesAboveTimes(lines: ListLine[]): boolean {
   const largerAboveCount = indexes.filter((index) =>
     isLarger(lines[index - 1], lines[index + 1]),
   ).length;
-  if (largerAboveCount >= Math.max(FEWEST_BYLINES, indexes.length * 0.8)) return true;
+  if (largerAboveCount >= Math.max(FEWEST_ROWS, indexes.length * 0.8)) return true;
   if (getShare(gapRatios, (ratio) => ratio < 0.87) > 0.4) return false;
   const innerGap = measureInnerGap(lines);
   if (getShare(listGapsBetweenTimes(lines), (gaps) => (gaps.at(-1) ?? 0) < innerGap) > 0.7)
@@ -143,7 +143,7 @@ export function joinTitlesToBylines(lines: ListLine[]): ListLine[] {
       getLineGap(lines[index - 2], lines[index - 1]) > getLineGap(lines[index - 1], line) * 1.3,
   );
   const itemCount = lines.filter((line) => line.startsItem).length;
-  if (secondLines.length < Math.max(FEWEST_BYLINES, itemCount * 0.7)) return lines;
+  if (secondLines.length < Math.max(FEWEST_ROWS, itemCount * 0.7)) return lines;
   return lines.flatMap((line, index) => {
     const title = lines[index - 1];
     if (areBylines[index + 1]) return [];
